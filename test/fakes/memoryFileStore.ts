@@ -2,6 +2,7 @@ import { posix } from 'node:path';
 
 import { fetchToFile } from '@/dev/services/fetchToFile';
 import type { FileStore } from '@/src/storage/fileStore';
+import { createWriteError } from '@/src/storage/freeSpace';
 import { createArrayReader } from '@/src/storage/sampleFiles';
 
 /** The state that survives a relaunch. File contents are kept as the chunks that were written. */
@@ -40,7 +41,9 @@ export function createMemoryFileStore(disk = createMemoryDisk()) {
     if (fault.kind === 'diskFull' || mutationIndex === fault.mutationIndex) {
       applyPartially?.();
     }
-    throw new Error(fault.kind === 'kill' ? 'Process killed' : 'ENOSPC (No space left on device)');
+    throw fault.kind === 'kill'
+      ? new Error('Process killed')
+      : createWriteError(new Error('ENOSPC'));
   }
 
   function hasPath(path: string) {
