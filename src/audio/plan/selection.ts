@@ -1,0 +1,53 @@
+import {
+  convertBeatsToFrames,
+  convertFramesToBeats,
+  convertMsToFrames,
+} from '@/src/synth/musicalTime';
+
+import { getSequenceLengthFrames, type SequenceTiming } from './timing';
+
+export const MIN_SELECTION_MS = 100;
+
+/** The furthest that rounding to whole milliseconds and back to frames can move a beat. */
+const BEAT_TOLERANCE_FRAMES = convertMsToFrames(0.5) + 1;
+
+export type Selection = { startMs: number; endMs: number };
+
+/** `endFrame` is exclusive. */
+export type FrameRange = { startFrame: number; endFrame: number };
+
+/** Returns what is wrong with `selection` in the user's words, or null if it is valid. */
+export function validateSelection({ startMs, endMs }: Selection, lengthMs: number): string | null {
+  const isInsideSequence = startMs >= 0 && endMs <= lengthMs;
+  if (!isInsideSequence) {
+    return `Choose times between 0 and ${lengthMs / 1000} s`;
+  }
+  if (startMs >= endMs) {
+    return 'The start must come before the end';
+  }
+  if (endMs - startMs < MIN_SELECTION_MS) {
+    return `Select at least ${MIN_SELECTION_MS / 1000} s`;
+  }
+  return null;
+}
+
+/** An edge on the sequence's end or on a beat resolves to that exact frame. */
+export function resolveSelection(selection: Selection, timing: SequenceTiming): FrameRange {
+  return {
+    startFrame: resolveEdge(selection.startMs, timing),
+    endFrame: resolveEdge(selection.endMs, timing),
+  };
+}
+
+function resolveEdge(edgeMs: number, timing: SequenceTiming): number {
+  const { lengthMs, bpm } = timing;
+  if (edgeMs >= lengthMs) {
+    return getSequenceLengthFrames(timing);
+  }
+  const frame = convertMsToFrames(edgeMs);
+  if (bpm === undefined) {
+    return frame;
+  }
+  const beatFrame = convertBeatsToFrames(Math.round(convertFramesToBeats(frame, bpm)), bpm);
+  return Math.abs(beatFrame - frame) <= BEAT_TOLERANCE_FRAMES ? beatFrame : frame;
+}
