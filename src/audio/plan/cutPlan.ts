@@ -1,16 +1,15 @@
 import type { SampleMap } from '@/src/storage/records/sample';
+import type { FrameRange } from '@/src/synth/frameRange';
 import { convertMsToFrames } from '@/src/synth/musicalTime';
 
 import { addFadeIn, addFadeOut, sliceEnvelope } from './envelope';
-import type { FrameRange } from './selection';
 import { getSampleFrame, getVoiceSample, shiftVoice, type Voice, type VoicePlan } from './voice';
 
 export const CUT_FADE_FRAMES = convertMsToFrames(3);
 
 /**
  * Returns the plan of one repeat of `range`. The whole sequence keeps its tails, which ring into
- * the next repeat; a part is a plain cut. Pass every voice of a finite run of repeats through
- * `cutVoiceEnd`, with the frame at which the run ends.
+ * the next repeat; a part is a plain cut.
  */
 export function cutPlan(plan: VoicePlan, range: FrameRange, samples: SampleMap): VoicePlan {
   const { startFrame, endFrame } = range;

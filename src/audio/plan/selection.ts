@@ -1,3 +1,4 @@
+import type { FrameRange } from '@/src/synth/frameRange';
 import {
   convertBeatsToFrames,
   convertFramesToBeats,
@@ -12,9 +13,6 @@ export const MIN_SELECTION_MS = 100;
 const BEAT_TOLERANCE_FRAMES = convertMsToFrames(0.5) + 1;
 
 export type Selection = { startMs: number; endMs: number };
-
-/** `endFrame` is exclusive. */
-export type FrameRange = { startFrame: number; endFrame: number };
 
 /** Returns what is wrong with `selection` in the user's words, or null if it is valid. */
 export function validateSelection({ startMs, endMs }: Selection, lengthMs: number): string | null {

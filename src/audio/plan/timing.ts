@@ -13,6 +13,8 @@ const MAX_SWING_STEPS = 0.5;
 
 export type SequenceTiming = Pick<Sequence, 'lengthMs' | 'bpm' | 'bars'>;
 
+export type StepGrid = { grid: Grid; swing: number; bpm: number };
+
 /** Returns the exact length: from `bars` and `bpm` if the sequence has both. */
 export function getSequenceLengthFrames({ lengthMs, bpm, bars }: SequenceTiming): number {
   return bpm !== undefined && bars !== undefined
@@ -34,19 +36,24 @@ export function getEventStartFrame(
     return rawFrame;
   }
 
-  const bpm = timing.bpm ?? FALLBACK_BPM;
-  const stepsPerBeat = GRID_STEPS_PER_BEAT[grid];
-  const stepIndex = Math.round(convertFramesToBeats(rawFrame, bpm) * stepsPerBeat);
-  const stepFrame = convertBeatsToFrames(stepIndex / stepsPerBeat, bpm);
-  const swingSteps = getSwingSteps(stepIndex, grid, layer.swing ?? 0);
-  const frame = convertBeatsToFrames((stepIndex + swingSteps) / stepsPerBeat, bpm);
+  const stepGrid = { grid, swing: layer.swing ?? 0, bpm: timing.bpm ?? FALLBACK_BPM };
+  const stepIndex = findNearestStepIndex(rawFrame, stepGrid);
+  const frame = getStepFrame(stepIndex, stepGrid);
 
   // A free length can end between two steps, and its end is the next downbeat.
-  const isNearestToEnd = lengthFrames - rawFrame < Math.abs(stepFrame - rawFrame);
+  const isNearestToEnd = lengthFrames - rawFrame < Math.abs(frame - rawFrame);
   return isNearestToEnd || frame >= lengthFrames ? 0 : frame;
 }
 
-function getSwingSteps(stepIndex: number, grid: Grid, swing: number): number {
-  const isTriplet = GRID_STEPS_PER_BEAT[grid] % 3 === 0;
-  return stepIndex % 2 === 1 && !isTriplet ? swing * MAX_SWING_STEPS : 0;
+/** Swing plays no part, so changing it never moves a hit to another step. */
+export function findNearestStepIndex(frame: number, { grid, bpm }: StepGrid): number {
+  return Math.round(convertFramesToBeats(frame, bpm) * GRID_STEPS_PER_BEAT[grid]);
+}
+
+/** Returns the frame of a step with its swing, not wrapped at the loop end. */
+export function getStepFrame(stepIndex: number, { grid, swing, bpm }: StepGrid): number {
+  const stepsPerBeat = GRID_STEPS_PER_BEAT[grid];
+  const isTriplet = stepsPerBeat % 3 === 0;
+  const swingSteps = stepIndex % 2 === 1 && !isTriplet ? swing * MAX_SWING_STEPS : 0;
+  return convertBeatsToFrames((stepIndex + swingSteps) / stepsPerBeat, bpm);
 }
