@@ -1,3 +1,4 @@
+import { convertSemitonesToRatio } from '../blocks/pitch';
 import { SAMPLE_RATE_HZ } from '../stereoAudio';
 import type { ResampleSpec } from './sincTable';
 
@@ -21,7 +22,7 @@ export function createConversionSpec(sourceRateHz: number): ResampleSpec {
 
 /** Transposes as a sampler does, so a higher pitch gives a shorter sound. */
 export function createPitchSpec(semitones: number): ResampleSpec {
-  const speed = 2 ** (semitones / 12);
+  const speed = convertSemitonesToRatio(semitones);
   const measureErrorCents = (denominator: number): number =>
     Math.abs(1200 * Math.log2(Math.round(speed * denominator) / denominator / speed));
 
