@@ -1,0 +1,23 @@
+import type { BassCharacter, BassRecipe, BeatRate } from '@/src/storage/records/bassRecipe';
+import { NOTE_NAMES, noteNameSchema, type NoteName } from '@/src/storage/records/musicalKey';
+import { createBassRecipe } from '@/src/synth/bass/createBassRecipe';
+import type { Tone } from '@/src/synth/bass/patches/patch';
+import { SEMITONES_PER_OCTAVE } from '@/src/synth/blocks/pitch';
+
+export type NamedBassRecipe = { name: string; recipe: BassRecipe };
+
+type BassRow = [
+  name: string,
+  character: BassCharacter,
+  note: `${NoteName}${1 | 2}`,
+  rates: BeatRate[],
+  tone?: Partial<Tone>,
+];
+
+export function defineBasses(bpm: number, rows: BassRow[]): NamedBassRecipe[] {
+  return rows.map(([name, character, note, rates, tone]) => {
+    const pitchClass = NOTE_NAMES.indexOf(noteNameSchema.parse(note.slice(0, -1)));
+    const midiNote = SEMITONES_PER_OCTAVE * (Number(note.slice(-1)) + 1) + pitchClass;
+    return { name, recipe: createBassRecipe({ character, midiNote, bpm, rates, ...tone }) };
+  });
+}
