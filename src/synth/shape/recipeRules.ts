@@ -16,16 +16,21 @@ const FIT_BEAT_COUNTS = [0.5, 1, 2, 4, 8, 12, 16, 24, 32, 48, 64, 128, 256];
 /** A fit is offered if it changes the length by at most this factor. */
 const MAX_FIT_RATIO = 2.5;
 
+type SampleLength = Pick<Sample, 'frameCount' | 'sampleRate'>;
+
 /** A recipe with the sample that it applies to. */
 export type ShapeDraft = { source: Sample; recipe: ShapeRecipe };
 
 /** Returns the length of `sample` in frames at 44,100 Hz. */
-export function countSampleFrames(sample: Sample): number {
+export function countSampleFrames(sample: SampleLength): number {
   return countResampledFrames(sample.frameCount, createConversionSpec(sample.sampleRate));
 }
 
 /** Returns the recipe that leaves `source` as it is. */
-export function createNeutralRecipe(source: Sample, bpm: number): ShapeRecipe {
+export function createNeutralRecipe(
+  source: SampleLength & Pick<Sample, 'id'>,
+  bpm: number,
+): ShapeRecipe {
   return {
     kind: 'shape',
     sourceSampleId: source.id,
