@@ -8,6 +8,15 @@ import { buildSincTable, FRAMES_PER_PASS, type ResampleSpec, type SincTable } fr
 /** Bounds a job step to a few milliseconds on Hermes, whatever the filter's length. */
 const TAPS_PER_STEP = 65536;
 
+/** Where each output frame of a block finds its input and its taps. */
+type TapLocations = {
+  inputRange: FrameRange;
+  /** The index in `inputRange` of the first tap. */
+  startIndexes: Int32Array;
+  /** Added to an index in `inputRange`, this gives the index of its coefficient. */
+  rowOffsets: Int32Array;
+};
+
 export function* resampleAudio(input: StereoAudio, spec: ResampleSpec): Job<StereoAudio> {
   const table = yield* scaleProgress(buildSincTable(spec), 0, 0);
   const endFrame = countResampledFrames(input.left.length, spec);
@@ -43,36 +52,18 @@ function convolveBlock(
   firstFrame: number,
   frameCount: number,
 ): StereoAudio {
-  const { coefficients, phaseCount, tapCount, paddingCount, inputFrames, outputFrames } = table;
-  const { floor, round } = Math;
-
-  // A position counts phases from the start of the input.
-  const getPosition = (frame: number): number =>
-    round((((firstFrame + frame) * inputFrames) / outputFrames) * phaseCount);
-  const getInputFrame = (frame: number): number => floor(getPosition(frame) / phaseCount);
-  const getCoefficientIndex = (frame: number, passInputFrame: number): number => {
-    const position = getPosition(frame);
-    const phase = position % phaseCount;
-    const delayFrames = (position - phase) / phaseCount - passInputFrame;
-    return phase * (paddingCount + tapCount) + paddingCount - delayFrames;
-  };
-
+  const { coefficients, tapCount } = table;
   const paddedFrameCount = Math.ceil(frameCount / FRAMES_PER_PASS) * FRAMES_PER_PASS;
+  const { inputRange, startIndexes, rowOffsets } = locateTaps(table, firstFrame, paddedFrameCount);
+  const { left, right } = copyRange(input, inputRange);
   const output = createStereoAudio(paddedFrameCount);
-  const firstInputFrame = getInputFrame(0);
-  const { left, right } = copyRange(input, {
-    startFrame: firstInputFrame + 1 - tapCount / 2,
-    endFrame: getInputFrame(paddedFrameCount) + 1 + tapCount / 2,
-  });
 
   for (let frame = 0; frame < paddedFrameCount; frame += FRAMES_PER_PASS) {
-    const inputFrame = getInputFrame(frame);
-    const startIndex = inputFrame - firstInputFrame;
-    const endIndex = getInputFrame(frame + 3) - firstInputFrame + tapCount;
-    const row0 = getCoefficientIndex(frame, inputFrame) - startIndex;
-    const row1 = getCoefficientIndex(frame + 1, inputFrame) - startIndex;
-    const row2 = getCoefficientIndex(frame + 2, inputFrame) - startIndex;
-    const row3 = getCoefficientIndex(frame + 3, inputFrame) - startIndex;
+    const endIndex = startIndexes[frame + 3] + tapCount;
+    const row0 = rowOffsets[frame];
+    const row1 = rowOffsets[frame + 1];
+    const row2 = rowOffsets[frame + 2];
+    const row3 = rowOffsets[frame + 3];
     let left0 = 0;
     let left1 = 0;
     let left2 = 0;
@@ -81,7 +72,7 @@ function convolveBlock(
     let right1 = 0;
     let right2 = 0;
     let right3 = 0;
-    for (let index = startIndex; index < endIndex; index += 1) {
+    for (let index = startIndexes[frame]; index < endIndex; index += 1) {
       const leftValue = left[index];
       const rightValue = right[index];
       const tap0 = coefficients[row0 + index];
@@ -107,4 +98,27 @@ function convolveBlock(
     output.right[frame + 3] = right3;
   }
   return viewRange(output, { startFrame: 0, endFrame: frameCount });
+}
+
+function locateTaps(table: SincTable, firstFrame: number, frameCount: number): TapLocations {
+  const { phaseCount, tapCount, paddingCount, inputFrames, outputFrames } = table;
+  const { floor, round } = Math;
+  // A position counts phases from the start of the input.
+  const positionsPerFrame = (phaseCount * inputFrames) / outputFrames;
+  const firstInputFrame = floor(round(firstFrame * positionsPerFrame) / phaseCount);
+  const startIndexes = new Int32Array(frameCount);
+  const rowOffsets = new Int32Array(frameCount);
+
+  for (let frame = 0; frame < frameCount; frame += 1) {
+    const position = round((firstFrame + frame) * positionsPerFrame);
+    const inputFrame = floor(position / phaseCount);
+    const phase = position - inputFrame * phaseCount;
+    const startIndex = inputFrame - firstInputFrame;
+    startIndexes[frame] = startIndex;
+    rowOffsets[frame] = phase * (paddingCount + tapCount) + paddingCount - startIndex;
+  }
+
+  const startFrame = firstInputFrame + 1 - tapCount / 2;
+  const endFrame = startFrame + startIndexes[frameCount - 1] + tapCount;
+  return { inputRange: { startFrame, endFrame }, startIndexes, rowOffsets };
 }
