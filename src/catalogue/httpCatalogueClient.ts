@@ -5,7 +5,7 @@ import { z } from 'zod';
 import type { FileStore } from '@/src/storage/fileStore';
 import { throwIfCancelled, UserFacingError } from '@/src/utils/errors';
 
-import { BYTES_PER_MB, STORE_PACK_LIMITS } from './archiveLimits';
+import { BYTES_PER_MB, findZipSizeViolation, STORE_PACK_LIMITS } from './archive/archiveLimits';
 import {
   createStoreUnavailableError,
   type CatalogueClient,
@@ -63,8 +63,9 @@ export function createHttpCatalogueClient({
     }, timeoutMs);
 
     function handleProgress(receivedBytes: number, totalBytes: number | null): void {
-      if (Math.max(receivedBytes, totalBytes ?? 0) > STORE_PACK_LIMITS.maxZippedBytes) {
-        failureDetail = `The pack is over ${STORE_PACK_LIMITS.maxZippedBytes / BYTES_PER_MB} MB.`;
+      const violation = findZipSizeViolation(totalBytes ?? receivedBytes, STORE_PACK_LIMITS);
+      if (violation) {
+        failureDetail = violation;
         abortRequest();
         return;
       }
@@ -82,7 +83,9 @@ export function createHttpCatalogueClient({
       onProgress(1);
     } catch (error) {
       throwIfCancelled(signal);
-      throw new UserFacingError('Download failed', { detail: failureDetail, cause: error });
+      throw error instanceof UserFacingError
+        ? error
+        : new UserFacingError('Download failed', { detail: failureDetail, cause: error });
     } finally {
       restartStallTimer.cancel();
       signal?.removeEventListener('abort', abortRequest);

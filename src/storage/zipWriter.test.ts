@@ -56,7 +56,10 @@ test('closes the file when the disk fills', async () => {
   const files = createMemoryFileStore();
   files.injectFault('diskFull', 2);
 
-  await assert.rejects(writeZip(files, 'out.zip', [buildTextSource('a.txt', 'text')]), /ENOSPC/);
+  await assert.rejects(
+    writeZip(files, 'out.zip', [buildTextSource('a.txt', 'text')]),
+    /Not enough storage/,
+  );
 
   assert.equal(files.status.openHandleCount, 0);
 });

@@ -1,0 +1,27 @@
+import type { FileStore } from '@/src/storage/fileStore';
+import type { RecordRepository } from '@/src/storage/recordRepository';
+import type { Pack } from '@/src/storage/records/pack';
+import type { Sample } from '@/src/storage/records/sample';
+import type { Sequence } from '@/src/storage/records/sequence';
+import { collectLayerSampleIds, collectPackSampleIds } from '@/src/storage/sampleReferences';
+
+export type LibraryRecords = { samples: Sample[]; packs: Pack[]; sequences: Sequence[] };
+
+export type LibraryStorage = {
+  files: FileStore;
+  repositories: {
+    samples: RecordRepository<Sample>;
+    packs: RecordRepository<Pack>;
+    sequences: RecordRepository<Sequence>;
+  };
+};
+
+export function collectUsedSampleIds({
+  packs,
+  sequences,
+}: Omit<LibraryRecords, 'samples'>): Set<string> {
+  return new Set([
+    ...packs.flatMap((pack) => [...collectPackSampleIds(pack)]),
+    ...collectLayerSampleIds(sequences.flatMap((sequence) => sequence.layers)),
+  ]);
+}
