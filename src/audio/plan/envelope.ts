@@ -7,6 +7,13 @@ export type GainPoint = { frame: number; gain: number };
  */
 export type Envelope = readonly GainPoint[];
 
+/** Steady gains are whole steps of 1/4096, which the mixer applies to both channels at once. */
+export const GAIN_STEP_COUNT = 4096;
+
+export function roundGain(gain: number): number {
+  return Math.round(gain * GAIN_STEP_COUNT) / GAIN_STEP_COUNT;
+}
+
 /** Returns the index of the last point at or before `frame`. */
 export function findPointIndex(envelope: Envelope, frame: number): number {
   let lowIndex = 0;
@@ -68,7 +75,7 @@ export function sliceEnvelope(envelope: Envelope, startFrame: number, endFrame: 
   return points;
 }
 
-/** The product is exact at every point of either envelope, and linear between those points. */
+/** The product is taken at every point of either envelope, and linear between those points. */
 export function multiplyEnvelopes(first: Envelope, second: Envelope): Envelope {
   const points: GainPoint[] = [];
   let firstIndex = 0;
@@ -77,7 +84,7 @@ export function multiplyEnvelopes(first: Envelope, second: Envelope): Envelope {
     const firstFrame = firstIndex < first.length ? first[firstIndex].frame : Infinity;
     const secondFrame = secondIndex < second.length ? second[secondIndex].frame : Infinity;
     const frame = Math.min(firstFrame, secondFrame);
-    points.push({ frame, gain: getGainAt(first, frame) * getGainAt(second, frame) });
+    points.push({ frame, gain: roundGain(getGainAt(first, frame) * getGainAt(second, frame)) });
     firstIndex += firstFrame === frame ? 1 : 0;
     secondIndex += secondFrame === frame ? 1 : 0;
   }
