@@ -1,5 +1,6 @@
 import type { Job } from '@/src/utils/job';
 
+import { forEachBlock } from '../frameRange';
 import type { StereoAudio } from '../stereoAudio';
 
 /** A few milliseconds of the slowest block on Hermes. */
@@ -24,11 +25,8 @@ export function createStereoProcessor(createProcessor: () => ChannelProcessor): 
   };
 }
 
-export function* processInSlices(audio: StereoAudio, processRange: StereoProcessor): Job<void> {
-  const frameCount = audio.left.length;
-  for (let startFrame = 0; startFrame < frameCount; startFrame += FRAMES_PER_SLICE) {
-    const endFrame = Math.min(frameCount, startFrame + FRAMES_PER_SLICE);
-    processRange(audio, startFrame, endFrame);
-    yield endFrame / frameCount;
-  }
+export function processInSlices(audio: StereoAudio, processRange: StereoProcessor): Job<void> {
+  return forEachBlock(audio.left.length, FRAMES_PER_SLICE, ({ startFrame, endFrame }) =>
+    processRange(audio, startFrame, endFrame),
+  );
 }

@@ -1,11 +1,11 @@
-import { SAMPLE_RATE_HZ } from '../stereoAudio';
+import { SAMPLE_RATE_HZ, type StereoAudio } from '../stereoAudio';
 import { createBiquadFilter } from './biquadFilter';
 import { convertDbToGain } from './decibels';
 import { addScaled } from './gain';
 import type { StereoProcessor } from './processor';
 import { convertCutoffToCoefficient } from './smoothing';
 
-/** Primes, so that echoes rarely coincide. The line count must be a power of two. */
+/** Primes, so that echoes rarely coincide. */
 const LINE_FRAME_COUNTS = [1123, 1361, 1583, 1867, 2129, 2411, 2749, 3089];
 const DIFFUSER_FRAME_COUNTS = [149, 211, 409, 563];
 const DIFFUSER_GAIN = 0.68;
@@ -47,11 +47,8 @@ export function createReverb(options: ReverbOptions): StereoProcessor {
     diffusers.forEach((diffuser) => applyDiffuser(diffuser, input));
 
     const outputs = scratchBuffers.map((buffer) => buffer.subarray(0, input.length));
-    lines.forEach((line, lineIndex) => {
-      readDamped(line, outputs[lineIndex], damping);
-      addScaled(lineIndex % 2 === 0 ? left : right, outputs[lineIndex], wetGain);
-    });
-    applyHadamardMatrix(outputs);
+    lines.forEach((line, lineIndex) => readDamped(line, outputs[lineIndex], damping));
+    mixLineOutputs(outputs, { left, right }, wetGain);
     lines.forEach((line, lineIndex) => {
       const feedbackGain = lineGain * convertDbToGain(decayDbPerFrame * line.values.length);
       // Without the rotation the matrix is symmetric, which correlates the two channels.
@@ -113,22 +110,31 @@ function writeFeedback(
   line.index = index;
 }
 
-/** Mixes every block into every other, with a gain of the square root of their count. */
-function applyHadamardMatrix(blocks: Float32Array[]): void {
-  for (let stride = 1; stride < blocks.length; stride *= 2) {
-    for (let index = 0; index < blocks.length; index += 1) {
-      if ((index & stride) === 0) {
-        applyButterfly(blocks[index], blocks[index + stride]);
-      }
-    }
-  }
-}
-
-function applyButterfly(first: Float32Array, second: Float32Array): void {
-  for (let frame = 0, frameCount = first.length; frame < frameCount; frame += 1) {
-    const firstValue = first[frame];
-    const secondValue = second[frame];
-    first[frame] = firstValue + secondValue;
-    second[frame] = firstValue - secondValue;
+/**
+ * Adds the eight line outputs to `audio`, and replaces them with their Hadamard transform. It is
+ * unrolled because array accesses dominate on Hermes.
+ */
+function mixLineOutputs(outputs: Float32Array[], audio: StereoAudio, wetGain: number): void {
+  const [lineA, lineB, lineC, lineD, lineE, lineF, lineG, lineH] = outputs;
+  const { left, right } = audio;
+  for (let frame = 0, frameCount = left.length; frame < frameCount; frame += 1) {
+    const a = lineA[frame];
+    const b = lineB[frame];
+    const c = lineC[frame];
+    const d = lineD[frame];
+    const e = lineE[frame];
+    const f = lineF[frame];
+    const g = lineG[frame];
+    const h = lineH[frame];
+    left[frame] += wetGain * (a + c + e + g);
+    right[frame] += wetGain * (b + d + f + h);
+    lineA[frame] = a + b + c + d + e + f + g + h;
+    lineB[frame] = a - b + c - d + e - f + g - h;
+    lineC[frame] = a + b - c - d + e + f - g - h;
+    lineD[frame] = a - b - c + d + e - f - g + h;
+    lineE[frame] = a + b + c + d - e - f - g - h;
+    lineF[frame] = a - b + c - d - e + f - g + h;
+    lineG[frame] = a + b - c - d - e - f + g + h;
+    lineH[frame] = a - b - c + d - e + f + g - h;
   }
 }
