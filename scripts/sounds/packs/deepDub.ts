@@ -1,0 +1,77 @@
+import type { PackRecipe } from '../packRecipe';
+
+export const DEEP_DUB_PACK: PackRecipe = {
+  name: 'Deep Dub',
+  key: { root: 'D', scale: 'minor' },
+  bpm: 140,
+  bassChoke: 'A',
+  pads: [
+    { sound: 'Cellar Beat', label: 'Beat' },
+    { sound: 'Cellar Skank', label: 'Skank' },
+    { sound: 'Low End Pressure', label: 'Pressure' },
+    { sound: 'Dub Siren', label: 'Siren', gain: 0.18 },
+    { sound: 'Low Tide' },
+    { sound: 'Cellar Wub' },
+    { sound: 'Fog Bank' },
+    { sound: 'Mumbler' },
+    { sound: 'Bubbler' },
+    { sound: 'Echo Chord', label: 'Chord' },
+    { sound: 'Dub Knock', label: 'Knock' },
+    { sound: 'Abyss Sub', label: 'Sub' },
+    { sound: 'Cellar Kick', label: 'Kick' },
+    { sound: 'Spring Snare', label: 'Snare' },
+    { sound: 'Drip Hat', label: 'Hat' },
+    { sound: 'Steam Open Hat', label: 'Open Hat' },
+  ],
+  demo: {
+    bars: 8,
+    layers: [
+      {
+        name: 'Drums',
+        grid: '1/16',
+        swing: 0.3,
+        tracks: {
+          Kick: 'x............... x..o..........o.',
+          Snare: '........x....... ........x....... ........x....... ........x....g..',
+        },
+      },
+      {
+        name: 'Hats',
+        grid: '1/16',
+        swing: 0.3,
+        tracks: {
+          Hat: '..x..ox...x..gxo ..x..ox...xg.o..',
+          'Open Hat': '................ ..............o.',
+        },
+      },
+      {
+        name: 'Bass',
+        grid: '1/4',
+        tracks: {
+          'Low Tide': 'x--- .... x--- .... .... .... x--- ....',
+          'Cellar Wub': '.... x--- .... .... .... x--- .... ....',
+          'Fog Bank': '.... .... .... .... x--- .... .... ....',
+          Mumbler: '.... .... .... x-.. .... .... .... ....',
+          Bubbler: '.... .... .... ..x- .... .... .... ....',
+          Sub: '.... .... .... .... .... .... .... x--.',
+        },
+      },
+      {
+        name: 'Chords',
+        grid: '1/4',
+        tracks: {
+          Chord: '.x.. ...o .x.. .... .... .... .... ....',
+          Skank: '.... .... .... .... x--- ---- ---- ....',
+        },
+      },
+      {
+        name: 'Voice and FX',
+        grid: '1/4',
+        tracks: {
+          Siren: '.... .... .... .o.. .... .... .... ....',
+          Pressure: '.... .... .... .... .... .... .... .x..',
+        },
+      },
+    ],
+  },
+};

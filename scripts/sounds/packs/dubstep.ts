@@ -1,0 +1,69 @@
+import type { PackRecipe } from '../packRecipe';
+
+export const DUBSTEP_PACK: PackRecipe = {
+  name: 'Dubstep Forge',
+  key: { root: 'F', scale: 'minor' },
+  bpm: 140,
+  bassChoke: 'self',
+  pads: [
+    { sound: 'Forge Beat', label: 'Beat' },
+    { sound: 'Ember Arp', label: 'Arp' },
+    { sound: 'Bring the Bass', label: 'Bring It' },
+    { sound: 'Forge Impact', label: 'Impact' },
+    { sound: 'Big Wub' },
+    { sound: 'Grizzly' },
+    { sound: 'Yoi Yoi' },
+    { sound: 'Banshee' },
+    { sound: 'Triple Jaw' },
+    { sound: 'Rivet Gun' },
+    { sound: 'Sledge Stab', label: 'Stab' },
+    { sound: 'Bedrock Sub', label: 'Sub' },
+    { sound: 'Anvil Kick', label: 'Kick' },
+    { sound: 'Hammer Snare', label: 'Snare' },
+    { sound: 'Spark Hat', label: 'Hat' },
+    { sound: 'Spark Open Hat', label: 'Open Hat' },
+  ],
+  demo: {
+    bars: 8,
+    layers: [
+      {
+        name: 'Drums',
+        grid: '1/16',
+        tracks: {
+          Kick: 'x............... x.....x.......o. x............... x..o..x.........',
+          Snare: '........x.......',
+        },
+      },
+      {
+        name: 'Hats',
+        grid: '1/16',
+        tracks: {
+          Hat: '..o.x.og..x.x..g ..o.x..g..xgx.og',
+          'Open Hat': '..............o. ................',
+        },
+      },
+      {
+        name: 'Bass',
+        grid: '1/4',
+        tracks: {
+          'Big Wub': '.x-- .... .x.. .... .x-- .... .... ....',
+          Grizzly: '.... x-.. .... x-.. .... .... x--- ....',
+          'Yoi Yoi': '.... .... ..x- .... .... x-.. .... ....',
+          Banshee: '.... .... .... ..x. .... ..x- .... ....',
+          'Triple Jaw': '.... ..x- .... .... .... .... .... x...',
+          'Rivet Gun': '.... .... .... ...x .... .... .... .x..',
+          Stab: 'x... .... x... .... x... .... .... ....',
+        },
+      },
+      { name: 'Arp', grid: '1/4', tracks: { Arp: '.... .... .... .... o--- ---- ---- --..' } },
+      {
+        name: 'Voice and FX',
+        grid: '1/4',
+        tracks: {
+          Impact: 'o... .... .... .... .... .... .... ....',
+          'Bring It': '.... .... .... .... .... .... .... ..x.',
+        },
+      },
+    ],
+  },
+};

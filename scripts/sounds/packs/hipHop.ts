@@ -1,0 +1,76 @@
+import type { PackRecipe } from '../packRecipe';
+
+export const HIP_HOP_PACK: PackRecipe = {
+  name: 'Hip-Hop Crates',
+  key: { root: 'A', scale: 'minor' },
+  bpm: 90,
+  bassChoke: 'A',
+  pads: [
+    { sound: 'Crate Break', label: 'Break' },
+    { sound: 'Lounge Chords', label: 'Chords' },
+    { sound: 'Check the Beat', label: 'Check It' },
+    { sound: 'Baby Scratch', label: 'Scratch' },
+    { sound: 'Slow Smoke', label: 'Lowrider' },
+    { sound: 'Trunk 808', label: '808 A' },
+    { sound: 'Round 808', label: '808 F' },
+    { sound: 'Grit 808', label: '808 E' },
+    { sound: 'Lounge Keys', label: 'Keys' },
+    { sound: 'Horn Stab', label: 'Horns' },
+    { sound: 'Low Yeah', label: 'Yeah' },
+    { sound: 'Thumb Bass', label: 'Thumb' },
+    { sound: 'Crate Kick', label: 'Kick' },
+    { sound: 'Crate Snare', label: 'Snare' },
+    { sound: 'Crate Hat', label: 'Hat' },
+    { sound: 'Crate Open Hat', label: 'Open Hat' },
+  ],
+  demo: {
+    bars: 4,
+    layers: [
+      {
+        name: 'Drums',
+        grid: '1/16',
+        swing: 0.32,
+        tracks: {
+          Kick: 'x......o..x..... x.o....ox.x..o..',
+          Snare: '....x.......x..g ....x....g..x...',
+        },
+      },
+      {
+        name: 'Hats',
+        grid: '1/16',
+        swing: 0.32,
+        tracks: {
+          Hat: 'o.x.o.xgo.x.o.x. o.x.o.xgo.x.o...',
+          'Open Hat': '................ ..............o.',
+        },
+      },
+      {
+        name: 'Bass',
+        grid: '1/8',
+        tracks: {
+          '808 A': 'x....x.. ........ x....... ........',
+          '808 F': '........ x.......',
+          '808 E': '........ ....x...',
+          Lowrider: '........ ........ ....x--- ........',
+        },
+      },
+      {
+        name: 'Keys',
+        grid: '1/8',
+        tracks: {
+          Chords: 'x------- --------',
+          Horns: 'o....... ........ o..o.... ........',
+        },
+      },
+      {
+        name: 'Voice and FX',
+        grid: '1/8',
+        tracks: {
+          Yeah: '...o.... ........ ........ ........',
+          Scratch: '........ ......o. ........ ........',
+          'Check It': '........ ........ ........ .....o..',
+        },
+      },
+    ],
+  },
+};

@@ -1,0 +1,67 @@
+import type { PackRecipe } from '../packRecipe';
+
+export const MELODIC_DUBSTEP_PACK: PackRecipe = {
+  name: 'Melodic Skies',
+  key: { root: 'G', scale: 'minor' },
+  bpm: 150,
+  bassChoke: 'A',
+  pads: [
+    { sound: 'Arena Beat', label: 'Beat' },
+    { sound: 'Aurora Chords', label: 'Chords' },
+    { sound: 'Hold the Light', label: 'The Light' },
+    { sound: 'Alarm Riser', label: 'Riser' },
+    { sound: 'Skyline' },
+    { sound: 'Daybreak' },
+    { sound: 'Updraft' },
+    { sound: 'Starfall' },
+    { sound: 'Lionheart' },
+    { sound: 'Sky Chop', gain: 0.22 },
+    { sound: 'Flare Stab', label: 'Stab' },
+    { sound: 'Horizon Sub', label: 'Sub' },
+    { sound: 'Arena Kick', label: 'Kick' },
+    { sound: 'Canyon Snare', label: 'Snare' },
+    { sound: 'Glass Hat', label: 'Hat' },
+    { sound: 'Steam Open Hat', label: 'Open Hat' },
+  ],
+  demo: {
+    bars: 8,
+    layers: [
+      {
+        name: 'Drums',
+        grid: '1/16',
+        tracks: {
+          Kick: 'x.....o......... x..o..x.........',
+          Snare: '........x....... ........x....... ........x....... ........x.....go',
+        },
+      },
+      {
+        name: 'Hats',
+        grid: '1/16',
+        tracks: {
+          Hat: '..xg..x...xg..xo',
+          'Open Hat': '....o.......o...',
+        },
+      },
+      {
+        name: 'Bass',
+        grid: '1/4',
+        tracks: {
+          Skyline: 'x--- .... .... .... x-.. .... .... ....',
+          Daybreak: '.... x--- .... .... .... x--- .... ....',
+          Updraft: '.... .... x--- .... .... .... x--- ....',
+          Starfall: '.... .... .... x--- .... .... .... x...',
+          Lionheart: '.... .... .... .... ..x- .... .... ....',
+        },
+      },
+      { name: 'Chords', grid: '1/4', tracks: { Chords: 'o--- ---- ---- ----' } },
+      {
+        name: 'Voices',
+        grid: '1/4',
+        tracks: {
+          'Sky Chop': '.x.. .o.. .... .... .x.. .o.. .... ....',
+          'The Light': '.... .... .... .... .... .... .... .x..',
+        },
+      },
+    ],
+  },
+};

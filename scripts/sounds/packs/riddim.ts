@@ -1,0 +1,63 @@
+import type { PackRecipe } from '../packRecipe';
+
+export const RIDDIM_PACK: PackRecipe = {
+  name: 'Riddim Yard',
+  key: { root: 'E', scale: 'phrygian' },
+  bpm: 150,
+  bassChoke: 'A',
+  pads: [
+    { sound: 'Stomp Beat', label: 'Beat' },
+    { sound: 'Crypt Bells', label: 'Bells' },
+    { sound: 'Heads Down' },
+    { sound: 'Air Horn', gain: 0.2 },
+    { sound: 'Stomper' },
+    { sound: 'Swamp Hop' },
+    { sound: 'Tin Teeth' },
+    { sound: 'Ray Gun' },
+    { sound: 'Goblin' },
+    { sound: 'Hornet' },
+    { sound: 'Piston Stab', label: 'Stab' },
+    { sound: 'Gravel Sub', label: 'Sub' },
+    { sound: 'Stomp Kick', label: 'Kick' },
+    { sound: 'Pan Snare', label: 'Snare' },
+    { sound: 'Tin Hat', label: 'Hat' },
+    { sound: 'Yard Clap', label: 'Clap', gain: 0.28 },
+  ],
+  demo: {
+    bars: 8,
+    layers: [
+      {
+        name: 'Drums',
+        grid: '1/8T',
+        tracks: {
+          Kick: 'x.....o..... x.....o..... x.....o..... x.....o....o',
+          Snare: '......x.....',
+          Clap: '......g..... ......g..... ......g..... ......g..oo.',
+        },
+      },
+      { name: 'Hats', grid: '1/8T', tracks: { Hat: '..ox.o..ox.o ..ox.o..oxoo' } },
+      {
+        name: 'Bass',
+        grid: '1/4',
+        tracks: {
+          Stomper: '.x-- x-.. x--- .... .x-- .... x-.. ....',
+          'Swamp Hop': '.... ..x- .... .... .... x-.. .... ....',
+          'Tin Teeth': '.... .... .... x-.. .... .... .... x...',
+          'Ray Gun': '.... .... .... .... .... ..x- .... ....',
+          Goblin: '.... .... .... ..x- .... .... ..x- ....',
+          Hornet: '.... .... .... .... .... .... .... .x..',
+          Stab: 'x... .... .... .... x... .... .... ....',
+        },
+      },
+      { name: 'Bells', grid: '1/4', tracks: { Bells: '.... .... .... .... o--- ---- ---- --..' } },
+      {
+        name: 'Voice and FX',
+        grid: '1/4',
+        tracks: {
+          'Air Horn': 'o... .... .... .... .... .... .... ....',
+          'Heads Down': '.... .... .... .... .... .... .... ..x.',
+        },
+      },
+    ],
+  },
+};

@@ -1,0 +1,76 @@
+import type { PackRecipe } from '../packRecipe';
+
+export const TRIP_HOP_PACK: PackRecipe = {
+  name: 'Trip-Hop Noir',
+  key: { root: 'C', scale: 'minor' },
+  bpm: 84,
+  bassChoke: 'A',
+  pads: [
+    { sound: 'Attic Break', label: 'Break' },
+    { sound: 'Noir Strings', label: 'Strings' },
+    { sound: 'After Dark' },
+    { sound: 'Cavern Impact', label: 'Impact' },
+    { sound: 'Slow Smoke' },
+    { sound: 'Velvet Bass', label: 'Bass C' },
+    { sound: 'Felt Bass', label: 'Bass G#' },
+    { sound: 'Wire Bass', label: 'Bass G' },
+    { sound: 'Spy Guitar', label: 'Guitar' },
+    { sound: 'Dulcimer' },
+    { sound: 'Ghost Ooh', label: 'Ooh', gain: 0.2 },
+    { sound: 'Smoke Ride', label: 'Ride' },
+    { sound: 'Attic Kick', label: 'Kick' },
+    { sound: 'Attic Snare', label: 'Snare' },
+    { sound: 'Attic Hat', label: 'Hat' },
+    { sound: 'Brush Snare', label: 'Brush', gain: 0.24 },
+  ],
+  demo: {
+    bars: 4,
+    layers: [
+      {
+        name: 'Drums',
+        grid: '1/16',
+        swing: 0.24,
+        tracks: {
+          Kick: 'x.o.......x..... x.o.....x.o.....',
+          Snare: '....x.......x...',
+          Brush: '.......o.g.....g',
+        },
+      },
+      {
+        name: 'Hats',
+        grid: '1/16',
+        swing: 0.24,
+        tracks: {
+          Hat: 'o.x.o.x.o.x.o.xg',
+          Ride: '................ ................ ..o...o...o...o. ..o...o...o...o.',
+        },
+      },
+      {
+        name: 'Bass',
+        grid: '1/8',
+        tracks: {
+          'Bass C': 'x....x.. ........ x....... ........',
+          'Bass G#': '........ x.......',
+          'Bass G': '........ ....x...',
+          'Slow Smoke': '........ ........ ....x--- ........',
+        },
+      },
+      {
+        name: 'Strings',
+        grid: '1/8',
+        tracks: {
+          Strings: 'x------- --------',
+          Guitar: '...o.... ........ ........ ........',
+        },
+      },
+      {
+        name: 'Voices',
+        grid: '1/8',
+        tracks: {
+          Ooh: '........ ........ .o...... ........',
+          'After Dark': '........ ........ ........ .....o..',
+        },
+      },
+    ],
+  },
+};
