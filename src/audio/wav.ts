@@ -11,8 +11,11 @@ const CHUNK_HEADER_BYTES = 8;
 const FORMAT_CHUNK_BYTES = 16;
 const PCM_FORMAT_TAG = 1;
 
-/** Returns the header of a 44,100 Hz 16-bit stereo WAV file with `frameCount` frames. */
-export function createWavHeader(frameCount: number): Uint8Array<ArrayBuffer> {
+/** Returns the header of a 16-bit stereo WAV file with `frameCount` frames. */
+export function createWavHeader(
+  frameCount: number,
+  sampleRate = SAMPLE_RATE_HZ,
+): Uint8Array<ArrayBuffer> {
   const dataByteCount = frameCount * BYTES_PER_FRAME;
   const header = new Uint8Array(WAV_HEADER_BYTES);
   const view = new DataView(header.buffer);
@@ -24,8 +27,8 @@ export function createWavHeader(frameCount: number): Uint8Array<ArrayBuffer> {
   view.setUint32(16, FORMAT_CHUNK_BYTES, true);
   view.setUint16(20, PCM_FORMAT_TAG, true);
   view.setUint16(22, CHANNEL_COUNT, true);
-  view.setUint32(24, SAMPLE_RATE_HZ, true);
-  view.setUint32(28, SAMPLE_RATE_HZ * BYTES_PER_FRAME, true);
+  view.setUint32(24, sampleRate, true);
+  view.setUint32(28, sampleRate * BYTES_PER_FRAME, true);
   view.setUint16(32, BYTES_PER_FRAME, true);
   view.setUint16(34, BIT_DEPTH, true);
   header.set(encoder.encode('data'), 36);

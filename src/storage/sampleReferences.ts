@@ -17,10 +17,11 @@ export function collectLayerSampleIds(layers: readonly Layer[]): Set<string> {
   return sampleIds;
 }
 
-/** Includes the samples of the pack's demo. */
+/** Includes the samples of the pack's demo, and a store pack's samples that are on no pad. */
 export function collectPackSampleIds(pack: Pack): Set<string> {
   return new Set([
     ...collectPadSampleIds(pack.pads),
     ...collectLayerSampleIds(pack.demo?.layers ?? []),
+    ...(pack.storeSampleIds ?? []),
   ]);
 }

@@ -1,6 +1,7 @@
 import { posix } from 'node:path';
 
 import { fetchToFile } from '@/dev/services/fetchToFile';
+import { requireDeviceFileName } from '@/dev/services/requireDeviceFileName';
 import type { FileStore } from '@/src/storage/fileStore';
 import { createWriteError } from '@/src/storage/freeSpace';
 import { createArrayReader } from '@/src/storage/sampleFiles';
@@ -57,9 +58,7 @@ export function createMemoryFileStore(disk = createMemoryDisk()) {
   }
 
   function requireWritablePath(path: string) {
-    if (/[[\]|]/.test(path) || Buffer.byteLength(posix.basename(path)) > 255) {
-      throw new Error(`Illegal file name: ${path}`);
-    }
+    requireDeviceFileName(path);
     requireDirectory(posix.dirname(path));
   }
 

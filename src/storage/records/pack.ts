@@ -58,6 +58,8 @@ export const packSchema = z.object({
   demo: demoSchema.optional(),
   /** The installed catalogue version of a store pack. */
   storeVersion: z.int().positive().optional(),
+  /** Every sample of the installed version of a store pack, on a pad or not. */
+  storeSampleIds: z.array(idSchema).optional(),
   credit: z.string().optional(),
   licence: z.string().optional(),
 });

@@ -1,5 +1,7 @@
 import { z } from 'zod';
 
+import { GRIDS } from '@/constants/grids';
+
 import {
   bpmSchema,
   fractionSchema,
@@ -9,8 +11,7 @@ import {
   timestampSchema,
 } from './fields';
 
-/** Note values for quantising and rolls, slowest first. `T` marks a triplet. */
-export const GRIDS = ['1/4', '1/8', '1/8T', '1/16', '1/16T', '1/32'] as const;
+export { GRIDS };
 
 /** `self` chokes the same sample on the same pad; the four groups are shared by all packs. */
 export const CHOKES = ['self', 'A', 'B', 'C', 'D'] as const;
