@@ -1,0 +1,5 @@
+/** Adds an alpha channel to a `#RRGGBB` colour. */
+export function applyOpacity(hexColor: string, opacity: number): string {
+  const alpha = Math.round(opacity * 255);
+  return hexColor + alpha.toString(16).padStart(2, '0');
+}
