@@ -53,7 +53,8 @@ test('transient markers are the start and the strongest hits, in time order', ()
     { frame: 20000, strength: 0.2 },
     { frame: 30000, strength: 0.9 },
   ];
-  assert.deepEqual(createTransientMarkers(transients, FRAME_COUNT, 4), [0, 10000, 20000, 30000]);
+  const expected = [10000, 20000, 30000].map((frame) => frame - CUT_FADE_IN_FRAMES);
+  assert.deepEqual(createTransientMarkers(transients, FRAME_COUNT, 4), [0, ...expected]);
 });
 
 test('a marker stays a minimum slice away from its neighbours and from the end', () => {

@@ -21,7 +21,7 @@ const HIGH_CROSSOVER_HZ = 2500;
 
 /** A band counts only where its level grows by at least this factor. */
 const MIN_RISE_RATIO = 1.3;
-const MIN_STRENGTH_FRACTION = 0.03;
+const MIN_STRENGTH_FRACTION = 0.012;
 
 /** The resolution and the window length of the search for the exact frame of an attack. */
 const ATTACK_STEP_FRAMES = 4;

@@ -16,6 +16,9 @@ const FIT_BEAT_COUNTS = [0.5, 1, 2, 4, 8, 12, 16, 24, 32, 48, 64, 128, 256];
 /** A fit is offered if it changes the length by at most this factor. */
 const MAX_FIT_RATIO = 2.5;
 
+/** In beats. It absorbs frame rounding, so that a loop of whole beats stays exact. */
+const WHOLE_BEAT_TOLERANCE = 0.02;
+
 type SampleLength = Pick<Sample, 'frameCount' | 'sampleRate'>;
 
 /** A recipe with the sample that it applies to. */
@@ -52,7 +55,7 @@ export function isNeutralDraft({ source, recipe }: ShapeDraft): boolean {
 }
 
 /** Returns how `sample` was shaped, or null if it was not or its source is gone. */
-export function findShapeOrigin(sample: Sample, samples: SampleMap): ShapeDraft | null {
+function findShapeOrigin(sample: Sample, samples: SampleMap): ShapeDraft | null {
   const { recipe } = sample;
   if (recipe?.kind !== 'shape') {
     return null;
@@ -68,6 +71,23 @@ export function createInitialDraft(sample: Sample, samples: SampleMap, bpm: numb
   const recipe = createNeutralRecipe(sample, bpm);
   const endFrame = Math.min(recipe.endFrame, MAX_IN_MEMORY_FRAMES);
   return findShapeOrigin(sample, samples) ?? { source: sample, recipe: { ...recipe, endFrame } };
+}
+
+/** Stretches `sample` to `bpm`. A fitted sample starts again from its source, to lose no quality. */
+export function createFitDraft(
+  sample: Sample & { bpm: number },
+  samples: SampleMap,
+  bpm: number,
+): ShapeDraft {
+  const origin = findShapeOrigin(sample, samples);
+  if (origin && origin.recipe.fitBeatCount !== null) {
+    return { ...origin, recipe: { ...origin.recipe, bpm } };
+  }
+  const beatCount = convertFramesToBeats(countSampleFrames(sample), sample.bpm);
+  const wholeBeatCount = Math.max(1, Math.round(beatCount));
+  const isWhole = Math.abs(beatCount - wholeBeatCount) < WHOLE_BEAT_TOLERANCE;
+  const fitBeatCount = isWhole ? wholeBeatCount : beatCount;
+  return { source: sample, recipe: { ...createNeutralRecipe(sample, bpm), fitBeatCount } };
 }
 
 /** Returns the lengths in beats to offer for a fit, ascending. It is never empty. */
