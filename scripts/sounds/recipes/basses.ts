@@ -6,7 +6,7 @@ const DUBSTEP_BASSES = defineBasses(140, [
 ]);
 
 const DEEP_DUB_BASSES = defineBasses(140, [
-  ['Abyss Sub', 'sub', 'D1', ['1/4', 'hold', 'hold', 'hold'], { growl: 0.1, drive: 0.35 }],
+  ['Abyss Sub', 'sub', 'D1', ['1/4', 'hold', 'hold', 'hold'], { drive: 0.45 }],
   ['Dub Knock', 'donk', 'D1', ['1/4'], { growl: 0.25, sub: 0.62 }],
 ]);
 
@@ -28,15 +28,15 @@ const MELODIC_BASSES = defineBasses(150, [
 
 const HIP_HOP_BASSES = defineBasses(90, [
   ['Trunk 808', '808', 'A1', ['1/4', 'hold']],
-  ['Round 808', '808', 'F1', ['1/4', 'hold'], { vowel: 0, growl: 0.1, drive: 0.15, sub: 0.92 }],
-  ['Grit 808', '808', 'E1', ['1/4', 'hold'], { vowel: 0.6, growl: 0.7, drive: 0.9, sub: 0.72 }],
-  ['Thumb Bass', 'pluck', 'A1', ['1/4'], { growl: 0.5, drive: 0.6 }],
+  ['Round 808', '808', 'F1', ['1/4', 'hold'], { vowel: 0.1, drive: 0.3, sub: 0.9 }],
+  ['Grit 808', '808', 'E1', ['1/4', 'hold'], { vowel: 0.5, growl: 0.5, drive: 0.8, sub: 0.8 }],
+  ['Thumb Bass', 'pluck', 'A1', ['1/4'], { growl: 0.75, drive: 0.85, sub: 0.55 }],
 ]);
 
 const TRIP_HOP_BASSES = defineBasses(84, [
   ['Velvet Bass', 'pluck', 'C2', ['1/4', 'hold']],
   ['Felt Bass', 'pluck', 'G#1', ['1/4', 'hold'], { vowel: 0.1, growl: 0, drive: 0.1, sub: 0.78 }],
-  ['Wire Bass', 'pluck', 'G1', ['1/4', 'hold'], { vowel: 0.8, growl: 0.7, drive: 0.95, sub: 0.5 }],
+  ['Wire Bass', 'pluck', 'G1', ['1/4', 'hold'], { vowel: 0.7, growl: 0.35, drive: 0.7 }],
 ]);
 
 export const BASS_RECIPES: NamedBassRecipe[] = [

@@ -47,13 +47,13 @@ export const STORE_BASS_RECIPES = {
     ]),
     basses: defineBasses(140, [
       ['Seabed Sub', 'sub', 'C#1', ['1/4', 'hold', 'hold', 'hold'], { drive: 0.6, sub: 0.9 }],
-      ['Depth Charge', '808', 'C#1', ['1/4', 'hold'], { growl: 0.4 }],
+      ['Depth Charge', '808', 'C#2', ['1/4', 'hold'], { vowel: 0, growl: 0.6 }],
     ]),
   },
   cortex: {
     wobbles: defineBasses(175, [
       ['Synapse', 'neuro', 'F1', ['1/4', 'hold', '1/4', '1/8']],
-      ['Grey Matter', 'reese', 'F1', ['1/4', 'hold', 'hold', 'hold'], { growl: 0.5, drive: 0.8 }],
+      ['Grey Matter', 'reese', 'F1', ['1/4', 'hold', 'hold', '1/4'], { growl: 0.5, drive: 0.8 }],
       ['Brainstem', 'growl', 'F1', ['1/4T', '1/4T', '1/4', 'hold'], { vowel: 0.8 }],
       ['Twitch', 'neuro', 'F1', ['1/8', '1/8', '1/16', '1/16'], { vowel: 0.3, growl: 0.85 }],
       ['Inner Voice', 'talking', 'G#1', ['1/4', '1/8', '1/4', 'hold'], { growl: 0.7, drive: 0.7 }],
@@ -88,8 +88,14 @@ export const STORE_BASS_RECIPES = {
     basses: defineBasses(150, [
       ['Throne 808', '808', 'D#1', ['1/4', 'hold', 'hold', 'hold'], { drive: 0.7 }],
       ['Sceptre 808', '808', 'B1', ['1/4', 'hold', 'hold'], { vowel: 0.5, drive: 0.6 }],
-      ['Warlord 808', '808', 'F#1', ['1/4', 'hold', 'hold'], { growl: 0.8, drive: 1, sub: 0.7 }],
-      ['Ermine 808', '808', 'A#1', ['1/4', 'hold', 'hold'], { growl: 0, drive: 0.1, sub: 0.93 }],
+      [
+        'Warlord 808',
+        '808',
+        'F#1',
+        ['1/4', 'hold', 'hold'],
+        { growl: 0.55, drive: 0.9, sub: 0.76 },
+      ],
+      ['Ermine 808', '808', 'A#1', ['1/4', 'hold', 'hold'], { growl: 0.1, drive: 0.3, sub: 0.9 }],
     ]),
   },
   'bit-rot': {
@@ -99,10 +105,16 @@ export const STORE_BASS_RECIPES = {
       ['Dial Up', 'yoi', 'E1', ['1/8T', '1/8T', '1/8', '1/16T'], { vowel: 0.9 }],
       ['Core Dump', 'growl', 'E1', ['1/4', '1/8', '1/4T', '1/4T'], { vowel: 0.65 }],
       ['Pixel Zap', 'laser', 'G1', ['1/16', '1/8', '1/16T', '1/32'], { growl: 0.5 }],
-      ['Rubber Disk', 'classic', 'D1', ['1/16', '1/16', '1/8', '1/8'], { vowel: 0.6, growl: 0.6 }],
+      ['Rubber Disk', 'classic', 'D1', ['1/16', '1/4', '1/8T', '1/4'], { vowel: 0.6, growl: 0.6 }],
     ]),
     basses: defineBasses(108, [
-      ['Kernel Sub', 'sub', 'E1', ['1/4', 'hold', 'hold', 'hold'], { growl: 0.4, drive: 0.6 }],
+      [
+        'Kernel Sub',
+        'sub',
+        'E1',
+        ['1/4', 'hold', 'hold', 'hold'],
+        { vowel: 0.5, growl: 0.4, drive: 0.6 },
+      ],
       ['Slap Byte', 'pluck', 'E1', ['1/4'], { vowel: 0.9, growl: 0.9, drive: 0.9, sub: 0.5 }],
     ]),
   },

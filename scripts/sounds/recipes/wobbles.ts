@@ -8,6 +8,8 @@ const DUBSTEP_WOBBLES = defineBasses(140, [
   ['Backchat', 'talking', 'F1', ['1/4', '1/8', '1/4', '1/8T']],
   ['Rivet Gun', 'metallic', 'F1', ['1/16', '1/16']],
   ['Triple Jaw', 'growl', 'G#1', ['1/8T', '1/8T', '1/8T', '1/8T'], { vowel: 0.75, growl: 0.75 }],
+  ['Motor Wub', 'classic', 'F1', ['1/4', '1/8', '1/16', '1/16T'], { growl: 0.55, drive: 0.7 }],
+  ['Slow Roar', 'growl', 'F1', ['1/4', 'hold'], { growl: 0.8, drive: 0.7 }],
   ['Undertow', 'reese', 'D#1', ['1/4', 'hold', '1/4', '1/4']],
 ]);
 
@@ -36,7 +38,7 @@ const RIDDIM_WOBBLES = defineBasses(150, [
   ['Swamp Hop', 'riddim', 'E1', ['1/4T', '1/4T', '1/4T', '1/4T'], { vowel: 0.8, growl: 0.7 }],
   ['Tin Teeth', 'metallic', 'E1', ['1/8T', '1/8T', '1/4', '1/8T']],
   ['Ray Gun', 'laser', 'E1', ['1/4', '1/8', '1/4', '1/8T']],
-  ['Goblin', 'yoi', 'F1', ['1/8', '1/8', '1/8T', '1/8T'], { vowel: 0.55, drive: 0.7 }],
+  ['Goblin', 'yoi', 'F1', ['1/8', '1/8', '1/8T', '1/4'], { vowel: 0.55, drive: 0.7 }],
   ['Hornet', 'screech', 'G1', ['1/8T', '1/16T'], { growl: 0.7 }],
 ]);
 
@@ -49,6 +51,10 @@ const MELODIC_WOBBLES = defineBasses(150, [
   ['Comet Tail', 'neuro', 'G1', ['1/8', '1/4', '1/8', '1/4']],
 ]);
 
+const HIP_HOP_WOBBLES = defineBasses(90, [
+  ['Lowrider', 'classic', 'A1', ['1/8', '1/4'], { vowel: 0.1, growl: 0.1, drive: 0.15, sub: 0.65 }],
+]);
+
 const TRIP_HOP_WOBBLES = defineBasses(84, [
   ['Slow Smoke', 'hollow', 'C2', ['1/4', '1/8'], { growl: 0.2, drive: 0.25 }],
 ]);
@@ -58,5 +64,6 @@ export const WOBBLE_RECIPES: NamedBassRecipe[] = [
   ...DEEP_DUB_WOBBLES,
   ...RIDDIM_WOBBLES,
   ...MELODIC_WOBBLES,
+  ...HIP_HOP_WOBBLES,
   ...TRIP_HOP_WOBBLES,
 ];

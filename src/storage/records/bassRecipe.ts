@@ -43,7 +43,10 @@ export const bassRecipeSchema = z.object({
   character: characterSchema,
   midiNote: z.int().min(MIN_BASS_NOTE).max(MAX_BASS_NOTE),
   bpm: bpmSchema,
-  beats: z.array(beatSchema).min(1).max(MAX_BASS_BEATS),
+  beats: z
+    .array(beatSchema)
+    .max(MAX_BASS_BEATS)
+    .refine(hasSoundingBeat, { error: 'Expected at least one beat that is not a rest' }),
   /** The vowel at the peak of each wobble: 0 is "oo", then "oh", "ah", "eh", and 1 is "ee". */
   vowel: fractionSchema,
   growl: fractionSchema,
@@ -59,3 +62,7 @@ export type Syllable = z.infer<typeof syllableSchema>;
 export type BassBeat = z.infer<typeof beatSchema>;
 export type BeatRate = BassBeat['rate'];
 export type BassRecipe = z.infer<typeof bassRecipeSchema>;
+
+export function hasSoundingBeat(beats: readonly BassBeat[]): boolean {
+  return beats.some((beat) => beat.rate !== 'rest');
+}

@@ -1,4 +1,3 @@
-import { convertMidiNoteToHz } from '../blocks/pitch';
 import { convertMsToFrames } from '../musicalTime';
 import { SAMPLE_RATE_HZ } from '../stereoAudio';
 import { getLevel, getMovement } from './movement';
@@ -17,7 +16,7 @@ const LEGATO_SUB_FLOOR = 0.4;
 export type BassVoice = {
   patch: Patch;
   tone: Tone;
-  midiNote: number;
+  frequencyHz: number;
   startFrame: number;
   frameCount: number;
   /** A legato voice takes its phase from frame 0 of the sample. Any other restarts it. */
@@ -59,10 +58,10 @@ export function fillControlSignals(
   fillSegments(signals.subGains, startFrame, endFrame, (frame) => getSubGain(voice, frame));
 }
 
-function getPhase({ patch, midiNote, startFrame, isLegato }: BassVoice, frame: number): number {
+function getPhase({ patch, frequencyHz, startFrame, isLegato }: BassVoice, frame: number): number {
   const elapsedFrames = isLegato ? startFrame + frame : frame;
   const dropCycles = (patch.pitchDropCycles ?? 0) * (1 - Math.exp(-frame / PITCH_DROP_FRAMES));
-  return (elapsedFrames * convertMidiNoteToHz(midiNote)) / SAMPLE_RATE_HZ + dropCycles;
+  return (elapsedFrames * frequencyHz) / SAMPLE_RATE_HZ + dropCycles;
 }
 
 function getMidGain({ patch, frameCount }: BassVoice, frame: number): number {

@@ -1,50 +1,77 @@
+import { createBiquadFilter, type BiquadOptions } from '../blocks/biquadFilter';
 import { convertDbToGain } from '../blocks/decibels';
 import type { ChannelProcessor } from '../blocks/processor';
-import { convertCutoffToCoefficient, convertTimeToCoefficient } from '../blocks/smoothing';
+import { convertTimeToCoefficient } from '../blocks/smoothing';
 
-const LOW_CROSSOVER = convertCutoffToCoefficient(350);
-const HIGH_CROSSOVER = convertCutoffToCoefficient(2400);
-const DETECTOR_SMOOTHING = convertTimeToCoefficient(14);
-const FRAMES_PER_GAIN_UPDATE = 16;
-const LOW_TARGET_RMS = 0.24;
-const MIDDLE_TARGET_RMS = 0.3;
-const RATIO = 5;
-const MAX_GAIN = convertDbToGain(20);
+const DETECTOR_SMOOTHING = convertTimeToCoefficient(16);
+const FRAMES_PER_GAIN_UPDATE = 32;
+const REFERENCE_RMS = 0.3;
+const INITIAL_RMS = 0.15;
+const LOW_BAND_GAIN = 0.6;
+const RATIO = 6;
+const MAX_GAIN = convertDbToGain(22);
 
-/** Compresses three bands upward and downward, so that each stays near its target level. */
+const LOW_BAND_FILTERS: BiquadOptions[] = [
+  { type: 'highpass', frequencyHz: 110 },
+  { type: 'lowpass', frequencyHz: 280 },
+];
+const MIDDLE_BAND_FILTERS: BiquadOptions[] = [
+  { type: 'highpass', frequencyHz: 280 },
+  { type: 'lowpass', frequencyHz: 2600 },
+];
+/** The shelf keeps a formant just above the crossover from filling the whole band. */
+const HIGH_BAND_FILTERS: BiquadOptions[] = [
+  { type: 'highpass', frequencyHz: 2600 },
+  { type: 'highshelf', frequencyHz: 4800, gainDb: 10 },
+];
+
+/** Compresses three bands upward and downward, so that their balance holds through a sweep. */
 export function createMultibandCompressor(trebleDb: number): ChannelProcessor {
-  const highTargetRms = MIDDLE_TARGET_RMS * convertDbToGain(trebleDb);
-  const filterState = new Float64Array(3);
-  const powers = Float64Array.of(LOW_TARGET_RMS ** 2, MIDDLE_TARGET_RMS ** 2, highTargetRms ** 2);
+  const bands = [
+    createBand(LOW_BAND_FILTERS, LOW_BAND_GAIN),
+    // Adjacent second-order bands are out of phase at their crossover, so the middle is inverted.
+    createBand(MIDDLE_BAND_FILTERS, -1),
+    createBand(HIGH_BAND_FILTERS, convertDbToGain(trebleDb)),
+  ];
 
   return (values, startFrame, endFrame) => {
-    let [low, firstPole, secondPole] = filterState;
-    let [lowPower, middlePower, highPower] = powers;
-    let frame = startFrame;
-    while (frame < endFrame) {
-      const lowGain = calculateBandGain(lowPower, LOW_TARGET_RMS);
-      const middleGain = calculateBandGain(middlePower, MIDDLE_TARGET_RMS);
-      const highGain = calculateBandGain(highPower, highTargetRms);
-      const segmentEndFrame = Math.min(endFrame, frame + FRAMES_PER_GAIN_UPDATE);
-      for (; frame < segmentEndFrame; frame += 1) {
-        const input = values[frame];
-        firstPole += HIGH_CROSSOVER * (input - firstPole);
-        secondPole += HIGH_CROSSOVER * (input - firstPole - secondPole);
-        const high = input - firstPole - secondPole;
-        low += LOW_CROSSOVER * (input - high - low);
-        const middle = input - high - low;
-
-        lowPower += DETECTOR_SMOOTHING * (low * low - lowPower);
-        middlePower += DETECTOR_SMOOTHING * (middle * middle - middlePower);
-        highPower += DETECTOR_SMOOTHING * (high * high - highPower);
-        values[frame] = lowGain * low + middleGain * middle + highGain * high;
-      }
-    }
-    filterState.set([low, firstPole, secondPole]);
-    powers.set([lowPower, middlePower, highPower]);
+    const input = values.subarray(startFrame, endFrame);
+    const output = new Float32Array(input.length);
+    bands.forEach((addBand) => addBand(input, output));
+    values.set(output, startFrame);
   };
 }
 
-function calculateBandGain(power: number, targetRms: number): number {
-  return Math.min(MAX_GAIN, (targetRms / Math.sqrt(power)) ** (1 - 1 / RATIO));
+/** The result filters `input`, moves its RMS towards `REFERENCE_RMS` and adds it to `output`. */
+function createBand(
+  filterOptions: BiquadOptions[],
+  outputGain: number,
+): (input: Float32Array, output: Float32Array) => void {
+  const filters = filterOptions.map(createBiquadFilter);
+  const state = Float64Array.of(INITIAL_RMS ** 2, outputGain);
+
+  return (input, output) => {
+    const frameCount = input.length;
+    const band = new Float32Array(input);
+    filters.forEach((applyFilter) => applyFilter(band, 0, frameCount));
+
+    const smoothing = DETECTOR_SMOOTHING;
+    let [power, gain] = state;
+    let frame = 0;
+    while (frame < frameCount) {
+      const gainStep = (outputGain * calculateGain(power) - gain) / FRAMES_PER_GAIN_UPDATE;
+      const segmentEndFrame = Math.min(frameCount, frame + FRAMES_PER_GAIN_UPDATE);
+      for (; frame < segmentEndFrame; frame += 1) {
+        const value = band[frame];
+        power += smoothing * (value * value - power);
+        gain += gainStep;
+        output[frame] += gain * value;
+      }
+    }
+    state.set([power, gain]);
+  };
+}
+
+function calculateGain(power: number): number {
+  return Math.min(MAX_GAIN, (REFERENCE_RMS / Math.sqrt(power)) ** (1 - 1 / RATIO));
 }

@@ -1,10 +1,14 @@
+import { once } from 'es-toolkit';
+
 import type { BassVoice, ControlSignals } from './controlSignals';
 import type { ChannelProcessor } from '../blocks/processor';
 import { createRandomSource } from '../blocks/random';
 import type { Carrier, Modulator } from './patches/patch';
 
-/** A power of two, so that a bit mask wraps the phase. */
+/** Powers of two, so that a bit mask wraps the index. */
 const TABLE_LENGTH = 2048;
+const NOISE_TABLE_LENGTH = 16384;
+const NOISE_SEED = 1;
 
 /** The steepness of the saw's and the square's edges. A vertical edge would alias. */
 const EDGE_SLOPE = 60;
@@ -20,9 +24,37 @@ const WAVE_TABLES: Record<Carrier['wave'], Float32Array> = {
   square: createWaveTable((phase) => Math.tanh(EDGE_SLOPE * Math.sin(2 * Math.PI * phase))),
 };
 
+/** Harmonics 2 to 4, which fill the gap between a wobble's sub and its mid layer. */
+const BODY_TABLE = createWaveTable((phase) => {
+  const angle = 2 * Math.PI * phase;
+  return 0.2 * Math.sin(2 * angle) + 0.3 * Math.sin(3 * angle) + 0.14 * Math.sin(4 * angle);
+});
+
+const getNoiseTable = once(() => {
+  const getRandom = createRandomSource(NOISE_SEED);
+  return new Float32Array(NOISE_TABLE_LENGTH).map(() => 2 * getRandom() - 1);
+});
+
+/** Returns a processor that writes a sine at the note, with added body for a legato voice. */
+export function createSubOscillator(
+  { isLegato }: BassVoice,
+  signals: ControlSignals,
+  amplitude: number,
+): ChannelProcessor {
+  return (values, startFrame, endFrame) => {
+    const { sin, PI } = Math;
+    const { phases, subGains, midGains } = signals;
+    for (let frame = startFrame; frame < endFrame; frame += 1) {
+      const phase = phases[frame];
+      const body = isLegato ? BODY_TABLE[(phase * TABLE_LENGTH) & (TABLE_LENGTH - 1)] : 0;
+      values[frame] = amplitude * (subGains[frame] * sin(2 * PI * phase) + midGains[frame] * body);
+    }
+  };
+}
+
 /** Returns a processor that adds the patch's phase-modulated carriers and its noise. */
-export function createOscillators(voice: BassVoice, signals: ControlSignals): ChannelProcessor {
-  const { patch, tone, frameCount, startFrame: seed } = voice;
+export function createMidOscillators(voice: BassVoice, signals: ControlSignals): ChannelProcessor {
+  const { patch, tone, frameCount } = voice;
   const modulation = new Float32Array(frameCount);
   const modulators = [
     ...patch.modulators.map((modulator) => createModulator(modulator, 2 * tone.growl, signals)),
@@ -30,7 +62,7 @@ export function createOscillators(voice: BassVoice, signals: ControlSignals): Ch
   ];
   const sources = [
     ...patch.carriers.map((carrier) => createCarrier(carrier, modulation, signals)),
-    createNoise(patch.noiseGain, seed),
+    createNoise(patch.noiseGain, voice.startFrame),
   ];
 
   return (values, startFrame, endFrame) => {
@@ -86,11 +118,12 @@ function createCarrier(
   };
 }
 
-function createNoise(gain: number, seed: number): ChannelProcessor {
-  const getRandom = createRandomSource(seed);
+function createNoise(gain: number, offsetFrames: number): ChannelProcessor {
   return (values, startFrame, endFrame) => {
+    const noise = getNoiseTable();
+    const mask = noise.length - 1;
     for (let frame = startFrame; frame < endFrame; frame += 1) {
-      values[frame] += gain * (2 * getRandom() - 1);
+      values[frame] += gain * noise[(offsetFrames + frame) & mask];
     }
   };
 }

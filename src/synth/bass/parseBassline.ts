@@ -1,6 +1,7 @@
 import { chunk, sumBy } from 'es-toolkit';
 
 import {
+  hasSoundingBeat,
   MAX_BASS_BEATS,
   type BassBeat,
   type BassCharacter,
@@ -67,7 +68,7 @@ export function parseBassline(text: string): Bassline | null {
     { length: beatCount },
     (_, index): BassBeat => typedBeats[index] ?? { rate: 'rest' },
   );
-  if (beats.every((beat) => beat.rate === 'rest')) {
+  if (!hasSoundingBeat(beats)) {
     return null;
   }
   return { beats, isTruncated: typedBeats.length > beatCount };

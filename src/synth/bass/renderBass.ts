@@ -1,6 +1,7 @@
 import type { BassRecipe } from '@/src/storage/records/bassRecipe';
 import { scaleProgress, type Job } from '@/src/utils/job';
 
+import { convertMidiNoteToHz } from '../blocks/pitch';
 import { convertBeatsToFrames } from '../musicalTime';
 import type { StereoAudio } from '../stereoAudio';
 import { isWobbleCharacter, PATCHES } from './characters';
@@ -36,7 +37,7 @@ function listVoices(recipe: BassRecipe): BassVoice[] {
     return {
       patch: PATCHES[pulse.character],
       tone: { vowel: pulse.vowel, growl, drive, sub },
-      midiNote,
+      frequencyHz: convertMidiNoteToHz(midiNote),
       startFrame,
       frameCount: convertBeatsToFrames(pulse.endBeat, bpm) - startFrame,
       isLegato: isWobbleCharacter(pulse.character),

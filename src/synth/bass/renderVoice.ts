@@ -9,7 +9,7 @@ import {
   type ControlSignals,
 } from './controlSignals';
 import { getLevel } from './movement';
-import { createOscillators } from './oscillators';
+import { createMidOscillators, createSubOscillator } from './oscillators';
 import { createBiquadFilter } from '../blocks/biquadFilter';
 import { addScaled } from '../blocks/gain';
 import type { ChannelProcessor } from '../blocks/processor';
@@ -26,7 +26,7 @@ const WOBBLE_LOW_CUT_HZ = 125;
 const PLAIN_LOW_CUT_HZ = 85;
 
 /** The RMS of both layers together where the level curve is 1, before the final clipper. */
-const TARGET_RMS = 0.51;
+const TARGET_RMS = 0.49;
 
 /** The sub's share of the power at a recipe's `sub` of 1. */
 const MAX_SUB_SHARE = 0.96;
@@ -40,7 +40,7 @@ export function* renderVoice(voice: BassVoice, layers: BassLayers): Job<void> {
   const signals = createControlSignals(frameCount);
   const processors = createMidProcessors(voice, signals);
   const subShare = MAX_SUB_SHARE * tone.sub;
-  const subAmplitude = TARGET_RMS * Math.sqrt(2 * subShare);
+  const writeSub = createSubOscillator(voice, signals, TARGET_RMS * Math.sqrt(2 * subShare));
   const sub = layers.sub.subarray(voice.startFrame);
   const mid = new Float32Array(frameCount);
 
@@ -50,7 +50,7 @@ export function* renderVoice(voice: BassVoice, layers: BassLayers): Job<void> {
     fillControlSignals(signals, voice, startFrame, endFrame);
     processors.forEach((processRange) => processRange(mid, startFrame, endFrame));
     midEnergy += applyMidGains(mid, signals, startFrame, endFrame);
-    writeSub(sub, subAmplitude, signals, startFrame, endFrame);
+    writeSub(sub, startFrame, endFrame);
     yield endFrame / frameCount;
   }
 
@@ -66,7 +66,7 @@ export function* renderVoice(voice: BassVoice, layers: BassLayers): Job<void> {
 function createMidProcessors(voice: BassVoice, signals: ControlSignals): ChannelProcessor[] {
   const frequencyHz = voice.isLegato ? WOBBLE_LOW_CUT_HZ : PLAIN_LOW_CUT_HZ;
   return [
-    createOscillators(voice, signals),
+    createMidOscillators(voice, signals),
     ...voice.patch.stages.flatMap((stage) => createStageProcessors(stage, voice, signals.movement)),
     createBiquadFilter({ type: 'highpass', frequencyHz }),
     createBiquadFilter({ type: 'highpass', frequencyHz }),
@@ -87,19 +87,6 @@ function applyMidGains(
     energy += value * value;
   }
   return energy;
-}
-
-function writeSub(
-  sub: Float32Array,
-  amplitude: number,
-  { phases, subGains }: ControlSignals,
-  startFrame: number,
-  endFrame: number,
-): void {
-  const { sin, PI } = Math;
-  for (let frame = startFrame; frame < endFrame; frame += 1) {
-    sub[frame] = amplitude * subGains[frame] * sin(2 * PI * phases[frame]);
-  }
 }
 
 function getMeanSquareLevel(patch: Patch): number {

@@ -2,8 +2,8 @@ import { createCombFilter } from './combFilter';
 import type { BassVoice } from './controlSignals';
 import { getPeakProgress } from './movement';
 import { createMultibandCompressor } from './multibandCompressor';
+import { createSweptBand } from './sweptBand';
 import { createBitCrusher } from '../blocks/bitCrusher';
-import { addScaled } from '../blocks/gain';
 import type { ChannelProcessor } from '../blocks/processor';
 import { createSaturator } from '../blocks/saturator';
 import { createSweptFilter } from '../blocks/sweptFilter';
@@ -40,12 +40,14 @@ export function createStageProcessors(
     }
     case 'notch': {
       const getCentreHz = createFrequencyCurve(stage.centreHz, movement);
-      return [createSweptBand(getCentreHz, stage.q, -1, voice.frameCount)];
+      return [createSweptBand({ getCentreHz, q: stage.q, gain: -1 })];
     }
     case 'vowel':
       return createFormantFilters(stage, voice, movement);
-    case 'comb':
-      return [createCombFilter(stage.frequencyHz, stage.feedback, movement)];
+    case 'comb': {
+      const [closedHz, openHz] = stage.ratio.map((ratio) => ratio * voice.frequencyHz);
+      return [createCombFilter([closedHz, openHz], stage.feedback, movement)];
+    }
     case 'sampleAndHold':
       return [createBitCrusher({ bitDepth: SAMPLE_AND_HOLD_BIT_DEPTH, holdRateHz: stage.rateHz })];
     case 'compressor':
@@ -69,23 +71,6 @@ function createFormantFilters(
     const getClosingHz = createFrequencyCurve([getFormantHz(to, formantIndex), peakHz], movement);
     const getCentreHz: FrequencyCurve = (frame) =>
       frame < peakFrame ? getOpeningHz(frame) : getClosingHz(frame);
-    return createSweptBand(getCentreHz, shape.q, gain * shape.gain, frameCount);
+    return createSweptBand({ getCentreHz, q: shape.q, gain: gain * shape.gain });
   });
-}
-
-/** Adds a band-passed copy to the signal: a peak for a positive `gain`, and a notch for -1. */
-function createSweptBand(
-  getCutoffHz: FrequencyCurve,
-  q: number,
-  gain: number,
-  frameCount: number,
-): ChannelProcessor {
-  const applyBandpass = createSweptFilter({ type: 'bandpass', q, getCutoffHz });
-  const band = new Float32Array(frameCount);
-  return (values, startFrame, endFrame) => {
-    const input = values.subarray(startFrame, endFrame);
-    band.set(input, startFrame);
-    applyBandpass(band, startFrame, endFrame);
-    addScaled(input, band.subarray(startFrame, endFrame), gain);
-  };
 }

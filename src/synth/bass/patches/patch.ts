@@ -27,7 +27,8 @@ export type Stage =
   | { type: 'notch'; centreHz: Sweep; q: number }
   /** Glides from the vowel `from`, through the recipe's vowel at the peak, to the vowel `to`. */
   | { type: 'vowel'; from: number; to: number; gain: number }
-  | { type: 'comb'; frequencyHz: Sweep; feedback: number }
+  /** `ratio` is the comb's frequency as a multiple of the note's, so that it rings in key. */
+  | { type: 'comb'; ratio: Sweep; feedback: number }
   | { type: 'sampleAndHold'; rateHz: number }
   /** `trebleDb` is the target level of the high band against the middle band. */
   | { type: 'compressor'; trebleDb: number };

@@ -10,7 +10,7 @@ const SUSTAINED: Patch['level'] = [[0, 1]];
 export const PLAIN_PATCHES: Record<PlainCharacter, Patch> = {
   /** A sine, with enough low harmonics to be heard on a small speaker. */
   sub: {
-    defaultTone: { vowel: VOWELS.oo, growl: 0.2, drive: 0.45, sub: 0.94 },
+    defaultTone: { vowel: VOWELS.oo, growl: 0.2, drive: 0.5, sub: 0.92 },
     movement: createDecay(0.2, 0.6),
     level: SUSTAINED,
     carriers: [
@@ -21,7 +21,7 @@ export const PLAIN_PATCHES: Record<PlainCharacter, Patch> = {
     noiseGain: 0,
     stages: [
       { type: 'drive', curve: 'soft', driveDb: 12 },
-      { type: 'vowel', from: VOWELS.oo, to: VOWELS.oo, gain: 2 },
+      { type: 'vowel', from: VOWELS.oo, to: VOWELS.oo, gain: 3 },
       { type: 'lowpass', cutoffHz: [450, 900], q: 0.7 },
     ],
     width: 0,
@@ -58,7 +58,7 @@ export const PLAIN_PATCHES: Record<PlainCharacter, Patch> = {
     modulators: [{ ratio: 5, depthCycles: [0, 0.35] }],
     noiseGain: 0.02,
     stages: [
-      { type: 'vowel', from: VOWELS.oh, to: VOWELS.oh, gain: 1 },
+      { type: 'vowel', from: VOWELS.oh, to: VOWELS.oh, gain: 1.8 },
       { type: 'lowpass', cutoffHz: [190, 3200], q: 0.9 },
       { type: 'drive', curve: 'soft', driveDb: 3 },
     ],
@@ -69,7 +69,6 @@ export const PLAIN_PATCHES: Record<PlainCharacter, Patch> = {
     defaultTone: { vowel: VOWELS.ah, growl: 0.4, drive: 0.6, sub: 0.45 },
     movement: createDecay(0.4, 0.5),
     level: createDecay(0.5, 0.6),
-    pitchDropCycles: 1,
     carriers: [
       { wave: 'saw', ratio: 1.988, gain: 0.35 },
       { wave: 'saw', ratio: 2.012, gain: 0.35 },
@@ -97,7 +96,7 @@ export const PLAIN_PATCHES: Record<PlainCharacter, Patch> = {
     modulators: [{ ratio: 8, depthCycles: [0.05, 0.9] }],
     noiseGain: 0,
     stages: [
-      { type: 'vowel', from: VOWELS.oh, to: VOWELS.oo, gain: 1 },
+      { type: 'vowel', from: VOWELS.oh, to: VOWELS.oo, gain: 1.8 },
       { type: 'drive', curve: 'soft', driveDb: 3 },
       { type: 'lowpass', cutoffHz: [1200, 9000], q: 0.7 },
     ],
@@ -115,7 +114,7 @@ export const PLAIN_PATCHES: Record<PlainCharacter, Patch> = {
     modulators: [{ ratio: 1, depthCycles: [0.1, 0.3] }],
     noiseGain: 0,
     stages: [
-      { type: 'vowel', from: VOWELS.oo, to: VOWELS.oo, gain: 1 },
+      { type: 'vowel', from: VOWELS.oo, to: VOWELS.oo, gain: 1.8 },
       { type: 'lowpass', cutoffHz: [600, 1300], q: 0.9 },
       { type: 'drive', curve: 'soft', driveDb: 7 },
     ],

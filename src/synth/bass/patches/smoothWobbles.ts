@@ -40,7 +40,7 @@ export const SMOOTH_WOBBLE_PATCHES = {
       { type: 'lowpass', cutoffHz: [190, 1150], q: 11 },
       { type: 'drive', curve: 'soft', driveDb: -6 },
       { type: 'sampleAndHold', rateHz: 2756.25 },
-      { type: 'compressor', trebleDb: -5 },
+      { type: 'compressor', trebleDb: -7 },
       { type: 'lowpass', cutoffHz: [2200, 9000], q: 1.2 },
     ],
     width: 0.4,
@@ -81,8 +81,8 @@ export const SMOOTH_WOBBLE_PATCHES = {
       { type: 'highpass', cutoffHz: [220, 420], q: 0.7 },
       { type: 'vowel', from: VOWELS.ee, to: VOWELS.oo, gain: 12 },
       { type: 'drive', curve: 'soft', driveDb: 0 },
-      { type: 'compressor', trebleDb: -8 },
-      { type: 'lowpass', cutoffHz: [1900, 9000], q: 0.8 },
+      { type: 'compressor', trebleDb: -6 },
+      { type: 'lowpass', cutoffHz: [1500, 11000], q: 0.8 },
     ],
     width: 0.4,
   },
@@ -102,7 +102,7 @@ export const SMOOTH_WOBBLE_PATCHES = {
   },
   /** Stacked fifths and octaves that swell after each beat. With no third, it fits any scale. */
   chord: {
-    defaultTone: { vowel: VOWELS.eh, growl: 0.1, drive: 0.4, sub: 0.55 },
+    defaultTone: { vowel: VOWELS.eh, growl: 0.1, drive: 0.25, sub: 0.55 },
     movement: createSwell(0.6),
     level: createGate(0.4, 0.8),
     carriers: [
@@ -117,7 +117,7 @@ export const SMOOTH_WOBBLE_PATCHES = {
     noiseGain: 0.02,
     stages: [
       { type: 'vowel', from: VOWELS.oh, to: VOWELS.oh, gain: 1 },
-      { type: 'drive', curve: 'soft', driveDb: 2 },
+      { type: 'drive', curve: 'soft', driveDb: 7 },
       { type: 'compressor', trebleDb: -6 },
       { type: 'lowpass', cutoffHz: [420, 12000], q: 1.3 },
     ],

@@ -1,0 +1,39 @@
+import assert from 'node:assert/strict';
+import { describe, test } from 'node:test';
+
+import { isWobbleCharacter } from '@/src/synth/bass/characters';
+import { listPulses } from '@/src/synth/bass/pulses';
+import { renderBass } from '@/src/synth/bass/renderBass';
+import { convertFramesToBeats } from '@/src/synth/musicalTime';
+import { runJobSync } from '@/src/utils/job';
+import { findWobbleFrames, measurePitchErrorCents } from '@/test/fixtures/bassMeasurements';
+
+import { BASS_RECIPES } from './basses';
+import { STORE_BASS_RECIPES } from './storeBasses';
+import { WOBBLE_RECIPES } from './wobbles';
+
+const storeRecipes = Object.values(STORE_BASS_RECIPES).flatMap(({ wobbles, basses }) => [
+  ...wobbles,
+  ...basses,
+]);
+
+for (const { name, recipe } of [...WOBBLE_RECIPES, ...BASS_RECIPES, ...storeRecipes]) {
+  describe(name, () => {
+    const audio = runJobSync(renderBass(recipe));
+
+    test('is within 10 cents of its note', () => {
+      const errorCents = measurePitchErrorCents(audio, recipe.midiNote);
+      assert.ok(Math.abs(errorCents) <= 10, `errorCents is ${errorCents}`);
+    });
+
+    if (isWobbleCharacter(recipe.character)) {
+      test('swells exactly once in each pulse of its stated rates', () => {
+        const pulses = listPulses(recipe);
+        const pulseIndexes = findWobbleFrames(audio, recipe.midiNote).map((frame) =>
+          pulses.findIndex((pulse) => convertFramesToBeats(frame, recipe.bpm) < pulse.endBeat),
+        );
+        assert.deepEqual(pulseIndexes, [...pulses.keys()]);
+      });
+    }
+  });
+}
