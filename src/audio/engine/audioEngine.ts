@@ -1,5 +1,6 @@
 import type { Voice } from '@/src/audio/plan/voice';
 import type { Sample } from '@/src/storage/records/sample';
+import type { StereoAudio } from '@/src/synth/stereoAudio';
 
 import type { Sound } from './sound';
 
@@ -20,10 +21,12 @@ export type AudioEngine = {
   /** Notifies the suspension listeners and stops every voice at once, then stops the output. */
   suspend(): Promise<void>;
 
-  /** Loads `samples`, keeps them in memory and readies a source for each. Failures are reported. */
+  /** Preloads `samples`, keeps them in memory and readies a source for each. */
   setPadSamples(samples: readonly Sample[]): Promise<void>;
   /** Loads the audio at `sampleFrame`. Rejects with a `UserFacingError` that names the sample. */
   loadSound(sound: Sound, sampleFrame?: number): Promise<void>;
+  /** As `loadSound`, but a failure goes to the error listeners. */
+  preloadSound(sound: Sound, sampleFrame?: number): Promise<void>;
   /** True if the output is running and the start of `sound` is in memory. */
   canTrigger(sound: Sound): boolean;
   /** Drops a deleted sample from memory, and deletes the files derived from it. */
@@ -38,10 +41,14 @@ export type AudioEngine = {
   subscribeToTicks(listener: () => void): () => void;
   /** Calls `listener` on `suspend` and on a system interruption. Returns the unsubscribe. */
   subscribeToSuspension(listener: () => void): () => void;
+  /** Receives the failures that have no caller, once per sound. Returns the unsubscribe. */
+  subscribeToErrors(listener: (error: unknown) => void): () => void;
 
   /**
    * Decodes a WAV, MP3 or Ogg file into one array per channel, and leaves `bytes` intact. The
    * decoder resamples to `sampleRate` with a poor filter, so pass the file's own rate to convert.
    */
   decodeAudio(bytes: Uint8Array, sampleRate: number): Promise<Float32Array[]>;
+  /** Returns `sample` as its pad plays it, but at `sample.sampleRate`. */
+  decodeSample(sample: Sample): Promise<StereoAudio>;
 };

@@ -1,0 +1,31 @@
+import { AudioContext, AudioManager, decodeAudioData } from 'react-native-audio-api';
+
+import type { AudioOutput } from '@/src/audio/engine/audioOutput';
+
+export function createDeviceAudioOutput(): AudioOutput {
+  // The playback category sounds with the silent switch on, and never opens the microphone.
+  AudioManager.setAudioSessionOptions({ iosCategory: 'playback', iosMode: 'default' });
+
+  return {
+    context: new AudioContext(),
+    decodeAudioData,
+    async setSessionActive(isActive) {
+      // On Android this call requests or abandons the audio focus.
+      AudioManager.observeAudioInterruptions(isActive);
+      await AudioManager.setAudioSessionActivity(isActive);
+    },
+    addInterruptionListener(listener) {
+      AudioManager.addSystemEventListener('interruption', ({ type }) => {
+        if (type === 'began') {
+          listener();
+        }
+      });
+      // Only iOS sends this event; on Android the library moves the sound to the speaker.
+      AudioManager.addSystemEventListener('routeChange', ({ reason }) => {
+        if (reason === 'OldDeviceUnavailable') {
+          listener();
+        }
+      });
+    },
+  };
+}
