@@ -66,7 +66,6 @@ export function createAudioEngine(
       handleInterruption();
       return;
     }
-    ticks.emit();
     const clockFrame = clock.getFrame();
     const renderedFrame = clock.getRenderedFrame();
     players.forEach((player) => {
@@ -75,6 +74,8 @@ export function createAudioEngine(
         players.delete(player);
       }
     });
+    // The voices that were already waiting have had the first use of this render's sources.
+    ticks.emit();
     graph.prepareNodes(padBuffers);
   }
 

@@ -14,6 +14,7 @@ export const MAX_TAKE_MINUTES = 60;
 
 const MAX_TAKE_FRAMES = convertMsToFrames(MAX_TAKE_MINUTES * 60 * 1000);
 const MIN_SEQUENCE_LENGTH_MS = 500;
+const DOWNBEAT_TOLERANCE_MS = 60;
 const JOURNAL_INTERVAL_FRAMES = convertMsToFrames(1000);
 
 export type TakeOptions = {
@@ -65,8 +66,18 @@ export function createTakeRecorder(options: TakeOptions): TakeRecorder {
     return endsOnBarLine ? timeline.originFrame + timeline.lengthFrames : limitFrame;
   }
 
+  /** True for the next pass's downbeat played early, which would double the recorded one. */
+  function repeatsDownbeat({ event, startFrame: hitFrame }: PlayedHit): boolean {
+    return (
+      endsOnBarLine &&
+      event.grid === undefined &&
+      convertFramesToMs(getEndFrame() - hitFrame) < DOWNBEAT_TOLERANCE_MS &&
+      events.some(({ padIndex, tMs }) => padIndex === event.padIndex && tMs < DOWNBEAT_TOLERANCE_MS)
+    );
+  }
+
   function isInsideTake(hit: PlayedHit): boolean {
-    return hit.startFrame >= startFrame && hit.startFrame < getEndFrame();
+    return hit.startFrame >= startFrame && hit.startFrame < getEndFrame() && !repeatsDownbeat(hit);
   }
 
   function captureTakeHit(hit: PlayedHit): CapturedHit {

@@ -1,7 +1,7 @@
 import type { Scheduler } from '@/src/audio/engine/scheduler';
 import type { Sound } from '@/src/audio/engine/sound';
 import { chokeVoice } from '@/src/audio/plan/choking';
-import { findVoiceToSteal, MAX_VOICE_COUNT } from '@/src/audio/plan/stealing';
+import { findVoiceToSteal } from '@/src/audio/plan/stealing';
 import { releaseVoice, type Voice } from '@/src/audio/plan/voice';
 
 /** The voices of live hits, which choke and steal like those of the plan. */
@@ -44,22 +44,18 @@ export function createLiveVoices(scheduler: Scheduler): LiveVoices {
   }
 
   function applyChokesAndSteals(sortedVoices: Voice[]): Voice[] {
-    const voices: Voice[] = [];
-    const lastIndexByChokeKey = new Map<string | null, number>();
+    let activeVoices: Voice[] = [];
     for (const hit of sortedVoices) {
-      const lastIndex = lastIndexByChokeKey.get(hit.chokeKey);
-      if (lastIndex !== undefined && isChokedBy(voices[lastIndex], hit)) {
-        voices[lastIndex] = cutVoice(voices[lastIndex], hit.startFrame);
-      }
-      const stolenVoice =
-        voices.length >= MAX_VOICE_COUNT && findVoiceToSteal(voices, hit.startFrame);
+      activeVoices = activeVoices
+        .filter((voice) => voice.endFrame > hit.startFrame)
+        .map((voice) => (isChokedBy(voice, hit) ? cutVoice(voice, hit.startFrame) : voice));
+      const stolenVoice = findVoiceToSteal(activeVoices, hit.startFrame);
       if (stolenVoice) {
-        voices[voices.indexOf(stolenVoice)] = cutVoice(stolenVoice, hit.startFrame);
+        activeVoices[activeVoices.indexOf(stolenVoice)] = cutVoice(stolenVoice, hit.startFrame);
       }
-      lastIndexByChokeKey.set(hit.chokeKey, voices.length);
-      voices.push(hit);
+      activeVoices.push(hit);
     }
-    return voices;
+    return sortedVoices.map(applyCut);
   }
 
   function chokeScheduledVoices(hit: Voice): void {

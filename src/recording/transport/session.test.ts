@@ -63,6 +63,19 @@ test('a bar take closes on the bar line and plays on without a gap', async () =>
   assert.deepEqual(listOnsetTimesMs(device.getRecording()), [0, 1900, 2000, 3900, 4000]);
 });
 
+test('a bar take does not record its downbeat again when the next one is early', async () => {
+  const { transport, tapPad, advance, getCommittedEvents } = await createTransportFixture({
+    takeBars: 1,
+  });
+  transport.record(EMPTY_SEQUENCE);
+  tapPad(PADS.kick);
+  await advance(1980);
+  tapPad(PADS.kick);
+  await advance(100);
+
+  assert.deepEqual(listEventTimes(getCommittedEvents()), [[0, null]]);
+});
+
 test('the bar line releases a recorded hold', async () => {
   const { transport, advance, getCommittedEvents } = await createTransportFixture({ takeBars: 1 });
   transport.record(EMPTY_SEQUENCE);
