@@ -12,27 +12,33 @@ const CHUNK_CACHE_BYTES = 20 * 1024 * 1024;
 /** Sample audio for the mixer. It caches what it reads, so share one among a screen's tasks. */
 export type MixSource = {
   samples: SampleMap;
-  /** Reads up to `CHUNK_FRAMES` frames, from frame `chunkIndex * CHUNK_FRAMES`. */
-  readChunk(sample: Sample, chunkIndex: number): Promise<PackedFrames>;
+  getCachedChunk(sample: Sample, sampleFrame: number): PackedFrames | undefined;
+  /** Reads the chunk that contains `sampleFrame`. Chunks start at multiples of `CHUNK_FRAMES`. */
+  loadChunk(sample: Sample, sampleFrame: number): Promise<PackedFrames>;
 };
 
 export function createMixSource(samples: SampleMap, sampleFiles: SampleFiles): MixSource {
   const cache = createLruCache<PackedFrames>(CHUNK_CACHE_BYTES);
   return {
     samples,
-    async readChunk(sample, chunkIndex) {
-      const key = `${sample.id}:${chunkIndex}`;
-      let chunk = cache.get(key);
-      if (!chunk) {
-        chunk = await loadChunk(sampleFiles, sample, chunkIndex * CHUNK_FRAMES);
-        cache.set(key, chunk, chunk.byteLength);
-      }
+    getCachedChunk: (sample, sampleFrame) => cache.get(getChunkKey(sample, sampleFrame)),
+    async loadChunk(sample, sampleFrame) {
+      const chunk = await readChunk(sampleFiles, sample, getChunkStartFrame(sampleFrame));
+      cache.set(getChunkKey(sample, sampleFrame), chunk, chunk.byteLength);
       return chunk;
     },
   };
 }
 
-async function loadChunk(
+function getChunkStartFrame(sampleFrame: number): number {
+  return sampleFrame - (sampleFrame % CHUNK_FRAMES);
+}
+
+function getChunkKey(sample: Sample, sampleFrame: number): string {
+  return `${sample.id}:${getChunkStartFrame(sampleFrame)}`;
+}
+
+async function readChunk(
   sampleFiles: SampleFiles,
   sample: Sample,
   startFrame: number,

@@ -11,13 +11,16 @@ export type PackedFrames = Float64Array;
 /** `gain` is at most 1, in the steps of `roundGain`. */
 export type MixInput = { frames: PackedFrames; gain: number };
 
-export type MixBuffers = {
-  /** Unclipped interleaved sums, in PCM units. */
+type MixOutput = {
+  /** Receives the rounded and clipped mix. */
+  pcm: Pcm;
+  /** The unclipped, interleaved sum of earlier calls, to which the inputs are added. */
   sums: Float64Array;
-  /** True if `sums` holds earlier inputs, to which these are added. */
-  hasEarlierSums: boolean;
-  /** Receives the rounded and clipped result. If it is null, the result goes to `sums`. */
-  pcm: Pcm | null;
+  /**
+   * A frame within this magnitude goes straight to `pcm`, and counts for neither `sums` nor the
+   * peak. It must be negative for more than one call to share an output.
+   */
+  threshold: number;
 };
 
 /** Twelve inputs at full scale sum to less than `LANE_SIZE / 2`. */
@@ -57,74 +60,63 @@ export function applyGainRamp(
 }
 
 /**
- * Sums 1 to `MAX_INPUT_COUNT` inputs of equal length. On Hermes a pass over the output costs as much
+ * Mixes 1 to `MAX_INPUT_COUNT` inputs of equal length. On Hermes a pass over the output costs as much
  * as five inputs, so the inputs are locals and one loop sums, unpacks and clips them.
+ * Returns the greatest unclipped magnitude above `threshold`, or 0 if there is none.
  */
-export function sumInputs(inputs: MixInput[], { sums, hasEarlierSums, pcm }: MixBuffers): void {
-  const frameCount = inputs[0].frames.length;
-  const [a, b, c, d, e, f, g, h, i, j, k, l] = padInputs(inputs).map((input) => input.frames);
+export function mixInputs(inputs: MixInput[], { pcm, sums, threshold }: MixOutput): number {
+  const inputCount = inputs.length;
+  // Inputs are read in pairs, so an odd count needs a silent one.
+  const paddedInputs = inputs.concat({ frames: inputs[0].frames, gain: 0 });
+  const [a, b, c, d, e, f, g, h, i, j, k, l] = paddedInputs.map((input) => input.frames);
   const [gainA, gainB, gainC, gainD, gainE, gainF, gainG, gainH, gainI, gainJ, gainK, gainL] =
-    padInputs(inputs).map((input) => input.gain);
-  const hasC = inputs.length > 2;
-  const hasE = inputs.length > 4;
-  const hasG = inputs.length > 6;
-  const hasI = inputs.length > 8;
-  const hasK = inputs.length > 10;
+    paddedInputs.map((input) => input.gain);
 
+  const frameCount = a.length;
   const bias = ROUNDING_BIAS;
   const laneBias = ROUNDING_BIAS * LANE_SIZE;
   const rightFactor = 1 / RIGHT_SCALE;
   const minValue = -PCM_FULL_SCALE;
   const maxValue = PCM_FULL_SCALE - 1;
+  const upperLimit = Math.min(threshold, maxValue);
+  const lowerLimit = -upperLimit;
+  let peak = 0;
 
   for (let frame = 0; frame < frameCount; frame += 1) {
     let sum = a[frame] * gainA + b[frame] * gainB;
-    if (hasC) {
+    if (inputCount > 4) {
+      sum += c[frame] * gainC + d[frame] * gainD + e[frame] * gainE + f[frame] * gainF;
+    } else if (inputCount > 2) {
       sum += c[frame] * gainC + d[frame] * gainD;
     }
-    if (hasE) {
-      sum += e[frame] * gainE + f[frame] * gainF;
-    }
-    if (hasG) {
+    if (inputCount > 6) {
       sum += g[frame] * gainG + h[frame] * gainH;
-    }
-    if (hasI) {
-      sum += i[frame] * gainI + j[frame] * gainJ;
-    }
-    if (hasK) {
-      sum += k[frame] * gainK + l[frame] * gainL;
+      if (inputCount > 10) {
+        sum += i[frame] * gainI + j[frame] * gainJ + k[frame] * gainK + l[frame] * gainL;
+      } else if (inputCount > 8) {
+        sum += i[frame] * gainI + j[frame] * gainJ;
+      }
     }
 
     const index = 2 * frame;
     const rightPart = sum + laneBias - laneBias;
     let left = sum - rightPart;
     let right = rightPart * rightFactor;
-    if (hasEarlierSums) {
+    if (left > upperLimit || left < lowerLimit || right > upperLimit || right < lowerLimit) {
       left += sums[index];
       right += sums[index + 1];
-    }
-    if (!pcm) {
       sums[index] = left;
       sums[index + 1] = right;
-      continue;
-    }
-
-    if (left > maxValue) {
-      left = maxValue;
-    } else if (left < minValue) {
-      left = minValue;
-    }
-    if (right > maxValue) {
-      right = maxValue;
-    } else if (right < minValue) {
-      right = minValue;
+      if (left > peak || -left > peak || right > peak || -right > peak) {
+        peak = Math.max(left, -left, right, -right);
+      }
+      left = left > maxValue ? maxValue : left;
+      left = left < minValue ? minValue : left;
+      right = right > maxValue ? maxValue : right;
+      right = right < minValue ? minValue : right;
     }
     pcm[index] = left + bias - bias;
     pcm[index + 1] = right + bias - bias;
   }
-}
-
-/** Inputs are read in pairs, so an odd count gets a silent partner. */
-function padInputs(inputs: MixInput[]): MixInput[] {
-  return inputs.concat({ frames: inputs[0].frames, gain: 0 });
+  return peak;
 }

@@ -1,67 +1,60 @@
 import { CHANNEL_COUNT, PCM_FULL_SCALE, type Pcm } from '../pcm';
 import { CHUNK_FRAMES, type MixSource } from './mixSource';
-import {
-  applyGainRamp,
-  MAX_INPUT_COUNT,
-  sumInputs,
-  type MixInput,
-  type PackedFrames,
-} from './packedFrames';
+import { applyGainRamp, MAX_INPUT_COUNT, mixInputs, type MixInput } from './packedFrames';
 import { MAX_SEGMENT_FRAMES, type Segment, type Span } from './segments';
 import { roundGain } from '../plan/envelope';
 
-/** Await each call before the next, because they share one buffer. */
+/** The mixing functions need `loadChunks` to have resolved for their segment. */
 export type SegmentMixer = {
-  mixSegment(segment: Segment): Promise<Pcm>;
-  /** Returns the greatest magnitude before clipping, where 1 is full scale. */
-  measurePeak(segment: Segment): Promise<number>;
+  loadChunks(segment: Segment): Promise<void>;
+  mixSegment(segment: Segment): Pcm;
+  /** Returns the unclipped peak if it exceeds `threshold`, and at most that otherwise. */
+  measurePeak(segment: Segment, threshold: number): number;
 };
 
-/** `passCheckpoint` is awaited after each chunk read, since one segment can need many. */
+/**
+ * `passCheckpoint` is awaited at least once per segment, with its start frame. Peaks and thresholds
+ * have full scale at 1.
+ */
 export function createSegmentMixer(
   source: MixSource,
   passCheckpoint: (frame: number) => Promise<void>,
 ): SegmentMixer {
   const sums = new Float64Array(MAX_SEGMENT_FRAMES * CHANNEL_COUNT);
 
-  async function sumSegment(segment: Segment, pcm: Pcm | null): Promise<void> {
-    const inputs: MixInput[] = [];
-    for (const span of segment.spans) {
-      if (!span.chunk) {
-        const chunkIndex = Math.floor(span.sampleFrame / CHUNK_FRAMES);
-        span.chunk = await source.readChunk(span.sample, chunkIndex);
-        await passCheckpoint(segment.startFrame);
-      }
-      inputs.push(createInput(span, span.chunk, segment));
-    }
+  function mixSpans(segment: Segment, peakThreshold: number): { pcm: Pcm; peak: number } {
+    const inputs = segment.spans.map((span) => createInput(span, segment));
+    const pcm = new Int16Array(segment.frameCount * CHANNEL_COUNT);
+    const threshold = inputs.length > MAX_INPUT_COUNT ? -1 : peakThreshold * PCM_FULL_SCALE;
+    let peak = 0;
+    sums.fill(0, 0, pcm.length);
     for (let index = 0; index < inputs.length; index += MAX_INPUT_COUNT) {
-      const endIndex = index + MAX_INPUT_COUNT;
-      sumInputs(inputs.slice(index, endIndex), {
-        sums,
-        hasEarlierSums: index > 0,
-        pcm: endIndex >= inputs.length ? pcm : null,
-      });
+      peak = mixInputs(inputs.slice(index, index + MAX_INPUT_COUNT), { pcm, sums, threshold });
     }
+    return { pcm, peak: peak / PCM_FULL_SCALE };
   }
 
   return {
-    async mixSegment(segment) {
-      const pcm = new Int16Array(segment.frameCount * CHANNEL_COUNT);
-      await sumSegment(segment, pcm);
-      return pcm;
-    },
-    async measurePeak(segment) {
-      if (segment.spans.length === 0) {
-        return 0;
+    async loadChunks({ spans, startFrame }) {
+      await passCheckpoint(startFrame);
+      for (const span of spans) {
+        span.chunk ??= source.getCachedChunk(span.sample, span.sampleFrame);
+        if (!span.chunk) {
+          span.chunk = await source.loadChunk(span.sample, span.sampleFrame);
+          await passCheckpoint(startFrame);
+        }
       }
-      await sumSegment(segment, null);
-      return findMaxMagnitude(sums, segment.frameCount * CHANNEL_COUNT) / PCM_FULL_SCALE;
     },
+    mixSegment: (segment) => mixSpans(segment, 1).pcm,
+    measurePeak: (segment, threshold) => mixSpans(segment, threshold).peak,
   };
 }
 
-function createInput(span: Span, chunk: PackedFrames, segment: Segment): MixInput {
-  const { gain, gainSlope } = span;
+function createInput(span: Span, segment: Segment): MixInput {
+  const { chunk, gain, gainSlope } = span;
+  if (!chunk) {
+    throw new Error(`Span ${span.key} has no chunk: await loadChunks before mixing`);
+  }
   const elapsedFrames = segment.startFrame - span.startFrame;
   const chunkFrame = (span.sampleFrame % CHUNK_FRAMES) + elapsedFrames;
   const frames = chunk.subarray(chunkFrame, chunkFrame + segment.frameCount);
@@ -69,18 +62,4 @@ function createInput(span: Span, chunk: PackedFrames, segment: Segment): MixInpu
     return { frames, gain };
   }
   return { frames: applyGainRamp(frames, gain + gainSlope * elapsedFrames, gainSlope), gain: 1 };
-}
-
-function findMaxMagnitude(values: Float64Array, valueCount: number): number {
-  let minValue = 0;
-  let maxValue = 0;
-  for (let index = 0; index < valueCount; index += 1) {
-    const value = values[index];
-    if (value > maxValue) {
-      maxValue = value;
-    } else if (value < minValue) {
-      minValue = value;
-    }
-  }
-  return Math.max(maxValue, -minValue);
 }

@@ -27,10 +27,10 @@ export type Span = {
   /** Equal for spans that start with the same audio. */
   key: string;
   /** Set when the span is first mixed, so the chunk cannot be evicted while it sounds. */
-  chunk: PackedFrames | null;
+  chunk?: PackedFrames;
 };
 
-/** A range in which no span starts or ends. */
+/** A range in which no span or pass starts or ends. */
 export type Segment = {
   startFrame: number;
   frameCount: number;
@@ -43,19 +43,22 @@ type SegmentQuery = { plan: VoicePlan; range: FrameRange; passCount: number };
 
 /** Divides `range` of `passCount` passes of `plan` into consecutive segments. */
 export function* iterateSegments(query: SegmentQuery, samples: SampleMap): Generator<Segment> {
-  const { range } = query;
+  const { plan, range, passCount } = query;
+  const endFrame = Math.min(range.endFrame, plan.lengthFrames * passCount);
   const voices = iterateVoices(query);
   let nextVoice = voices.next().value;
   let spans: Span[] = [];
   let frame = range.startFrame;
 
-  while (frame < range.endFrame) {
+  while (frame < endFrame) {
     spans = advanceSpans(spans, frame);
     while (nextVoice && nextVoice.startFrame <= frame) {
       spans.push(createSpan(nextVoice, getVoiceSample(nextVoice, samples), frame));
       nextVoice = voices.next().value;
     }
-    const segment = createSegment(spans, frame, nextVoice?.startFrame ?? range.endFrame);
+    const passEndFrame = frame - (frame % plan.lengthFrames) + plan.lengthFrames;
+    const maxEndFrame = Math.min(passEndFrame, nextVoice?.startFrame ?? range.endFrame);
+    const segment = createSegment(spans, frame, maxEndFrame);
     yield segment;
     frame += segment.frameCount;
   }
@@ -101,7 +104,7 @@ function createSpan(voice: Voice, sample: Sample, startFrame: number): Span {
     startFrame + CHUNK_FRAMES - (sampleFrame % CHUNK_FRAMES),
   );
   const key = `${sample.id}:${sampleFrame}:${gain}:${gainSlope}`;
-  return { voice, sample, startFrame, endFrame, sampleFrame, gain, gainSlope, key, chunk: null };
+  return { voice, sample, startFrame, endFrame, sampleFrame, gain, gainSlope, key };
 }
 
 function createSegment(spans: Span[], startFrame: number, maxEndFrame: number): Segment {

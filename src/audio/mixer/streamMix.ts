@@ -51,8 +51,8 @@ export async function streamMix(
   for (const segment of iterateSegments({ plan, range, passCount: loopCount }, source.samples)) {
     let pcm = cache.get(segment.key);
     if (!pcm) {
-      await passCheckpoint(segment.startFrame / range.endFrame);
-      pcm = await mixer.mixSegment(segment);
+      await mixer.loadChunks(segment);
+      pcm = mixer.mixSegment(segment);
       cache.set(segment.key, pcm, pcm.byteLength + segment.key.length);
     }
     if (valueCount + pcm.length > block.length) {
