@@ -1,0 +1,104 @@
+import { attemptAsync } from 'es-toolkit';
+
+import { recoverTakes } from '@/src/recording/take/takeJournal';
+import type { AppRuntime } from '@/src/state/appRuntime';
+import { getPads, PAD_LAYOUT_ID, setCurrentPack } from '@/src/state/currentPads';
+import { getCurrentSequence } from '@/src/state/currentSequence';
+import { reportError } from '@/src/state/reportError';
+import { deleteIfExists } from '@/src/storage/fileOperations';
+import { deleteOrphanFiles } from '@/src/storage/orphanFiles';
+import { EXPORTS_DIRECTORY, SAMPLES_DIRECTORY, TEMPORARY_DIRECTORY } from '@/src/storage/paths';
+import { collectLayerSampleIds, collectPadSampleIds } from '@/src/storage/sampleReferences';
+
+import { checkLibrary } from './checkLibrary';
+
+/** Makes the pads playable first, at a cost that does not depend on the size of the library. */
+export async function launchApp(app: AppRuntime): Promise<void> {
+  await runStep(app, loadCurrentRecords);
+  await runStep(app, recoverInterruptedTakes);
+  await runStep(app, loadCurrentSamples);
+  app.launch.setState({ phase: 'playable' });
+
+  if (!(await runStep(app, loadLibrary))) {
+    app.launch.setState({ phase: 'failed' });
+    return;
+  }
+  await runStep(app, deleteStaleFiles);
+  app.launch.setState({ phase: 'ready' });
+  await runStep(app, checkLibrary);
+}
+
+/** Reports a failure instead of rejecting, so that the rest of the app still opens. */
+async function runStep(
+  app: AppRuntime,
+  step: (app: AppRuntime) => Promise<void>,
+): Promise<boolean> {
+  try {
+    await step(app);
+    return true;
+  } catch (error) {
+    reportError(app, error, 'toast');
+    return false;
+  }
+}
+
+async function loadCurrentRecords(app: AppRuntime): Promise<void> {
+  await Promise.all([app.settings.loadSettings(), app.padLayouts.loadRecords([PAD_LAYOUT_ID])]);
+  const { currentPackId, currentSequenceId } = app.settings.getState();
+  const layout = app.padLayouts.getRecord(PAD_LAYOUT_ID);
+  const packId = layout?.packId ?? currentPackId;
+  await Promise.all([
+    app.packs.loadRecords(packId === null ? [] : [packId]),
+    app.sequences.loadRecords(currentSequenceId === null ? [] : [currentSequenceId]),
+  ]);
+
+  const pack = app.packs.getRecord(packId);
+  if (!layout && pack) {
+    setCurrentPack(app, pack);
+  }
+}
+
+async function recoverInterruptedTakes(app: AppRuntime): Promise<void> {
+  const { records, damaged } = await recoverTakes({
+    files: app.services.files,
+    async getSequence(sequenceId) {
+      await app.sequences.loadRecords([sequenceId]);
+      return app.sequences.getRecord(sequenceId);
+    },
+    async saveSequence(sequence) {
+      app.sequences.updateRecord(sequence);
+      const [error] = await attemptAsync(app.sequences.flushUpdates);
+      return error === null;
+    },
+  });
+  if (damaged.length > 0) {
+    app.toasts.showToast('Part of an interrupted take is damaged and couldn’t be recovered');
+  }
+  for (const { name } of records) {
+    app.toasts.showToast(`Recovered your last take in “${name}”`);
+  }
+}
+
+async function loadCurrentSamples(app: AppRuntime): Promise<void> {
+  const pads = getPads(app);
+  const layers = getCurrentSequence(app)?.layers ?? [];
+  await app.samples.loadRecords(
+    new Set([...collectPadSampleIds(pads), ...collectLayerSampleIds(layers)]),
+  );
+  await app.transport.preparePads(pads);
+}
+
+async function loadLibrary({ samples, packs, sequences, exports }: AppRuntime): Promise<void> {
+  // Samples come first, so that no pack or sequence is listed before its samples.
+  for (const collection of [samples, packs, sequences, exports]) {
+    await collection.loadRecords();
+  }
+}
+
+/** Deletes what a kill left behind. */
+async function deleteStaleFiles(app: AppRuntime): Promise<void> {
+  const { files } = app.services;
+  await deleteIfExists(files, TEMPORARY_DIRECTORY);
+  await deleteOrphanFiles(files, SAMPLES_DIRECTORY);
+  await deleteOrphanFiles(files, EXPORTS_DIRECTORY);
+}

@@ -1,0 +1,62 @@
+import { isEqual, isUndefined, omitBy } from 'es-toolkit';
+
+import { DEFAULT_PACK } from '@/src/storage/builtInLibrary';
+import type { Pack, PadAssignment, PadLayout } from '@/src/storage/records/pack';
+
+import type { AppStores } from './appStores';
+import type { CollectionState } from './collectionStore';
+
+export const PAD_LAYOUT_ID = 'current';
+
+const DEFAULT_LAYOUT: PadLayout = {
+  id: PAD_LAYOUT_ID,
+  packId: DEFAULT_PACK.id,
+  pads: DEFAULT_PACK.pads,
+};
+
+export function selectPadLayout({ records }: CollectionState<PadLayout>): PadLayout {
+  return records.get(PAD_LAYOUT_ID) ?? DEFAULT_LAYOUT;
+}
+
+export function getPads(app: AppStores): PadAssignment[] {
+  return selectPadLayout(app.padLayouts.getState()).pads;
+}
+
+/** Undefined after the pack that the pads came from has been deleted. */
+export function getCurrentPack(app: AppStores): Pack | undefined {
+  return app.packs.getRecord(selectPadLayout(app.padLayouts.getState()).packId);
+}
+
+/** Puts each of `changedPads` at its `padIndex`. */
+export function updatePads(app: AppStores, changedPads: readonly PadAssignment[]): void {
+  if (changedPads.length === 0) {
+    return;
+  }
+  const layout = selectPadLayout(app.padLayouts.getState());
+  const pads = layout.pads.map(
+    (pad) => changedPads.find(({ padIndex }) => padIndex === pad.padIndex) ?? pad,
+  );
+  app.padLayouts.updateRecord({ ...layout, pads });
+}
+
+export function updatePad(app: AppStores, padIndex: number, changes: Partial<PadAssignment>): void {
+  updatePads(app, [{ ...getPads(app)[padIndex], ...changes }]);
+}
+
+/** Replaces all pads with those of `pack`, without asking. */
+export function setCurrentPack(app: AppStores, pack: Pack): void {
+  app.padLayouts.updateRecord({ id: PAD_LAYOUT_ID, packId: pack.id, pads: pack.pads });
+  app.settings.updateSettings({ currentPackId: pack.id });
+}
+
+export function hasUnsavedPadEdits(
+  pads: readonly PadAssignment[],
+  pack: Pack | undefined,
+): boolean {
+  return !pack || pads.some((pad) => !isSamePad(pad, pack.pads[pad.padIndex]));
+}
+
+/** Treats an undefined property like an absent one, as JSON does. */
+export function isSamePad(first: PadAssignment, second: PadAssignment): boolean {
+  return isEqual(omitBy(first, isUndefined), omitBy(second, isUndefined));
+}

@@ -1,0 +1,88 @@
+import { omitBy } from 'es-toolkit';
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+import type { PadAssignment } from '@/src/storage/records/pack';
+import type { Sequence } from '@/src/storage/records/sequence';
+
+/** Edits with one `mergeKey` that follow each other this closely are undone together. */
+const MERGE_WINDOW_MS = 1500;
+
+export type Snapshot = {
+  sequence: Sequence;
+  /** The pads that the edit changed along with the sequence. */
+  pads: readonly PadAssignment[];
+};
+
+export type HistoryEntry = {
+  /** Shown to the user, as in "Undo Clear". */
+  label: string;
+  before: Snapshot;
+  after: Snapshot;
+  mergeKey?: string;
+  timeMs: number;
+};
+
+export type SequenceHistory = { past: readonly HistoryEntry[]; future: readonly HistoryEntry[] };
+
+/** Keyed by sequence id. */
+export type HistoryState = Record<string, SequenceHistory | undefined>;
+
+export type HistoryStore = StoreApi<HistoryState> & {
+  pushEntry(entry: HistoryEntry): void;
+  /** Moves the newest entry from `past` to `future` and returns it. */
+  stepBackward(sequenceId: string): HistoryEntry | undefined;
+  stepForward(sequenceId: string): HistoryEntry | undefined;
+  /** Forgets the whole history of each sequence that has a matching snapshot. */
+  forgetHistories(isMatch: (snapshot: Snapshot) => boolean): void;
+};
+
+export function createHistoryStore(): HistoryStore {
+  const store = createStore<HistoryState>(() => ({}));
+  const getHistory = (sequenceId: string): SequenceHistory =>
+    store.getState()[sequenceId] ?? { past: [], future: [] };
+
+  return {
+    ...store,
+    pushEntry(entry) {
+      const sequenceId = entry.after.sequence.id;
+      const { past } = getHistory(sequenceId);
+      const previous = past.at(-1);
+      const nextPast =
+        previous && canMergeEntries(previous, entry)
+          ? [...past.slice(0, -1), { ...entry, before: previous.before }]
+          : [...past, entry];
+      store.setState({ [sequenceId]: { past: nextPast, future: [] } });
+    },
+    stepBackward(sequenceId) {
+      const { past, future } = getHistory(sequenceId);
+      const entry = past.at(-1);
+      if (entry) {
+        store.setState({ [sequenceId]: { past: past.slice(0, -1), future: [...future, entry] } });
+      }
+      return entry;
+    },
+    stepForward(sequenceId) {
+      const { past, future } = getHistory(sequenceId);
+      const entry = future.at(-1);
+      if (entry) {
+        store.setState({ [sequenceId]: { past: [...past, entry], future: future.slice(0, -1) } });
+      }
+      return entry;
+    },
+    forgetHistories(isMatch) {
+      const remaining = omitBy(store.getState(), (_, sequenceId) => {
+        const { past, future } = getHistory(sequenceId);
+        return [...past, ...future].some(({ before, after }) => isMatch(before) || isMatch(after));
+      });
+      store.setState(remaining, true);
+    },
+  };
+}
+
+function canMergeEntries(previous: HistoryEntry, next: HistoryEntry): boolean {
+  return (
+    next.mergeKey !== undefined &&
+    next.mergeKey === previous.mergeKey &&
+    next.timeMs - previous.timeMs <= MERGE_WINDOW_MS
+  );
+}
