@@ -1,0 +1,4 @@
+import { startApp } from '@/src/components/root/startApp';
+import { createDeviceServices } from '@/src/services/deviceServices';
+
+startApp(createDeviceServices());

@@ -1,0 +1,52 @@
+import { useEffect, useId, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useStore } from 'zustand';
+
+import { useApp } from '@/src/hooks/useApp';
+import { SPACING } from '@/src/theme/tokens';
+
+import { DialogSheet } from './DialogSheet';
+import { SaveFailureNotice } from './SaveFailureNotice';
+import { TaskOverlay } from './TaskOverlay';
+import { ToastNotice } from './ToastNotice';
+
+/**
+ * Shows the app's dialogs, progress and toasts. A native modal covers everything that is mounted
+ * outside it, so each modal has its own host, and the one mounted last is the active one.
+ */
+export function FeedbackHost(): ReactElement | null {
+  const app = useApp();
+  const hostId = useId();
+  const insets = useSafeAreaInsets();
+  const isActive = useStore(app.feedbackHosts, ({ hostIds }) => hostIds.at(-1) === hostId);
+  const dialog = useStore(app.dialogs, ({ queue }) => queue.at(0));
+  const task = useStore(app.tasks, ({ tasks }) => tasks.at(-1));
+
+  useEffect(() => app.feedbackHosts.registerHost(hostId), [app, hostId]);
+
+  if (!isActive) {
+    return null;
+  }
+  return (
+    <>
+      {task && <TaskOverlay task={task} />}
+      <View style={[styles.notices, { top: insets.top + SPACING.sm }]}>
+        <SaveFailureNotice />
+        <ToastNotice />
+      </View>
+      {dialog && <DialogSheet key={dialog.id} dialog={dialog} />}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  notices: {
+    position: 'absolute',
+    left: SPACING.lg,
+    right: SPACING.lg,
+    alignItems: 'center',
+    gap: SPACING.sm,
+    pointerEvents: 'box-none',
+  },
+});

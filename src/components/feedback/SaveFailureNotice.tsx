@@ -1,0 +1,30 @@
+import { useState, type ReactElement } from 'react';
+import { useStore } from 'zustand';
+
+import { retrySaves } from '@/src/actions/retrySaves';
+import { useApp } from '@/src/hooks/useApp';
+
+import { Notice } from './Notice';
+
+/** Shows while work exists only in memory. Once hidden, it returns with the next failed save. */
+export function SaveFailureNotice(): ReactElement | null {
+  const app = useApp();
+  const sequenceFailure = useStore(app.sequences, (state) => state.saveFailure);
+  const padFailure = useStore(app.padLayouts, (state) => state.saveFailure);
+  const [hiddenFailure, setHiddenFailure] = useState<object | null>(null);
+  const failure = sequenceFailure ?? padFailure;
+
+  if (!failure || failure === hiddenFailure) {
+    return null;
+  }
+  return (
+    <Notice
+      isError
+      message="Your changes aren’t saved. Keep Wubsmith open and free up some storage."
+      actions={[
+        { label: 'Retry', onPress: () => void retrySaves(app) },
+        { label: 'Hide', onPress: () => setHiddenFailure(failure) },
+      ]}
+    />
+  );
+}

@@ -1,0 +1,85 @@
+import type { ReactElement, ReactNode } from 'react';
+import { KeyboardAvoidingView, useWindowDimensions, View } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { SafeAreaProvider, SafeAreaView } from 'react-native-safe-area-context';
+
+import { FeedbackHost } from '@/src/components/feedback/FeedbackHost';
+import { IconButton } from '@/src/components/primitives/IconButton';
+import { useLayoutSize } from '@/src/hooks/useLayoutSize';
+import { createStylesHook } from '@/src/theme/createStylesHook';
+import { useColors } from '@/src/theme/useColors';
+
+import { TitleBar } from './TitleBar';
+
+type Props = {
+  title: string;
+  /** A round button at the start of the title bar, such as a menu or Cancel. */
+  leadingButton?: ReactNode;
+  /** The accessible name of the round tick. */
+  doneLabel?: string;
+  isDoneDisabled?: boolean;
+  onDone(): void;
+  /** `canvas` is for grouped cells. */
+  background?: 'surface' | 'canvas';
+  children: ReactNode;
+};
+
+/** The frame of a modal route: safe area, grabber, title bar, keyboard avoidance and dialogs. */
+export function ModalScreen({
+  title,
+  leadingButton,
+  doneLabel = 'Done',
+  isDoneDisabled = false,
+  onDone,
+  background = 'surface',
+  children,
+}: Props): ReactElement {
+  const colors = useColors();
+  const styles = useStyles();
+  const { height, onLayout } = useLayoutSize();
+  // An iOS sheet starts below the top of the window, which KeyboardAvoidingView does not measure.
+  const sheetTop = Math.max(0, useWindowDimensions().height - height);
+
+  return (
+    <SafeAreaProvider style={{ backgroundColor: colors[background] }}>
+      <GestureHandlerRootView style={styles.fill} onLayout={onLayout}>
+        <KeyboardAvoidingView
+          behavior="padding"
+          keyboardVerticalOffset={sheetTop}
+          style={styles.fill}>
+          <SafeAreaView style={styles.fill}>
+            <View style={styles.grabber} />
+            <TitleBar
+              title={title}
+              leadingButton={leadingButton}
+              trailingButton={
+                <IconButton
+                  label={doneLabel}
+                  icon="check"
+                  variant="primary"
+                  disabled={isDoneDisabled}
+                  onPress={() => onDone()}
+                />
+              }
+            />
+            {children}
+          </SafeAreaView>
+        </KeyboardAvoidingView>
+        <FeedbackHost />
+      </GestureHandlerRootView>
+    </SafeAreaProvider>
+  );
+}
+
+const useStyles = createStylesHook((colors) => ({
+  fill: { flex: 1 },
+  grabber: {
+    width: 36,
+    height: 5,
+    marginTop: 5,
+    marginBottom: -6,
+    borderRadius: 3,
+    alignSelf: 'center',
+    backgroundColor: colors.track,
+  },
+}));

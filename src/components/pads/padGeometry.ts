@@ -1,0 +1,20 @@
+export const GRID_SIDE = 4;
+/** The gap between pads belongs to the pads, so the grid has no dead zones. */
+export const PAD_MARGIN_PT = 3;
+export const LABEL_STRIP_PT = 22;
+
+export type GridSize = { width: number; height: number };
+export type GridPoint = { x: number; y: number };
+
+/** Returns the pad under `point`. A point outside the grid belongs to the nearest pad. */
+export function findPadIndex({ x, y }: GridPoint, { width, height }: GridSize): number {
+  return findCellIndex(y, height) * GRID_SIDE + findCellIndex(x, width);
+}
+
+export function isOnLabelStrip({ y }: GridPoint, { height }: GridSize): boolean {
+  return y % (height / GRID_SIDE) <= PAD_MARGIN_PT + LABEL_STRIP_PT;
+}
+
+function findCellIndex(position: number, gridLength: number): number {
+  return Math.max(0, Math.min(GRID_SIDE - 1, Math.floor((position * GRID_SIDE) / gridLength)));
+}

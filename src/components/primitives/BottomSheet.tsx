@@ -1,0 +1,106 @@
+import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
+import ActionSheet, { type ActionSheetRef } from 'react-native-actions-sheet';
+
+import { createStylesHook } from '@/src/theme/createStylesHook';
+import { MOTION, RADIUS, SPACING } from '@/src/theme/tokens';
+import { useColors } from '@/src/theme/useColors';
+
+import { AppText } from './AppText';
+
+/** iOS presents no picker, share sheet or other modal until the native dismissal has finished. */
+const NATIVE_DISMISSAL_MS = 60;
+
+/** The library repositions a sheet only when its size changes, so the size follows the window's. */
+const BOTTOM_PADDING_SHARE_OF_WINDOW = 0.02;
+
+type Props = {
+  title: string;
+  message?: string;
+  /** Set it to animate the sheet out. The backdrop and Android's Back close the sheet too. */
+  isClosing: boolean;
+  /** Turn it off while a stray tap would discard typed text. */
+  closesOnBackdrop?: boolean;
+  /** Called once the sheet is off screen, when it should be unmounted. */
+  onClosed(): void;
+  /** Stays visible below the scrolling content. */
+  footer: ReactNode;
+  /** Drawn over the whole window, above the sheet. */
+  overlay?: ReactNode;
+  children?: ReactNode;
+};
+
+/** The one shell of every menu, dialog and panel. It opens when it mounts. */
+export function BottomSheet({
+  title,
+  message,
+  isClosing,
+  closesOnBackdrop = true,
+  onClosed,
+  footer,
+  overlay,
+  children,
+}: Props): ReactElement {
+  const colors = useColors();
+  const styles = useStyles();
+  const paddingBottom = useWindowDimensions().height * BOTTOM_PADDING_SHARE_OF_WINDOW;
+  const sheetRef = useRef<ActionSheetRef>(null);
+
+  useEffect(() => {
+    if (isClosing) {
+      sheetRef.current?.hide();
+    } else {
+      sheetRef.current?.show();
+    }
+  }, [isClosing]);
+
+  return (
+    <ActionSheet
+      ref={sheetRef}
+      backdropProps={{ accessibilityRole: 'button', accessibilityLabel: 'Dismiss' }}
+      closeAnimationConfig={{ duration: MOTION.quick.duration }}
+      closeOnTouchBackdrop={closesOnBackdrop}
+      containerStyle={styles.sheet}
+      defaultOverlayOpacity={1}
+      disableElevation
+      ExtraOverlayComponent={overlay}
+      openAnimationConfig={{ duration: MOTION.standard.duration, dampingRatio: 1 }}
+      overdrawEnabled={false}
+      overlayColor={colors.scrim}
+      testIDs={{ sheet: 'sheet' }}
+      onClose={() => setTimeout(onClosed, NATIVE_DISMISSAL_MS)}>
+      <ScrollView alwaysBounceVertical={false} keyboardShouldPersistTaps="handled">
+        <View style={styles.header}>
+          <AppText accessibilityRole="header" variant="headline" style={styles.centered}>
+            {title}
+          </AppText>
+          {message !== undefined && (
+            <AppText variant="subtitle" color="secondaryText" style={styles.centered}>
+              {message}
+            </AppText>
+          )}
+        </View>
+        {children}
+      </ScrollView>
+      <View style={[styles.footer, { paddingBottom }]}>{footer}</View>
+    </ActionSheet>
+  );
+}
+
+const useStyles = createStylesHook((colors) => ({
+  sheet: {
+    maxWidth: 480,
+    borderTopLeftRadius: RADIUS.card,
+    borderTopRightRadius: RADIUS.card,
+    backgroundColor: colors.surface,
+  },
+  header: { gap: 6, padding: SPACING.xl, paddingBottom: SPACING.md },
+  centered: { textAlign: 'center' },
+  footer: {
+    flexDirection: 'row',
+    flexWrap: 'wrap-reverse',
+    gap: SPACING.sm,
+    paddingHorizontal: SPACING.lg,
+    paddingTop: SPACING.md,
+  },
+}));

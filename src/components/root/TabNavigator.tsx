@@ -1,0 +1,46 @@
+import { Tabs } from 'expo-router/js-tabs';
+import type { ReactElement } from 'react';
+
+import type { IconName } from '@/constants/icons';
+import { FeedbackHost } from '@/src/components/feedback/FeedbackHost';
+import { Icon } from '@/src/components/primitives/Icon';
+import { useColors } from '@/src/theme/useColors';
+
+const TABS: readonly { route: string; title: string; icon: IconName }[] = [
+  { route: 'index', title: 'Pads', icon: 'pads' },
+  { route: 'sequences', title: 'Sequences', icon: 'sequences' },
+  { route: 'packs', title: 'Packs', icon: 'packs' },
+  { route: 'store', title: 'Store', icon: 'store' },
+];
+
+export function TabNavigator(): ReactElement {
+  const colors = useColors();
+
+  return (
+    <>
+      <Tabs
+        screenOptions={{
+          headerShown: false,
+          tabBarActiveTintColor: colors.accentText,
+          tabBarAllowFontScaling: false,
+          tabBarInactiveTintColor: colors.secondaryText,
+          tabBarStyle: { backgroundColor: colors.screen, borderTopColor: colors.separator },
+        }}>
+        {TABS.map(({ route, title, icon }) => (
+          <Tabs.Screen
+            key={route}
+            name={route}
+            options={{
+              title,
+              tabBarAccessibilityLabel: title,
+              tabBarIcon: ({ focused }) => (
+                <Icon name={icon} size={24} color={focused ? 'accentText' : 'secondaryText'} />
+              ),
+            }}
+          />
+        ))}
+      </Tabs>
+      <FeedbackHost />
+    </>
+  );
+}

@@ -1,0 +1,31 @@
+import type { ReactElement } from 'react';
+
+import { GRIDS } from '@/constants/grids';
+import { Slider } from '@/src/components/primitives/Slider';
+import type { Grid } from '@/src/storage/records/sequence';
+
+import { GridPills } from './GridPills';
+
+const GRID_CHOICES = [null, ...GRIDS];
+
+type Props = {
+  grid: Grid | null;
+  swing: number;
+  onGridChange(grid: Grid | null): void;
+  onSwingChange(swing: number): void;
+};
+
+export function QuantiseControls({
+  grid,
+  swing,
+  onGridChange,
+  onSwingChange,
+}: Props): ReactElement {
+  const canSwing = grid !== null && !grid.endsWith('T');
+  return (
+    <>
+      <GridPills label="Quantise" grids={GRID_CHOICES} value={grid} onChange={onGridChange} />
+      <Slider label="Swing" value={swing} disabled={!canSwing} onCommit={onSwingChange} />
+    </>
+  );
+}
