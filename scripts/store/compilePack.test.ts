@@ -52,6 +52,12 @@ test('accepts a Windows-style relative path', async () => {
   assert.equal(manifest.samples[0].contentHash, pack.manifest.samples[0].contentHash);
 });
 
+test('puts a pasted title on one line, with composed accents', async () => {
+  const { manifest } = await compilePack(replaceFields({ title: 'Cafe\u0301\u00a0\nCellar\0' }));
+
+  assert.equal(manifest.title, 'Caf\u00e9 Cellar');
+});
+
 const INVALID_PACKS: [string, PackSource, RegExp][] = [
   ['no manifest', buildPackSource(pack, { 'manifest.json': null }), /^manifest.json: no such file/],
   [

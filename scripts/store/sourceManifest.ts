@@ -6,10 +6,13 @@ import {
   packManifestFieldsSchema,
   STORE_PACK_FORMAT,
 } from '@/src/catalogue/packManifest';
+import { cleanName } from '@/src/utils/text';
 
 import { getPackFile, InvalidPackError, type PackFiles } from './packSource';
 
 const { manifestPath } = STORE_PACK_FORMAT;
+
+const DISPLAY_TEXT_KEYS = ['title', 'collaborator', 'licence', 'name', 'label'];
 
 const sourceSampleSchema = manifestSampleSchema
   .omit({ peaks: true })
@@ -28,7 +31,9 @@ export type SourceManifest = z.infer<typeof sourceManifestSchema>;
 export function readSourceManifest(packFiles: PackFiles): SourceManifest {
   const bytes = getPackFile(packFiles, manifestPath);
   const decoder = new TextDecoder('utf-8', { fatal: true });
-  const [error, json] = attempt<unknown, Error>(() => JSON.parse(decoder.decode(bytes)));
+  const [error, json] = attempt<unknown, Error>(() =>
+    JSON.parse(decoder.decode(bytes), normalizeText),
+  );
   if (error) {
     throw new InvalidPackError(manifestPath, `expected JSON in UTF-8 (${error.message})`);
   }
@@ -41,4 +46,10 @@ export function validateManifest<Manifest>(schema: z.ZodType<Manifest>, json: un
     throw new InvalidPackError(manifestPath, `invalid fields\n${z.prettifyError(result.error)}`);
   }
   return result.data;
+}
+
+/** Pasted text often carries line breaks, no-break spaces or decomposed accents. */
+function normalizeText(key: string, value: unknown): unknown {
+  const isDisplayText = typeof value === 'string' && DISPLAY_TEXT_KEYS.includes(key);
+  return isDisplayText ? cleanName(value.normalize('NFC'), Infinity) : value;
 }

@@ -1,5 +1,3 @@
-import { UserFacingError } from '@/src/utils/errors';
-
 import type { CatalogueEntry } from './catalogueEntry';
 
 export type DownloadTarget = {
@@ -9,7 +7,7 @@ export type DownloadTarget = {
 };
 
 export type CatalogueClient = {
-  /** Resolves with the valid entries. Rejects with `createStoreUnavailableError`. */
+  /** Resolves with the valid entries. Rejects unless the store answers with a catalogue in time. */
   getCatalogue(): Promise<CatalogueEntry[]>;
   /** `onProgress` receives a fraction from 0 to 1. Rejects with `CancelledError` on abort. */
   download(
@@ -18,10 +16,3 @@ export type CatalogueClient = {
     target: DownloadTarget,
   ): Promise<void>;
 };
-
-export function createStoreUnavailableError(cause: unknown): UserFacingError {
-  return new UserFacingError('Store unavailable offline', {
-    detail: 'Check your connection. The packs you’ve installed still work.',
-    cause,
-  });
-}

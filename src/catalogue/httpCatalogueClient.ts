@@ -4,13 +4,10 @@ import { z } from 'zod';
 
 import type { FileStore } from '@/src/storage/fileStore';
 import { throwIfCancelled, UserFacingError } from '@/src/utils/errors';
+import { runJob, type Job } from '@/src/utils/job';
 
 import { BYTES_PER_MB, findZipSizeViolation, STORE_PACK_LIMITS } from './archive/archiveLimits';
-import {
-  createStoreUnavailableError,
-  type CatalogueClient,
-  type DownloadTarget,
-} from './catalogueClient';
+import { type CatalogueClient, type DownloadTarget } from './catalogueClient';
 import { catalogueEntrySchema, type CatalogueEntry } from './catalogueEntry';
 import { isHttpsUrl } from './storeUrls';
 
@@ -34,17 +31,14 @@ export function createHttpCatalogueClient({
   timeoutMs = REQUEST_TIMEOUT_MS,
 }: HttpCatalogueOptions): CatalogueClient {
   async function getCatalogue(): Promise<CatalogueEntry[]> {
-    try {
-      if (!storeUrl || !isAllowedUrl(storeUrl)) {
-        throw new Error(`storeUrl must be an HTTPS address, received ${storeUrl}`);
-      }
-      const json = await fetchCatalogueJson(`${storeUrl.replace(/\/+$/, '')}/catalogue`, timeoutMs);
-      return parseValidEntries(json).filter(
-        (entry) => isAllowedUrl(entry.coverUrl) && isAllowedUrl(entry.archiveUrl),
-      );
-    } catch (error) {
-      throw createStoreUnavailableError(error);
+    if (!storeUrl || !isAllowedUrl(storeUrl)) {
+      throw new Error(`storeUrl must be an HTTPS address, received ${storeUrl}`);
     }
+    const json = await fetchCatalogueJson(`${storeUrl.replace(/\/+$/, '')}/catalogue`, timeoutMs);
+    const entries = await runJob(parseValidEntries(json));
+    return entries.filter(
+      (entry) => isAllowedUrl(entry.coverUrl) && isAllowedUrl(entry.archiveUrl),
+    );
   }
 
   async function download(
@@ -63,6 +57,10 @@ export function createHttpCatalogueClient({
     }, timeoutMs);
 
     function handleProgress(receivedBytes: number, totalBytes: number | null): void {
+      // A native progress event can still arrive after the abort.
+      if (request.signal.aborted) {
+        return;
+      }
       const violation = findZipSizeViolation(totalBytes ?? receivedBytes, STORE_PACK_LIMITS);
       if (violation) {
         failureDetail = violation;
@@ -119,8 +117,15 @@ async function fetchCatalogueJson(url: string, timeoutMs: number): Promise<strin
 }
 
 /** Skips invalid and repeated entries, so that one bad pack does not hide the others. */
-function parseValidEntries(json: string): CatalogueEntry[] {
+function* parseValidEntries(json: string): Job<CatalogueEntry[]> {
   const items = z.array(z.unknown()).parse(JSON.parse(json));
-  const entries = items.flatMap((item) => catalogueEntrySchema.safeParse(item).data ?? []);
+  const entries: CatalogueEntry[] = [];
+  for (const [index, item] of items.entries()) {
+    const entry = catalogueEntrySchema.safeParse(item).data;
+    if (entry) {
+      entries.push(entry);
+    }
+    yield index / items.length;
+  }
   return uniqBy(entries, (entry) => entry.id);
 }

@@ -1,4 +1,4 @@
-import { createStoreUnavailableError, type CatalogueClient } from '@/src/catalogue/catalogueClient';
+import type { CatalogueClient } from '@/src/catalogue/catalogueClient';
 import type { CatalogueEntry } from '@/src/catalogue/catalogueEntry';
 import type { FileStore } from '@/src/storage/fileStore';
 import { throwIfCancelled, UserFacingError } from '@/src/utils/errors';
@@ -21,18 +21,14 @@ export function createFakeCatalogueClient(files: Pick<FileStore, 'writeBytes'>) 
   const resumeCallbacks: (() => void)[] = [];
   let mode: CatalogueMode = 'online';
 
-  function publishPack(
-    pack: TestPack,
-    zipBytes: Uint8Array = zipTestPack(pack),
-    sizeBytes = zipBytes.length,
-  ) {
+  function publishPack(pack: TestPack, zipBytes: Uint8Array = zipTestPack(pack)) {
     const { id, title, version, samples } = pack.manifest;
     const entry = buildCatalogueEntry({
       id,
       title,
       version,
       sampleCount: samples.length,
-      sizeBytes,
+      sizeBytes: zipBytes.length,
     });
     listings.set(id, { entry, zipBytes });
     return entry;
@@ -54,7 +50,7 @@ export function createFakeCatalogueClient(files: Pick<FileStore, 'writeBytes'>) 
     async getCatalogue() {
       const failure = await waitForResponse();
       if (failure) {
-        throw createStoreUnavailableError(failure);
+        throw failure;
       }
       return [...listings.values()].map(({ entry }) => entry);
     },

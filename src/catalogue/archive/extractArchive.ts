@@ -34,14 +34,14 @@ export type ExtractedArchive<Manifest> = {
   ): Promise<Uint8Array>;
 };
 
-/** Checks a zip against the limits of `format`, unzips it and parses its manifest. */
+/** Checks a zip against the limits of `format`, unzips it beside itself and parses its manifest. */
 export async function extractArchive<Manifest>(
   services: ArchiveServices,
   format: ArchiveFormat<Manifest>,
   archivePath: string,
-  outputDirectory: string,
 ): Promise<ExtractedArchive<Manifest>> {
   const { files, unzipper, hashContent } = services;
+  const outputDirectory = `${archivePath}.extracted`;
   const getExtractedPath = (entryPath: string): string => `${outputDirectory}/${entryPath}`;
 
   const zipByteCount = await files.getByteCount(archivePath);

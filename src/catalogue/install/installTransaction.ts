@@ -1,3 +1,4 @@
+import { chunk } from 'es-toolkit';
 import { z } from 'zod';
 
 import { deleteIfExists } from '@/src/storage/fileOperations';
@@ -5,15 +6,34 @@ import type { FileStore } from '@/src/storage/fileStore';
 import { createRecordRepository, type RecordRepository } from '@/src/storage/recordRepository';
 import { idSchema } from '@/src/storage/records/fields';
 import { packSchema, type Pack } from '@/src/storage/records/pack';
+import type { Sample } from '@/src/storage/records/sample';
+import type { Sequence } from '@/src/storage/records/sequence';
 import { createId } from '@/src/utils/createId';
 import { createCheckpoint, type TaskOptions } from '@/src/utils/job';
 
-import type { LibraryRecords, LibraryStorage } from './libraryStorage';
-import { deleteOrphanStoreAudio } from './storePackFiles';
+import type { LibraryRecords } from './libraryRecords';
 
 const JOURNALS_DIRECTORY = 'install-journals';
 
-export type AudioMove = { extractedPath: string; filePath: string };
+/** A phone writes a record synchronously, so a larger batch would hold up the pads. */
+const RECORDS_PER_BATCH = 8;
+
+type Collection<Item> = {
+  getRecord(id: string): Item | undefined;
+  loadRecords(ids: string[]): Promise<void>;
+  saveRecords(records: Item[]): Promise<void>;
+  deleteRecords(ids: string[]): Promise<void>;
+};
+
+/** The part of the app's stores that an install writes to. */
+type InstallTarget = {
+  services: { files: FileStore };
+  samples: Collection<Sample>;
+  packs: Collection<Pack>;
+  sequences: Collection<Sequence>;
+};
+
+type AudioMove = { extractedPath: string; filePath: string };
 
 /** The validated contents of a store pack or a project file, still in a temporary directory. */
 export type StagedInstall = {
@@ -36,13 +56,13 @@ const journalSchema = z.object({
 
 type Journal = z.infer<typeof journalSchema>;
 
-/** Adds all of `install` to the stored library, or none of it after a failure, cancel or kill. */
+/** Adds all of the staged install to the library, or none of it after a failure, cancel or kill. */
 export async function commitInstall(
-  storage: LibraryStorage,
+  target: InstallTarget,
   { audioMoves, newRecords, updatedPack }: StagedInstall,
   options?: TaskOptions,
 ): Promise<void> {
-  const { files, repositories } = storage;
+  const { files } = target.services;
   const { samples, packs, sequences } = newRecords;
   const journals = createJournalRepository(files);
   const journal: Journal = {
@@ -55,9 +75,10 @@ export async function commitInstall(
   };
   const steps = [
     ...audioMoves.map((move) => () => moveAudioIfMissing(files, move)),
-    ...samples.map((sample) => () => repositories.samples.saveRecord(sample)),
-    ...packs.map((pack) => () => repositories.packs.saveRecord(pack)),
-    ...sequences.map((sequence) => () => repositories.sequences.saveRecord(sequence)),
+    ...listSaveSteps(target.samples, samples),
+    ...listSaveSteps(target.packs, packs),
+    ...listSaveSteps(target.sequences, sequences),
+    ...listSaveSteps(target.packs, updatedPack ? [updatedPack] : []),
   ];
   const passCheckpoint = createCheckpoint(options);
 
@@ -67,27 +88,31 @@ export async function commitInstall(
       await passCheckpoint(stepIndex / steps.length);
       await runStep();
     }
-    if (updatedPack) {
-      await repositories.packs.saveRecord(updatedPack);
-    }
+    await journals.deleteRecord(journal.id);
   } catch (error) {
-    await resolveJournal(storage, journal);
+    await resolveJournal(target, journal);
     throw error;
   }
-  await journals.deleteRecord(journal.id);
 }
 
-/** Rolls back the installs that a kill interrupted. Call it before any record is read. */
-export async function recoverInterruptedInstalls(storage: LibraryStorage): Promise<void> {
-  const journals = createJournalRepository(storage.files);
+/** Rolls back the installs that a kill interrupted. Call it before the library is loaded. */
+export async function recoverInterruptedInstalls(target: InstallTarget): Promise<void> {
+  const journals = createJournalRepository(target.services.files);
   const { records } = await journals.readRecords(await journals.listIds());
   for (const journal of records) {
-    await resolveJournal(storage, journal);
+    await resolveJournal(target, journal);
   }
 }
 
 function createJournalRepository(files: FileStore): RecordRepository<Journal> {
   return createRecordRepository(files, JOURNALS_DIRECTORY, journalSchema);
+}
+
+function listSaveSteps<Item>(
+  collection: Collection<Item>,
+  records: Item[],
+): (() => Promise<void>)[] {
+  return chunk(records, RECORDS_PER_BATCH).map((batch) => () => collection.saveRecords(batch));
 }
 
 async function moveAudioIfMissing(
@@ -100,31 +125,31 @@ async function moveAudioIfMissing(
   }
 }
 
-async function resolveJournal(storage: LibraryStorage, journal: Journal): Promise<void> {
-  if (!(await isUpdateComplete(storage, journal))) {
-    await deleteAdditions(storage, journal);
+async function resolveJournal(target: InstallTarget, journal: Journal): Promise<void> {
+  if (!(await isUpdateComplete(target, journal))) {
+    await deleteAdditions(target, journal);
   }
-  await createJournalRepository(storage.files).deleteRecord(journal.id);
+  await createJournalRepository(target.services.files).deleteRecord(journal.id);
 }
 
 /** An update overwrites the old pack record in its last step, so that step commits it. */
 async function isUpdateComplete(
-  { repositories }: LibraryStorage,
+  { packs }: InstallTarget,
   { updatedPack }: Journal,
 ): Promise<boolean> {
   if (!updatedPack) {
     return false;
   }
-  const { records } = await repositories.packs.readRecords([updatedPack.id]);
-  return records.some((pack) => pack.storeVersion === updatedPack.storeVersion);
+  await packs.loadRecords([updatedPack.id]);
+  return packs.getRecord(updatedPack.id)?.storeVersion === updatedPack.storeVersion;
 }
 
 /** Deletes in the reverse order of the writes, so that no record ever lacks what it refers to. */
-async function deleteAdditions(storage: LibraryStorage, journal: Journal): Promise<void> {
-  const { files, repositories } = storage;
-  await Promise.all(journal.sequenceIds.map((id) => repositories.sequences.deleteRecord(id)));
-  await Promise.all(journal.packIds.map((id) => repositories.packs.deleteRecord(id)));
-  await Promise.all(journal.sampleIds.map((id) => repositories.samples.deleteRecord(id)));
-  await Promise.all(journal.audioPaths.map((path) => deleteIfExists(files, path)));
-  await deleteOrphanStoreAudio(storage);
+async function deleteAdditions(target: InstallTarget, journal: Journal): Promise<void> {
+  await target.sequences.deleteRecords(journal.sequenceIds);
+  await target.packs.deleteRecords(journal.packIds);
+  await target.samples.deleteRecords(journal.sampleIds);
+  for (const audioPath of journal.audioPaths) {
+    await deleteIfExists(target.services.files, audioPath);
+  }
 }

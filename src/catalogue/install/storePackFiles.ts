@@ -1,7 +1,6 @@
 import { listIfExists } from '@/src/storage/fileOperations';
+import type { FileStore } from '@/src/storage/fileStore';
 import { getEntryId } from '@/src/storage/paths';
-
-import type { LibraryStorage } from './libraryStorage';
 
 const STORE_PACKS_DIRECTORY = 'store-packs';
 const SAMPLE_ID_HASH_LENGTH = 32;
@@ -20,12 +19,11 @@ export function getStoreAudioPath(storeId: string, version: number, sampleId: st
   return `${STORE_PACKS_DIRECTORY}/${storeId}.v${version}/${sampleId}.wav`;
 }
 
-/** Deletes store audio that has no sample record, and the directories that it leaves empty. */
-export async function deleteOrphanStoreAudio({
-  files,
-  repositories,
-}: LibraryStorage): Promise<void> {
-  const sampleIds = new Set(await repositories.samples.listIds());
+/** Deletes the store audio of every sample not in `sampleIds`, and the directories left empty. */
+export async function deleteOrphanStoreAudio(
+  files: FileStore,
+  sampleIds: ReadonlySet<string>,
+): Promise<void> {
   for (const { name } of await listIfExists(files, STORE_PACKS_DIRECTORY)) {
     const directory = `${STORE_PACKS_DIRECTORY}/${name}`;
     const entries = await files.listDirectory(directory);

@@ -1,5 +1,3 @@
-import type { FileStore } from '@/src/storage/fileStore';
-import type { RecordRepository } from '@/src/storage/recordRepository';
 import type { Pack } from '@/src/storage/records/pack';
 import type { Sample } from '@/src/storage/records/sample';
 import type { Sequence } from '@/src/storage/records/sequence';
@@ -7,16 +5,7 @@ import { collectLayerSampleIds, collectPackSampleIds } from '@/src/storage/sampl
 
 export type LibraryRecords = { samples: Sample[]; packs: Pack[]; sequences: Sequence[] };
 
-export type LibraryStorage = {
-  files: FileStore;
-  repositories: {
-    samples: RecordRepository<Sample>;
-    packs: RecordRepository<Pack>;
-    sequences: RecordRepository<Sequence>;
-  };
-};
-
-export function collectUsedSampleIds({
+export function collectReferencedSampleIds({
   packs,
   sequences,
 }: Omit<LibraryRecords, 'samples'>): Set<string> {

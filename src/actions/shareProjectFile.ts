@@ -1,0 +1,81 @@
+import { compact } from 'es-toolkit';
+
+import {
+  collectReferencedSampleIds,
+  type LibraryRecords,
+} from '@/src/catalogue/install/libraryRecords';
+import { writeProjectFile } from '@/src/catalogue/project/writeProjectFile';
+import type { AppRuntime } from '@/src/state/appRuntime';
+import { createTemporaryDirectory, deleteIfExists } from '@/src/storage/fileOperations';
+import type { Sample } from '@/src/storage/records/sample';
+import { createSharedFileName } from '@/src/storage/sharedFileName';
+
+import { CANCELLED, runAction, type ActionResult } from './runAction';
+
+export function shareSequenceFile(app: AppRuntime, sequenceId: string): Promise<ActionResult> {
+  return runAction(app, async () => {
+    const sequence = app.sequences.getRecord(sequenceId);
+    return sequence ? shareRecords(app, sequence.name, { sequences: [sequence] }) : CANCELLED;
+  });
+}
+
+export function sharePackFile(app: AppRuntime, packId: string): Promise<ActionResult> {
+  return runAction(app, async () => {
+    const pack = app.packs.getRecord(packId);
+    return pack ? shareRecords(app, pack.name, { packs: [pack] }) : CANCELLED;
+  });
+}
+
+/** Leaves out exports, Recently Deleted, and the built-in content that nothing else uses. */
+export function shareLibraryBackup(app: AppRuntime): Promise<ActionResult> {
+  return runAction(app, () =>
+    shareRecords(app, 'Library', {
+      samples: app.samples.listRecords().filter(({ source }) => source !== 'builtin'),
+      packs: app.packs.listRecords().filter(({ origin }) => origin !== 'builtin'),
+      sequences: app.sequences.listRecords().filter(({ deletedAt }) => !deletedAt),
+    }),
+  );
+}
+
+async function shareRecords(
+  app: AppRuntime,
+  name: string,
+  selection: Partial<LibraryRecords>,
+): Promise<void> {
+  const { services } = app;
+  const records = addReferencedSamples(app, selection);
+  // The receiving app may read the file later, so it stays until the next launch.
+  const directory = await createTemporaryDirectory(services.files);
+  const zipPath = `${directory}/${createSharedFileName(name, 'wubsmith.zip')}`;
+  try {
+    const { omittedSamples } = await app.tasks.runTask('Preparing project file', (options) =>
+      writeProjectFile(services, records, zipPath, options),
+    );
+    await reportOmittedSamples(app, omittedSamples);
+    await services.shareFile(zipPath, 'application/zip');
+  } catch (error) {
+    await deleteIfExists(services.files, directory);
+    throw error;
+  }
+}
+
+function addReferencedSamples(
+  app: AppRuntime,
+  { samples = [], packs = [], sequences = [] }: Partial<LibraryRecords>,
+): LibraryRecords {
+  const sampleIds = new Set([
+    ...samples.map(({ id }) => id),
+    ...collectReferencedSampleIds({ packs, sequences }),
+  ]);
+  return { samples: compact([...sampleIds].map(app.samples.getRecord)), packs, sequences };
+}
+
+async function reportOmittedSamples(app: AppRuntime, samples: readonly Sample[]): Promise<void> {
+  if (samples.length > 0) {
+    await app.dialogs.showAlert({
+      title: 'Some sounds were left out',
+      message: 'Their audio is missing or damaged on this phone. Everything else is in the file.',
+      items: samples.map((sample) => sample.name),
+    });
+  }
+}
