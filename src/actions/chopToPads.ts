@@ -1,0 +1,85 @@
+import type { AppRuntime } from '@/src/state/appRuntime';
+import { getPads } from '@/src/state/currentPads';
+import { MAX_NAME_LENGTH } from '@/src/storage/records/fields';
+import { MAX_LABEL_LENGTH, type PadAssignment } from '@/src/storage/records/pack';
+import type { Sample } from '@/src/storage/records/sample';
+import { cutSlice, getSliceRanges, type Markers } from '@/src/synth/shape/chop';
+import type { StereoAudio } from '@/src/synth/stereoAudio';
+import { appendSuffix } from '@/src/utils/appendSuffix';
+import { formatCount, formatList } from '@/src/utils/formatters';
+
+import { replacePads } from './replacePads';
+import { CANCELLED, runAction, type ActionResult } from './runAction';
+import { saveMadeSamples, type MadeSound } from './saveMadeSample';
+
+/** A sound in memory, with the properties that its slices and their pads inherit. */
+export type ChopSound = Pick<Sample, 'name' | 'family' | 'key' | 'bpm'> &
+  Pick<PadAssignment, 'color' | 'gain'> & { audio: StereoAudio };
+
+/** The slices go on consecutive pads, which must all exist. */
+export type ChopRequest = { sound: ChopSound; markers: Markers; firstPadIndex: number };
+
+/** Saves each slice as a sample and puts it on a pad, after asking if that replaces any sound. */
+export function chopToPads(app: AppRuntime, request: ChopRequest): Promise<ActionResult> {
+  const { sound, markers, firstPadIndex } = request;
+  const { audio, family, key, bpm, color, gain } = sound;
+  const getSliceName = (sliceIndex: number, maxLength: number): string =>
+    appendSuffix(sound.name, markers.length > 1 ? ` ${sliceIndex + 1}` : '', maxLength);
+
+  return runAction(app, async () => {
+    const targetPads = getPads(app).slice(firstPadIndex, firstPadIndex + markers.length);
+    if (!(await confirmPadReplacement(app, targetPads))) {
+      return CANCELLED;
+    }
+
+    const slices = getSliceRanges(markers, audio.left.length).map(
+      (range, sliceIndex): MadeSound => ({
+        name: getSliceName(sliceIndex, MAX_NAME_LENGTH),
+        family,
+        key,
+        bpm,
+        renderAudio: () => cutSlice(audio, range),
+      }),
+    );
+    const samples = await app.tasks.runTask('Saving to the pads', (options) =>
+      saveMadeSamples(app, slices, options),
+    );
+
+    const pads = samples.map((sample, sliceIndex): PadAssignment => ({
+      padIndex: firstPadIndex + sliceIndex,
+      sampleId: sample.id,
+      label: getSliceName(sliceIndex, MAX_LABEL_LENGTH),
+      color,
+      mode: 'oneshot',
+      gain,
+      choke: 'self',
+    }));
+    return replacePads(
+      app,
+      pads,
+      `“${sound.name}” is on ${formatPadRange(firstPadIndex, pads.length)}`,
+    );
+  });
+}
+
+/** "pad 5" or "pads 5 to 8". */
+export function formatPadRange(firstPadIndex: number, padCount: number): string {
+  return padCount === 1
+    ? `pad ${firstPadIndex + 1}`
+    : `pads ${firstPadIndex + 1} to ${firstPadIndex + padCount}`;
+}
+
+async function confirmPadReplacement(
+  app: AppRuntime,
+  pads: readonly PadAssignment[],
+): Promise<boolean> {
+  const padNumbers = pads.filter((pad) => pad.sampleId !== null).map((pad) => pad.padIndex + 1);
+  return (
+    padNumbers.length === 0 ||
+    app.dialogs.askConfirmation({
+      title: `Replace ${formatCount(padNumbers.length, 'pad')}?`,
+      message: `This changes ${padNumbers.length === 1 ? 'pad' : 'pads'} ${formatList(padNumbers)}. Every sound stays in your library.`,
+      confirmLabel: 'Replace',
+    })
+  );
+}
