@@ -1,0 +1,198 @@
+import { useMemo, useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { chopToPads, formatPadRange, type ChopSound } from '@/src/actions/chopToPads';
+import { createMemorySource } from '@/src/audio/source/audioSource';
+import { useApp } from '@/src/hooks/useApp';
+import { useDiscardGuard } from '@/src/hooks/useDiscardGuard';
+import { getPads } from '@/src/state/currentPads';
+import type { FrameRange } from '@/src/synth/frameRange';
+import { cutSlice } from '@/src/synth/shape/chop';
+import type { Transient } from '@/src/synth/shape/detectTransients';
+import { SPACING } from '@/src/theme/tokens';
+import { formatCount } from '@/src/utils/formatters';
+
+import { MarkerPanel } from './MarkerPanel';
+import { SliceGrid } from './SliceGrid';
+import { SliceMarkers } from './SliceMarkers';
+import { fitFirstPadIndex, suggestFirstPadIndex } from './targetPads';
+import { useSlices, type CutRule } from './useSlices';
+import { ModalScreen } from '../frames/ModalScreen';
+import { ScrollColumn } from '../frames/ScrollColumn';
+import { AppText } from '../primitives/AppText';
+import { IconButton } from '../primitives/IconButton';
+import { PillGroup } from '../primitives/PillGroup';
+import { Playhead } from '../primitives/Playhead';
+import { ToolTabs } from '../primitives/ToolTabs';
+import { SoundHeading } from '../shape/SoundHeading';
+import { SourceLane } from '../shape/SourceLane';
+import { useAudioPreview } from '../shape/useAudioPreview';
+import { getViewportFraction, zoomToRange } from '../shape/viewport';
+
+const CHOP_TOOLS = [
+  { value: 'equal', label: 'Equal', icon: 'arrange' },
+  { value: 'transients', label: 'At hits', icon: 'waveform' },
+  { value: 'adjust', label: 'Fine-tune', icon: 'zoomIn' },
+] as const;
+
+type ChopTool = (typeof CHOP_TOOLS)[number]['value'];
+
+type Props = {
+  title: string;
+  sound: ChopSound;
+  transients: readonly Transient[];
+  /** The counts on offer. The first is chosen to begin with. */
+  sliceCounts: readonly number[];
+  onSaved(): void;
+  onClose(): void;
+};
+
+export function ChopEditor({
+  title,
+  sound,
+  transients,
+  sliceCounts,
+  onSaved,
+  onClose,
+}: Props): ReactElement {
+  const app = useApp();
+  const source = useMemo(() => createMemorySource(sound.audio), [sound.audio]);
+  const { frameCount } = source;
+  const slices = useSlices(frameCount, transients, sliceCounts[0]);
+  const disarmDiscardGuard = useDiscardGuard(slices.hasMovedMarkers);
+  const preview = useAudioPreview(sound.gain);
+  // A snapshot, so that the grid does not rearrange itself as the screen closes after a save.
+  const [pads] = useState(() => getPads(app));
+  const [chosenPadIndex, setChosenPadIndex] = useState<number | null>(null);
+  const [zoomedRange, setZoomedRange] = useState<FrameRange | null>(null);
+  const [previewStartFrame, setPreviewStartFrame] = useState(0);
+
+  const { rule, markers, ranges } = slices;
+  const viewport = zoomedRange ?? { startFrame: 0, endFrame: frameCount };
+  const firstPadIndex = fitFirstPadIndex(
+    chosenPadIndex ?? suggestFirstPadIndex(pads, markers.length),
+    markers.length,
+  );
+  const padRangeText = formatPadRange(firstPadIndex, markers.length);
+
+  function selectTool(tool: ChopTool): void {
+    setZoomedRange(
+      tool === 'adjust' ? zoomToRange(ranges[slices.selectedIndex], frameCount) : null,
+    );
+    if (tool !== 'adjust' && tool !== rule.method) {
+      slices.applyRule({ ...rule, method: tool });
+    }
+  }
+
+  function playRange(range: FrameRange): void {
+    setPreviewStartFrame(range.startFrame);
+    preview.playAudio(cutSlice(sound.audio, range));
+  }
+
+  function auditionSlice(index: number): void {
+    slices.selectSlice(index);
+    playRange(ranges[index]);
+    if (zoomedRange) {
+      setZoomedRange(zoomToRange(ranges[index], frameCount));
+    }
+  }
+
+  async function saveToPads(): Promise<void> {
+    const result = await chopToPads(app, { sound, markers, firstPadIndex });
+    if (result.status === 'done') {
+      disarmDiscardGuard();
+      onSaved();
+    }
+  }
+
+  return (
+    <ModalScreen
+      title={title}
+      leadingButton={<IconButton label="Cancel" icon="close" onPress={onClose} />}
+      doneLabel={`Save to ${padRangeText}`}
+      onDone={saveToPads}>
+      <SoundHeading name={sound.name} summary={`Goes on ${padRangeText}`}>
+        {preview.isPlaying ? (
+          <IconButton label="Stop" icon="stop" onPress={preview.stopAudio} />
+        ) : (
+          <IconButton
+            label="Listen"
+            icon="play"
+            onPress={() =>
+              playRange(
+                zoomedRange
+                  ? ranges[slices.selectedIndex]
+                  : { startFrame: markers[0], endFrame: frameCount },
+              )
+            }
+          />
+        )}
+      </SoundHeading>
+
+      <SourceLane source={source} viewport={viewport} color={sound.color}>
+        <SliceMarkers
+          slices={slices}
+          viewport={viewport}
+          onMoveEnd={(index) => playRange(ranges[index])}
+        />
+        {preview.isPlaying && (
+          <Playhead
+            getFraction={() =>
+              getViewportFraction(viewport, previewStartFrame + preview.getPositionFrame())
+            }
+          />
+        )}
+      </SourceLane>
+
+      <ToolTabs
+        tools={CHOP_TOOLS}
+        value={zoomedRange ? 'adjust' : rule.method}
+        onChange={selectTool}
+      />
+      <ScrollColumn style={styles.panel} contentContainerStyle={styles.panelContent}>
+        {zoomedRange ? (
+          <MarkerPanel slices={slices} />
+        ) : (
+          <PillGroup
+            label="Number of slices"
+            options={sliceCounts.map((value) => ({
+              value,
+              label: formatSliceCount({ ...rule, sliceCount: value }),
+            }))}
+            value={rule.sliceCount}
+            onChange={(sliceCount) => slices.applyRule({ ...rule, sliceCount })}
+          />
+        )}
+        <SliceGrid
+          pads={pads}
+          slices={slices}
+          firstPadIndex={firstPadIndex}
+          color={sound.color}
+          onPressSlice={auditionSlice}
+          onPressOtherPad={setChosenPadIndex}
+        />
+        <AppText variant="subtitle" color="secondaryText" style={styles.hint}>
+          Tap a slice to hear it, or a grey pad to move there.
+        </AppText>
+      </ScrollColumn>
+    </ModalScreen>
+  );
+}
+
+function formatSliceCount({ method, sliceCount }: CutRule): string {
+  if (sliceCount === 1) {
+    return 'One pad';
+  }
+  return method === 'equal' ? formatCount(sliceCount, 'slice') : `Up to ${sliceCount}`;
+}
+
+const styles = StyleSheet.create({
+  panel: { flexGrow: 0 },
+  panelContent: {
+    gap: SPACING.md,
+    paddingHorizontal: SPACING.xl,
+    paddingTop: SPACING.md,
+    paddingBottom: SPACING.md,
+  },
+  hint: { textAlign: 'center' },
+});

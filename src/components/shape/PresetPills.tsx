@@ -1,0 +1,20 @@
+import { isEqual } from 'es-toolkit';
+import type { ReactElement } from 'react';
+
+import type { ShapeRecipe } from '@/src/storage/records/shapeRecipe';
+
+import type { ShapePanelProps } from './panelProps';
+import { PillGroup, type PillOption } from '../primitives/PillGroup';
+
+type Props = ShapePanelProps & {
+  label: string;
+  presets: readonly PillOption<Partial<ShapeRecipe>>[];
+};
+
+/** Pills that each apply some changes. The one that the recipe already matches is selected. */
+export function PresetPills({ label, presets, recipe, onChange }: Props): ReactElement {
+  const current = presets.find(({ value }) => isEqual(recipe, { ...recipe, ...value }));
+  return (
+    <PillGroup label={label} options={presets} value={current?.value ?? {}} onChange={onChange} />
+  );
+}

@@ -1,0 +1,28 @@
+import { useMemo, type ReactElement } from 'react';
+
+import { createMemorySource } from '@/src/audio/source/audioSource';
+import { createStereoAudio, type StereoAudio } from '@/src/synth/stereoAudio';
+
+import { SourceLane } from './SourceLane';
+import type { AudioPreview } from './useAudioPreview';
+import { Playhead } from '../primitives/Playhead';
+
+type Props = {
+  /** Undefined until the first render of the recipe has finished. */
+  audio: StereoAudio | undefined;
+  color: string;
+  preview: AudioPreview;
+};
+
+export function ResultLane({ audio, color, preview }: Props): ReactElement {
+  const source = useMemo(() => createMemorySource(audio ?? createStereoAudio(1)), [audio]);
+  const { frameCount } = source;
+
+  return (
+    <SourceLane source={source} viewport={{ startFrame: 0, endFrame: frameCount }} color={color}>
+      {preview.isPlaying && (
+        <Playhead getFraction={() => preview.getPositionFrame() / frameCount} />
+      )}
+    </SourceLane>
+  );
+}

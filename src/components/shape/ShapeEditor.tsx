@@ -1,0 +1,192 @@
+import { compact, isEqual } from 'es-toolkit';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { ShapeSession } from '@/src/actions/openShapeSession';
+import { saveShapedSample } from '@/src/actions/saveShapedSample';
+import { renderShape } from '@/src/audio/source/renderShape';
+import { useApp } from '@/src/hooks/useApp';
+import { useDiscardGuard } from '@/src/hooks/useDiscardGuard';
+import type { ShapeRecipe } from '@/src/storage/records/shapeRecipe';
+import type { FrameRange } from '@/src/synth/frameRange';
+import { convertFramesToMs } from '@/src/synth/musicalTime';
+import { createNeutralRecipe, isNeutralDraft } from '@/src/synth/shape/recipeRules';
+import { countDryFrames } from '@/src/synth/shape/shapeAudio';
+import { CONTENT_COLUMN, SPACING } from '@/src/theme/tokens';
+import { formatLength } from '@/src/utils/formatters';
+
+import { listShapeChanges } from './describeShape';
+import { EffectsPanel } from './EffectsPanel';
+import { FitPanel } from './FitPanel';
+import { LevelPanel } from './LevelPanel';
+import { PitchPanel } from './PitchPanel';
+import { ResultLane } from './ResultLane';
+import { SoundHeading } from './SoundHeading';
+import { TrimLane } from './TrimLane';
+import { TrimPanel } from './TrimPanel';
+import { useAudioPreview } from './useAudioPreview';
+import { useShapedAudio } from './useShapedAudio';
+import { zoomToRange } from './viewport';
+import { ModalScreen } from '../frames/ModalScreen';
+import { ScrollColumn } from '../frames/ScrollColumn';
+import { Button } from '../primitives/Button';
+import { IconButton } from '../primitives/IconButton';
+import { ProgressBar } from '../primitives/ProgressBar';
+import { Toggle } from '../primitives/Toggle';
+import { ToolTabs } from '../primitives/ToolTabs';
+
+const SHAPE_TOOLS = [
+  { value: 'trim', label: 'Trim', icon: 'trim' },
+  { value: 'pitch', label: 'Pitch', icon: 'pitch' },
+  { value: 'fit', label: 'Tempo', icon: 'tempo' },
+  { value: 'level', label: 'Volume', icon: 'fade' },
+  { value: 'effects', label: 'Effects', icon: 'effects' },
+] as const;
+
+/** Holds the tallest panel, so that the waveform keeps its size when the tool changes. */
+const PANEL_HEIGHT_PT = 190;
+
+type ShapeTool = (typeof SHAPE_TOOLS)[number]['value'];
+type Props = { session: ShapeSession; onClose(): void };
+
+export function ShapeEditor({ session, onClose }: Props): ReactElement {
+  const { pad, audioSource, source } = session;
+  const { frameCount } = audioSource;
+  const app = useApp();
+  const [recipe, setRecipe] = useState(session.recipe);
+  const [tool, setTool] = useState<ShapeTool>('trim');
+  const [zoomedRange, setZoomedRange] = useState<FrameRange | null>(null);
+  const [isLooped, setIsLooped] = useState(false);
+  const disarmDiscardGuard = useDiscardGuard(!isEqual(recipe, session.recipe));
+  const preview = useAudioPreview(pad.gain);
+  const {
+    value: audio,
+    error,
+    isPending,
+    percent,
+  } = useShapedAudio(audioSource, recipe, (edited) =>
+    isLooped && preview.isPlaying
+      ? preview.replaceAudio(edited, true)
+      : preview.playAudio(edited, isLooped),
+  );
+
+  const draft = { source, recipe };
+  const lengthMs = convertFramesToMs(audio?.left.length ?? countDryFrames(recipe));
+  const panelProps = {
+    recipe,
+    onChange: (changes: Partial<ShapeRecipe>) => setRecipe({ ...recipe, ...changes }),
+  };
+
+  async function saveToPad(): Promise<void> {
+    const result = await saveShapedSample(app, pad.padIndex, draft, (options) =>
+      audio && !isPending ? audio : renderShape(audioSource, recipe, options),
+    );
+    if (result.status === 'done') {
+      disarmDiscardGuard();
+      onClose();
+    }
+  }
+
+  function toggleLoop(): void {
+    setIsLooped(!isLooped);
+    if (isLooped) {
+      preview.stopAudio();
+    } else if (audio) {
+      preview.playAudio(audio, true);
+    }
+  }
+
+  return (
+    <ModalScreen
+      title="Shape"
+      leadingButton={<IconButton label="Cancel" icon="close" onPress={onClose} />}
+      doneLabel={`Save to pad ${pad.padIndex + 1}`}
+      isDoneDisabled={error !== null}
+      onDone={saveToPad}>
+      <SoundHeading
+        name={source.name}
+        summary={[formatLength(lengthMs), ...listShapeChanges(draft)].join(' · ')}
+        problem={compact([error?.message, error?.detail]).join('. ')}>
+        <View style={styles.progress}>
+          {isPending && <ProgressBar label="Shaping the sound" percent={percent} />}
+        </View>
+      </SoundHeading>
+
+      {tool === 'trim' ? (
+        <TrimLane
+          {...panelProps}
+          source={audioSource}
+          viewport={zoomedRange ?? { startFrame: 0, endFrame: frameCount }}
+          color={pad.color}
+          preview={preview}
+        />
+      ) : (
+        <ResultLane audio={audio} color={pad.color} preview={preview} />
+      )}
+
+      <ToolTabs tools={SHAPE_TOOLS} value={tool} onChange={setTool} />
+      <ScrollColumn style={styles.panel} contentContainerStyle={styles.panelContent}>
+        {tool === 'trim' && (
+          <>
+            <TrimPanel {...panelProps} frameCount={frameCount} />
+            <Toggle
+              label="Zoom in on this part"
+              isOn={zoomedRange !== null}
+              onChange={(isOn) => setZoomedRange(isOn ? zoomToRange(recipe, frameCount) : null)}
+            />
+          </>
+        )}
+        {tool === 'pitch' && <PitchPanel {...panelProps} />}
+        {tool === 'fit' && <FitPanel {...panelProps} />}
+        {tool === 'level' && <LevelPanel {...panelProps} />}
+        {tool === 'effects' && <EffectsPanel {...panelProps} />}
+      </ScrollColumn>
+
+      <View style={styles.controls}>
+        <IconButton
+          label="Reset to the original"
+          icon="restore"
+          disabled={isNeutralDraft(draft)}
+          onPress={() => setRecipe(createNeutralRecipe(source, recipe.bpm))}
+        />
+        <Button
+          label={preview.isPlaying ? 'Stop' : 'Listen'}
+          icon={preview.isPlaying ? 'stop' : 'play'}
+          disabled={!audio}
+          style={styles.listen}
+          onPress={() =>
+            audio && !preview.isPlaying ? preview.playAudio(audio, isLooped) : preview.stopAudio()
+          }
+        />
+        <IconButton
+          label="Repeat"
+          icon="loop"
+          variant={isLooped ? 'primary' : 'neutral'}
+          accessibilityRole="switch"
+          aria-checked={isLooped}
+          onPress={toggleLoop}
+        />
+      </View>
+    </ModalScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  progress: { width: 44 },
+  panel: { flexGrow: 0, flexBasis: PANEL_HEIGHT_PT },
+  panelContent: {
+    gap: SPACING.sm,
+    paddingHorizontal: SPACING.xl,
+    paddingTop: SPACING.md,
+    paddingBottom: 0,
+  },
+  controls: {
+    ...CONTENT_COLUMN,
+    flexDirection: 'row',
+    gap: SPACING.md,
+    paddingHorizontal: SPACING.xl,
+    paddingTop: SPACING.xs,
+    paddingBottom: SPACING.md,
+  },
+  listen: { flex: 1 },
+});

@@ -1,0 +1,68 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useTaskResult, type Task } from '@/src/hooks/useTaskResult';
+import { CONTENT_COLUMN, SPACING } from '@/src/theme/tokens';
+
+import { ModalScreen } from '../frames/ModalScreen';
+import { AppText } from '../primitives/AppText';
+import { EmptyState } from '../primitives/EmptyState';
+import { IconButton } from '../primitives/IconButton';
+import { ProgressBar } from '../primitives/ProgressBar';
+
+const LOADING_LABEL = 'Opening the sound';
+
+type Props<Value> = {
+  title: string;
+  /** Memoised. */
+  task: Task<Value>;
+  renderEditor(value: Value): ReactElement;
+  onClose(): void;
+};
+
+/** Stands in for an editing screen until its sound has loaded, and says why if it cannot. */
+export function SoundLoader<Value>({
+  title,
+  task,
+  renderEditor,
+  onClose,
+}: Props<Value>): ReactElement {
+  const { value, error, percent } = useTaskResult(task);
+  if (value !== undefined) {
+    return renderEditor(value);
+  }
+
+  return (
+    <ModalScreen
+      isDoneDisabled
+      title={title}
+      leadingButton={<IconButton label="Cancel" icon="close" onPress={onClose} />}
+      onDone={onClose}>
+      {error ? (
+        <EmptyState
+          icon="waveform"
+          title={error.message}
+          message={error.detail ?? 'Go back and try another sound.'}
+        />
+      ) : (
+        <View style={styles.progress}>
+          <AppText color="secondaryText" style={styles.label}>
+            {LOADING_LABEL}
+          </AppText>
+          <ProgressBar label={LOADING_LABEL} percent={percent} />
+        </View>
+      )}
+    </ModalScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  progress: {
+    ...CONTENT_COLUMN,
+    flex: 1,
+    justifyContent: 'center',
+    gap: SPACING.md,
+    padding: SPACING.xxl,
+  },
+  label: { textAlign: 'center' },
+});
