@@ -1,0 +1,78 @@
+import { isUndefined, omitBy } from 'es-toolkit';
+
+import type { AppRuntime } from '@/src/state/appRuntime';
+import { getCurrentPack, getPads, setCurrentPack } from '@/src/state/currentPads';
+import { MAX_NAME_LENGTH } from '@/src/storage/records/fields';
+import type { Pack } from '@/src/storage/records/pack';
+import { createId } from '@/src/utils/createId';
+import { createUniqueName } from '@/src/utils/text';
+
+import { CANCELLED, runAction, type ActionResult } from './runAction';
+
+const DEFAULT_PACK_NAME = 'My Pack';
+
+/** Asks for a name and saves the pads under it. `original` is a pack that cannot be overwritten. */
+export function saveAsNewPack(app: AppRuntime, original?: Pack): Promise<ActionResult> {
+  return runAction(app, async () => {
+    const name = await app.dialogs.askName({
+      title: original ? 'Save a copy' : 'Save as new pack',
+      message: original && `“${original.name}” stays as it is.`,
+      initialName: createPackName(app, original ? `${original.name} copy` : DEFAULT_PACK_NAME),
+      confirmLabel: 'Save',
+    });
+    if (name === null) {
+      return CANCELLED;
+    }
+    return writeUserPack(app, { id: createId(), name: createPackName(app, name) });
+  });
+}
+
+/** Saves the pads to the pack that they came from, or to a copy of a built-in or store pack. */
+export function savePadEdits(app: AppRuntime): Promise<ActionResult> {
+  const pack = getCurrentPack(app);
+  return pack?.origin === 'user'
+    ? runAction(app, () => writeUserPack(app, pack))
+    : saveAsNewPack(app, pack);
+}
+
+/** Replaces the pads of a saved pack after confirmation. Any other pack gets a copy instead. */
+export function overwritePack(app: AppRuntime, pack: Pack): Promise<ActionResult> {
+  if (pack.origin !== 'user') {
+    return saveAsNewPack(app, pack);
+  }
+  return runAction(app, async () => {
+    const isConfirmed = await app.dialogs.askConfirmation({
+      title: `Overwrite “${pack.name}”?`,
+      message: 'Its 16 pads are replaced with the ones you have now.',
+      confirmLabel: 'Overwrite',
+      isDestructive: true,
+    });
+    return isConfirmed ? writeUserPack(app, pack) : CANCELLED;
+  });
+}
+
+/** Numbers `baseName` if another pack has it. */
+export function createPackName(app: AppRuntime, baseName: string): string {
+  const takenNames = app.packs.listRecords().map((pack) => pack.name);
+  return createUniqueName(baseName, takenNames, MAX_NAME_LENGTH);
+}
+
+/** The key and the tempo describe the sounds, so they follow the pads into the saved pack. */
+async function writeUserPack(
+  app: AppRuntime,
+  { id, name }: Pick<Pack, 'id' | 'name'>,
+): Promise<void> {
+  const sourcePack = getCurrentPack(app);
+  const pack: Pack = {
+    ...omitBy({ key: sourcePack?.key, bpm: sourcePack?.bpm }, isUndefined),
+    id,
+    name,
+    origin: 'user',
+    storeId: null,
+    pads: getPads(app),
+    updatedAt: new Date().toISOString(),
+  };
+  await app.packs.saveRecords([pack]);
+  setCurrentPack(app, pack);
+  app.toasts.showToast(`Saved “${name}”`);
+}
