@@ -17,7 +17,7 @@ import { useColors } from '@/src/theme/useColors';
 import { buildHitMarksPath } from './hitMarksPath';
 
 const MIN_ROW_PT = 3;
-const MAX_MARK_PT = 28;
+const MAX_ROW_PT = 40;
 const MARK_SHARE_OF_ROW = 0.7;
 
 type Props = { style: StyleProp<ViewStyle> };
@@ -32,7 +32,7 @@ export function LoopStrip({ style }: Props): ReactElement {
   const { width, height, onLayout } = useLayoutSize();
   const layers = sequence?.layers.slice(-Math.max(1, Math.floor(height / MIN_ROW_PT))) ?? [];
   const audibleLayers = new Set(sequence && listAudibleLayers(sequence));
-  const rowHeight = height / layers.length;
+  const rowHeight = Math.min(MAX_ROW_PT, height / layers.length);
 
   return (
     <View aria-hidden testID="loop-strip" style={[styles.strip, style]} onLayout={onLayout}>
@@ -48,7 +48,7 @@ export function LoopStrip({ style }: Props): ReactElement {
               color={audibleLayers.has(layer) ? getLayerColor(layer.index) : colors.track}
               width={width}
               centerY={(rowIndex + 0.5) * rowHeight}
-              markHeight={Math.min(MAX_MARK_PT, rowHeight * MARK_SHARE_OF_ROW)}
+              markHeight={rowHeight * MARK_SHARE_OF_ROW}
             />
           ))}
       </Svg>

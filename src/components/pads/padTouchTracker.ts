@@ -119,7 +119,8 @@ function findSlideRateIndex(
   if (!pad.slideSampleIds) {
     return null;
   }
-  const startIndex = Math.max(0, pad.slideSampleIds.indexOf(pad.sampleId ?? ''));
+  const ownRateIndex = pad.slideSampleIds.indexOf(pad.sampleId ?? '');
+  const startIndex = ownRateIndex >= 0 ? ownRateIndex : SLIDE_RATES.indexOf('1/8');
   const stepCount = Math.trunc((point.x - origin.x + origin.y - point.y) / SLIDE_STEP_PT);
   return clamp(startIndex + stepCount, 0, SLIDE_RATES.length - 1);
 }

@@ -11,9 +11,6 @@ import { AppText } from './AppText';
 /** iOS presents no picker, share sheet or other modal until the native dismissal has finished. */
 const NATIVE_DISMISSAL_MS = 60;
 
-/** The library repositions a sheet only when its size changes, so the size follows the window's. */
-const BOTTOM_PADDING_SHARE_OF_WINDOW = 0.02;
-
 type Props = {
   title: string;
   message?: string;
@@ -43,7 +40,8 @@ export function BottomSheet({
 }: Props): ReactElement {
   const colors = useColors();
   const styles = useStyles();
-  const paddingBottom = useWindowDimensions().height * BOTTOM_PADDING_SHARE_OF_WINDOW;
+  // The library does not reposition an open sheet after a rotation, so that remounts it.
+  const windowWidth = useWindowDimensions().width;
   const sheetRef = useRef<ActionSheetRef>(null);
 
   useEffect(() => {
@@ -52,10 +50,11 @@ export function BottomSheet({
     } else {
       sheetRef.current?.show();
     }
-  }, [isClosing]);
+  }, [isClosing, windowWidth]);
 
   return (
     <ActionSheet
+      key={windowWidth}
       ref={sheetRef}
       backdropProps={{ accessibilityRole: 'button', accessibilityLabel: 'Dismiss' }}
       closeAnimationConfig={{ duration: MOTION.quick.duration }}
@@ -82,7 +81,7 @@ export function BottomSheet({
         </View>
         {children}
       </ScrollView>
-      <View style={[styles.footer, { paddingBottom }]}>{footer}</View>
+      <View style={styles.footer}>{footer}</View>
     </ActionSheet>
   );
 }
@@ -102,5 +101,6 @@ const useStyles = createStylesHook((colors) => ({
     gap: SPACING.sm,
     paddingHorizontal: SPACING.lg,
     paddingTop: SPACING.md,
+    paddingBottom: SPACING.lg,
   },
 }));
