@@ -1,8 +1,8 @@
 import type { BassCharacter, BassRecipe, BeatRate } from '@/src/storage/records/bassRecipe';
-import { NOTE_NAMES, noteNameSchema, type NoteName } from '@/src/storage/records/musicalKey';
+import { noteNameSchema, type NoteName } from '@/src/storage/records/musicalKey';
 import { createBassRecipe } from '@/src/synth/bass/createBassRecipe';
 import type { Tone } from '@/src/synth/bass/patches/patch';
-import { SEMITONES_PER_OCTAVE } from '@/src/synth/blocks/pitch';
+import { getMidiNote } from '@/src/synth/notes';
 
 export type NamedBassRecipe = { name: string; recipe: BassRecipe };
 
@@ -16,8 +16,7 @@ type BassRow = [
 
 export function defineBasses(bpm: number, rows: BassRow[]): NamedBassRecipe[] {
   return rows.map(([name, character, note, rates, tone]) => {
-    const pitchClass = NOTE_NAMES.indexOf(noteNameSchema.parse(note.slice(0, -1)));
-    const midiNote = SEMITONES_PER_OCTAVE * (Number(note.slice(-1)) + 1) + pitchClass;
+    const midiNote = getMidiNote(noteNameSchema.parse(note.slice(0, -1)), Number(note.slice(-1)));
     return { name, recipe: createBassRecipe({ character, midiNote, bpm, rates, ...tone }) };
   });
 }

@@ -22,9 +22,9 @@ export const PLAIN_CHARACTERS = ['sub', '808', 'pluck', 'stab', 'donk', 'drone']
 /** Slowest first. `T` marks a triplet, so `1/4T` fits three wobbles into two beats. */
 export const WOBBLE_RATES = ['1/4', '1/4T', '1/8', '1/8T', '1/16', '1/16T', '1/32'] as const;
 
-/** C1 (33 Hz) to C3 (131 Hz). */
+/** C1 (33 Hz) to B3 (247 Hz). */
 export const MIN_BASS_NOTE = 24;
-export const MAX_BASS_NOTE = 48;
+export const MAX_BASS_NOTE = 59;
 export const MAX_BASS_BEATS = 16;
 
 const characterSchema = z.enum([...WOBBLE_CHARACTERS, ...PLAIN_CHARACTERS]);

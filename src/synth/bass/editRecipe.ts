@@ -1,7 +1,6 @@
 import { range } from 'es-toolkit';
 
 import {
-  hasSoundingBeat,
   type BassBeat,
   type BassCharacter,
   type BassRecipe,
@@ -10,6 +9,7 @@ import {
 } from '@/src/storage/records/bassRecipe';
 
 import { PATCHES } from './characters';
+import { parseBassline } from './parseBassline';
 
 /** Like a preset, a character also sets the tone controls. Typed syllables keep their vowels. */
 export function setCharacter(recipe: BassRecipe, character: BassCharacter): BassRecipe {
@@ -21,13 +21,12 @@ export function setVowel(recipe: BassRecipe, vowel: number): BassRecipe {
   return { ...recipe, vowel, beats: updateSyllables(recipe.beats, { vowel }) };
 }
 
-/** Returns `recipe` itself if the change would leave only rests. */
 export function setBeatRate(recipe: BassRecipe, beatIndex: number, rate: BeatRate): BassRecipe {
   const beats = recipe.beats.map((beat, index) => (index === beatIndex ? { ...beat, rate } : beat));
-  return hasSoundingBeat(beats) ? { ...recipe, beats } : recipe;
+  return { ...recipe, beats };
 }
 
-export function setAllRates(recipe: BassRecipe, rate: Exclude<BeatRate, 'rest'>): BassRecipe {
+export function setAllRates(recipe: BassRecipe, rate: BeatRate): BassRecipe {
   return { ...recipe, beats: recipe.beats.map((beat) => ({ ...beat, rate })) };
 }
 
@@ -40,6 +39,18 @@ export function setBeatCount(recipe: BassRecipe, beatCount: number): BassRecipe 
     ...recipe,
     beats: range(startIndex, startIndex + beatCount).map((index) => beats[index % beats.length]),
   };
+}
+
+/** The first syllable becomes the recipe's own. Text with no syllable leaves `recipe` as it is. */
+export function applyBassline(recipe: BassRecipe, text: string): BassRecipe {
+  const beats = parseBassline(text)?.beats;
+  if (!beats) {
+    return recipe;
+  }
+  const [firstSyllable] = beats.flatMap((beat) => beat.syllables ?? []);
+  const { character } = firstSyllable;
+  const base = character === recipe.character ? recipe : setCharacter(recipe, character);
+  return { ...base, ...firstSyllable, beats };
 }
 
 function updateSyllables(beats: BassBeat[], changes: Partial<Syllable>): BassBeat[] {

@@ -1,5 +1,6 @@
 import { chunk, sumBy } from 'es-toolkit';
 
+import { GRIDS } from '@/constants/grids';
 import {
   hasSoundingBeat,
   MAX_BASS_BEATS,
@@ -8,7 +9,6 @@ import {
   type Syllable,
   type WobbleRate,
 } from '@/src/storage/records/bassRecipe';
-import { GRIDS } from '@/src/storage/records/sequence';
 import { normalizeSearchText } from '@/src/utils/text';
 
 import { GRID_STEPS_PER_BEAT } from '../musicalTime';

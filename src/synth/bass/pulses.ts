@@ -10,7 +10,11 @@ export const PULSES_PER_BEAT: Record<WobbleRate, number> = { ...GRID_STEPS_PER_B
 export type Pulse = Syllable & { startBeat: number; endBeat: number };
 
 /** Expands the recipe's beats into pulses. Each lasts until the next pulse, a rest or the end. */
-export function listPulses({ beats, character, vowel }: BassRecipe): Pulse[] {
+export function listPulses({
+  beats,
+  character,
+  vowel,
+}: Pick<BassRecipe, 'beats' | 'character' | 'vowel'>): Pulse[] {
   const pulses: Pulse[] = [];
   beats.forEach(({ rate, syllables = [{ character, vowel }] }, beatIndex) => {
     if (rate === 'rest') {

@@ -1,0 +1,177 @@
+import { isEqual, round } from 'es-toolkit';
+import { useReducer, useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { LabSession } from '@/src/actions/openLabSession';
+import { saveBassToPad } from '@/src/actions/saveBassToPad';
+import { useApp } from '@/src/hooks/useApp';
+import { useDiscardGuard } from '@/src/hooks/useDiscardGuard';
+import type { BassRecipe } from '@/src/storage/records/bassRecipe';
+import { getBassTitle } from '@/src/synth/bass/describeBass';
+import { applyBassline } from '@/src/synth/bass/editRecipe';
+import { mutateRecipe } from '@/src/synth/bass/mutateRecipe';
+import { formatMidiNote } from '@/src/synth/notes';
+import { CONTENT_COLUMN, SPACING, TOUCH_TARGET_PT } from '@/src/theme/tokens';
+
+import { BasslinePanel } from './BasslinePanel';
+import { CharacterPanel } from './CharacterPanel';
+import { createDraftHistory, reduceDraftHistory } from './draftHistory';
+import { formatPatternLength } from './labOptions';
+import { NotePanel } from './NotePanel';
+import { PatternLane } from './PatternLane';
+import { RhythmPanel } from './RhythmPanel';
+import { TonePanel } from './TonePanel';
+import { useBassLoop } from './useBassLoop';
+import { ModalScreen } from '../frames/ModalScreen';
+import { ScrollColumn } from '../frames/ScrollColumn';
+import { Button } from '../primitives/Button';
+import { IconButton } from '../primitives/IconButton';
+import { ProgressBar } from '../primitives/ProgressBar';
+import { ToolTabs } from '../primitives/ToolTabs';
+import { SoundHeading } from '../shape/SoundHeading';
+
+const LAB_TOOLS = [
+  { value: 'character', label: 'Character', icon: 'wobble' },
+  { value: 'rhythm', label: 'Rhythm', icon: 'tempo' },
+  { value: 'note', label: 'Note', icon: 'note' },
+  { value: 'tone', label: 'Tone', icon: 'mix' },
+  { value: 'bassline', label: 'Type', icon: 'keyboard' },
+] as const;
+
+/** Holds the tallest panel, so that the lane keeps its size when the tool changes. */
+const PANEL_HEIGHT_PT = 260;
+
+type LabTool = (typeof LAB_TOOLS)[number]['value'];
+type Props = { session: LabSession; onClose(): void };
+
+export function LabEditor({ session, onClose }: Props): ReactElement {
+  const { padIndex, previewGain, packKey } = session;
+  const app = useApp();
+  const [history, dispatch] = useReducer(reduceDraftHistory, session.recipe, createDraftHistory);
+  const [tool, setTool] = useState<LabTool>('character');
+  const [pressedBeatIndex, setPressedBeatIndex] = useState<number | null>(null);
+  const { recipe, text } = history.drafts[history.index];
+  const { rendering, isPlaying, getPositionFrame, togglePlayback } = useBassLoop(
+    recipe,
+    previewGain,
+  );
+  const allowClose = useDiscardGuard(!isEqual(recipe, session.recipe));
+
+  const isBeatSelected =
+    tool === 'rhythm' && pressedBeatIndex !== null && pressedBeatIndex < recipe.beats.length;
+  const selectedBeatIndex = isBeatSelected ? pressedBeatIndex : null;
+  const summary = [
+    formatMidiNote(recipe.midiNote),
+    formatPatternLength(recipe.beats.length),
+    `${round(recipe.bpm, 1)} BPM`,
+  ].join(' · ');
+
+  function editRecipe(nextRecipe: BassRecipe, mergeKey?: string): void {
+    dispatch({ type: 'edit', changes: { recipe: nextRecipe }, mergeKey });
+  }
+
+  function editText(nextText: string): void {
+    const changes = { recipe: applyBassline(recipe, nextText), text: nextText };
+    dispatch({ type: 'edit', changes, mergeKey: 'text' });
+  }
+
+  function toggleBeat(beatIndex: number): void {
+    setPressedBeatIndex(beatIndex === selectedBeatIndex ? null : beatIndex);
+    setTool('rhythm');
+  }
+
+  async function saveToPad(): Promise<void> {
+    const result = await saveBassToPad(app, padIndex, recipe);
+    if (result.status === 'done') {
+      allowClose();
+      onClose();
+    }
+  }
+
+  return (
+    <ModalScreen
+      title="Wobble Lab"
+      leadingButton={<IconButton label="Cancel" icon="close" onPress={onClose} />}
+      doneLabel={`Save to pad ${padIndex + 1}`}
+      onDone={saveToPad}>
+      <SoundHeading
+        name={getBassTitle(recipe)}
+        summary={summary}
+        problem={rendering.error?.message}>
+        <View style={styles.progress}>
+          {rendering.isPending && (
+            <ProgressBar label="Making the bass" percent={rendering.percent} />
+          )}
+        </View>
+      </SoundHeading>
+      <PatternLane
+        recipe={recipe}
+        selectedBeatIndex={selectedBeatIndex}
+        isPlaying={isPlaying}
+        getPositionFrame={getPositionFrame}
+        onPressBeat={toggleBeat}
+      />
+
+      <ToolTabs tools={LAB_TOOLS} value={tool} onChange={setTool} />
+      <ScrollColumn key={tool} style={styles.panel} contentContainerStyle={styles.panelContent}>
+        {tool === 'character' && <CharacterPanel recipe={recipe} onChange={editRecipe} />}
+        {tool === 'rhythm' && (
+          <RhythmPanel
+            recipe={recipe}
+            beatIndex={selectedBeatIndex}
+            onSelectAllBeats={() => setPressedBeatIndex(null)}
+            onChange={editRecipe}
+          />
+        )}
+        {tool === 'note' && <NotePanel recipe={recipe} packKey={packKey} onChange={editRecipe} />}
+        {tool === 'tone' && <TonePanel recipe={recipe} onChange={editRecipe} />}
+        {tool === 'bassline' && <BasslinePanel text={text} onChangeText={editText} />}
+      </ScrollColumn>
+
+      <View style={styles.controls}>
+        <IconButton
+          label="Undo change"
+          icon="undo"
+          disabled={history.index === 0}
+          onPress={() => dispatch({ type: 'undo' })}
+        />
+        <Button
+          label={isPlaying ? 'Stop' : 'Listen'}
+          icon={isPlaying ? 'stop' : 'play'}
+          style={styles.wideButton}
+          onPress={togglePlayback}
+        />
+        <Button
+          label="Mutate"
+          icon="mutate"
+          variant="tinted"
+          accessibilityHint="Tries a random variation"
+          style={styles.wideButton}
+          onPress={() => editRecipe(mutateRecipe(recipe, Math.random))}
+        />
+        <IconButton
+          label="Redo change"
+          icon="redo"
+          disabled={history.index === history.drafts.length - 1}
+          onPress={() => dispatch({ type: 'redo' })}
+        />
+      </View>
+    </ModalScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  progress: { width: TOUCH_TARGET_PT },
+  panel: { flexGrow: 0, flexBasis: PANEL_HEIGHT_PT, minHeight: 2 * TOUCH_TARGET_PT },
+  panelContent: { gap: SPACING.sm, paddingTop: SPACING.md, paddingBottom: 0 },
+  controls: {
+    ...CONTENT_COLUMN,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.sm,
+    paddingHorizontal: SPACING.lg,
+    paddingTop: SPACING.sm,
+    paddingBottom: SPACING.md,
+  },
+  wideButton: { flex: 1, paddingHorizontal: 0 },
+});
