@@ -11,7 +11,7 @@ export function chokeVoice(voice: Voice, hit: Voice): Voice {
 
 /** Chokes each of the sorted `voices` by the next with its key, which may be in the next pass. */
 export function applyChokes(voices: readonly Voice[], lengthFrames: number): Voice[] {
-  const chokedVoices = voices.slice();
+  const chokedVoices = [...voices];
   const groups = new Map<string, { firstIndex: number; lastIndex: number }>();
 
   for (let index = 0; index < voices.length; index += 1) {

@@ -2,8 +2,15 @@ import type { SampleMap } from '@/src/storage/records/sample';
 import type { FrameRange } from '@/src/synth/frameRange';
 import { convertMsToFrames } from '@/src/synth/musicalTime';
 
-import { addFadeIn, addFadeOut, sliceEnvelope } from './envelope';
-import { getSampleFrame, getVoiceSample, shiftVoice, type Voice, type VoicePlan } from './voice';
+import { addFadeIn, sliceEnvelope } from './envelope';
+import {
+  fadeOutVoice,
+  getSampleFrame,
+  getVoiceSample,
+  shiftVoice,
+  type Voice,
+  type VoicePlan,
+} from './voice';
 
 export const CUT_FADE_FRAMES = convertMsToFrames(3);
 
@@ -40,14 +47,5 @@ export function cutVoiceStart(voice: Voice, frame: number, samples: SampleMap): 
 
 /** Makes a voice that began before `frame` and ends after it fade out, to be silent at `frame`. */
 export function cutVoiceEnd(voice: Voice, frame: number): Voice {
-  if (voice.endFrame <= frame) {
-    return voice;
-  }
-  const frameCount = frame - voice.startFrame;
-  const fadeStartFrame = Math.max(0, frameCount - CUT_FADE_FRAMES);
-  return {
-    ...voice,
-    endFrame: frame,
-    envelope: addFadeOut(voice.envelope, fadeStartFrame, frameCount),
-  };
+  return fadeOutVoice(voice, Math.max(voice.startFrame, frame - CUT_FADE_FRAMES), frame);
 }

@@ -1,4 +1,4 @@
-import type { SampleFamily, SampleMap } from '@/src/storage/records/sample';
+import type { SampleMap } from '@/src/storage/records/sample';
 import { convertMsToFrames } from '@/src/synth/musicalTime';
 
 import {
@@ -9,9 +9,6 @@ import {
   type GainPoint,
 } from './envelope';
 import { getLastEndFrame, type Voice } from './voice';
-
-const TRIGGER_FAMILIES = new Set<SampleFamily | undefined>(['kicks', 'snares']);
-const DUCKED_FAMILIES = new Set<SampleFamily | undefined>(['wobbles', 'basses']);
 
 const ATTACK_FRAMES = convertMsToFrames(5);
 const HOLD_FRAMES = convertMsToFrames(45);
@@ -27,15 +24,24 @@ export function applyDucking(
   if (duckAmount === 0) {
     return voices;
   }
-  const isTrigger = (voice: Voice): boolean =>
-    TRIGGER_FAMILIES.has(samples.get(voice.sampleId)?.family);
-  const isDucked = (voice: Voice): boolean =>
-    DUCKED_FAMILIES.has(samples.get(voice.sampleId)?.family);
+  const triggers: Voice[] = [];
+  const bassIndexes: number[] = [];
+  for (let index = 0; index < voices.length; index += 1) {
+    const family = samples.get(voices[index].sampleId)?.family;
+    if (family === 'kicks' || family === 'snares') {
+      triggers.push(voices[index]);
+    } else if (family === 'wobbles' || family === 'basses') {
+      bassIndexes.push(index);
+    }
+  }
 
-  const triggers = voices.filter(isTrigger);
   const triggerFrames = listStartFrames(triggers, lengthFrames, getLastEndFrame(voices));
   const curve = createDuckingCurve(triggerFrames, 1 - duckAmount);
-  return voices.map((voice) => (isDucked(voice) ? duckVoice(voice, curve) : voice));
+  const duckedVoices = [...voices];
+  for (const index of bassIndexes) {
+    duckedVoices[index] = duckVoice(voices[index], curve);
+  }
+  return duckedVoices;
 }
 
 /** Lists the start frames of `voices`, pass after pass, up to `endFrame`. */

@@ -47,12 +47,13 @@ export function getGainSlope(envelope: Envelope, index: number): number {
 
 /** Replaces everything from `startFrame` on with a ramp that reaches 0 at `endFrame`. */
 export function addFadeOut(envelope: Envelope, startFrame: number, endFrame: number): Envelope {
-  const points = envelope.filter((point) => point.frame < startFrame);
-  points.push(
-    { frame: startFrame, gain: getGainAt(envelope, startFrame) },
-    { frame: endFrame, gain: 0 },
-  );
-  return points;
+  const keptPointCount = startFrame > 0 ? findPointIndex(envelope, startFrame - 1) + 1 : 0;
+  return envelope
+    .slice(0, keptPointCount)
+    .concat(
+      { frame: startFrame, gain: getGainAt(envelope, startFrame) },
+      { frame: endFrame, gain: 0 },
+    );
 }
 
 /** Replaces everything before `endFrame` with a ramp from 0. */

@@ -5,7 +5,7 @@ import { convertMsToFrames } from '@/src/synth/musicalTime';
 import { getEventStartFrame, getSequenceLengthFrames } from './timing';
 import { planHit, releaseVoice, type Voice } from './voice';
 
-/** The voices of one layer, sorted by start, before any other voice chokes, steals or ducks them. */
+/** The voices of one layer, before any other voice chokes, steals or ducks them. */
 type LayerVoices = { voices: readonly Voice[]; missingSampleIds: readonly string[] };
 
 type SequenceSettings = Pick<Sequence, 'lengthMs' | 'bpm' | 'bars' | 'volume'>;
@@ -73,7 +73,6 @@ function planLayerVoices(
     }
   });
 
-  voices.sort((first, second) => first.startFrame - second.startFrame);
   return { voices, missingSampleIds: [...missingSampleIds] };
 }
 

@@ -6,7 +6,7 @@ import { cutVoiceEnd } from './cutPlan';
 import type { Voice, VoicePlan } from './voice';
 
 /** For each voice of a plan, the greatest `endFrame` up to it. It ascends, so it can be searched. */
-const runningEndFramesCache = new WeakMap<VoicePlan, number[]>();
+const runningEndFramesCache = new WeakMap<VoicePlan, Float64Array>();
 
 /**
  * Lists the voices that sound within `range` when `plan` plays `passCount` times, sorted by start.
@@ -52,16 +52,19 @@ function moveVoiceToPass(voice: Voice, passIndex: number, lengthFrames: number):
   };
 }
 
-function getRunningEndFrames(plan: VoicePlan): number[] {
+function getRunningEndFrames(plan: VoicePlan): Float64Array {
   const cachedFrames = runningEndFramesCache.get(plan);
   if (cachedFrames) {
     return cachedFrames;
   }
+  const { voices } = plan;
+  const frames = new Float64Array(voices.length);
   let lastEndFrame = 0;
-  const frames = plan.voices.map(({ endFrame }) => {
+  for (let index = 0; index < voices.length; index += 1) {
+    const { endFrame } = voices[index];
     lastEndFrame = endFrame > lastEndFrame ? endFrame : lastEndFrame;
-    return lastEndFrame;
-  });
+    frames[index] = lastEndFrame;
+  }
   runningEndFramesCache.set(plan, frames);
   return frames;
 }

@@ -43,26 +43,19 @@ export function listAudibleLayers({ layers }: Pick<Sequence, 'layers'>): Layer[]
   return layers.filter((layer) => !layer.isMuted && (layer.isSolo || !hasSolo));
 }
 
-/** Merges sorted lists, which on Hermes is several times faster than sorting their concatenation. */
-function mergeVoiceLists(lists: (readonly Voice[])[]): readonly Voice[] {
-  if (lists.length <= 1) {
-    return lists[0] ?? [];
+/** A stable sort by start. Numeric keys need no comparator, whose calls are slow on Hermes. */
+function mergeVoiceLists(lists: (readonly Voice[])[]): Voice[] {
+  const voices = ([] as Voice[]).concat(...lists);
+  const voiceCount = voices.length;
+  const keys = new Float64Array(voiceCount);
+  for (let index = 0; index < voiceCount; index += 1) {
+    keys[index] = voices[index].startFrame * voiceCount + index;
   }
-  const middleIndex = lists.length >> 1;
-  const first = mergeVoiceLists(lists.slice(0, middleIndex));
-  const second = mergeVoiceLists(lists.slice(middleIndex));
+  keys.sort();
 
-  const merged: Voice[] = [];
-  let firstIndex = 0;
-  let secondIndex = 0;
-  while (firstIndex < first.length && secondIndex < second.length) {
-    if (first[firstIndex].startFrame <= second[secondIndex].startFrame) {
-      merged.push(first[firstIndex]);
-      firstIndex += 1;
-    } else {
-      merged.push(second[secondIndex]);
-      secondIndex += 1;
-    }
+  const sortedVoices = [...voices];
+  for (let index = 0; index < voiceCount; index += 1) {
+    sortedVoices[index] = voices[keys[index] % voiceCount];
   }
-  return merged.concat(first.slice(firstIndex), second.slice(secondIndex));
+  return sortedVoices;
 }

@@ -28,7 +28,7 @@ export function findVoiceToSteal(voices: readonly Voice[], frame: number): Voice
  * search per voice. It continues into later passes for as long as the first pass still sounds.
  */
 export function applyVoiceLimit(voices: readonly Voice[], lengthFrames: number): Voice[] {
-  const limitedVoices = voices.slice();
+  const limitedVoices = [...voices];
   const allocateVoice = createVoiceAllocator();
 
   // After MAX_VOICE_COUNT passes, any tail has been stolen by its own repeats.
@@ -66,16 +66,17 @@ function createVoiceAllocator(): (
   frame: number,
   isHeld: boolean,
 ) => Allocation | undefined {
-  const active: Allocation[] = [];
+  // The first `slotCount` entries are in use. Those that have ended are freed only at the limit.
+  const fadeFrames: number[] = [];
+  let slotCount = 0;
   const tails: Allocation[] = [];
   let oldestTailIndex = 0;
 
-  function stealOldestTail(frame: number): Allocation | undefined {
+  function takeOldestTail(frame: number): Allocation | undefined {
     while (oldestTailIndex < tails.length) {
       const tail = tails[oldestTailIndex];
       oldestTailIndex += 1;
       if (tail.fadeFrame > frame) {
-        active.splice(active.indexOf(tail), 1);
         return tail;
       }
     }
@@ -83,11 +84,16 @@ function createVoiceAllocator(): (
   }
 
   return (allocation, frame, isHeld) => {
-    while (active.length > 0 && active[active.length - 1].fadeFrame <= frame) {
-      active.pop();
+    if (slotCount >= MAX_VOICE_COUNT) {
+      slotCount = freeEndedSlots(fadeFrames, slotCount, frame);
     }
-    const stolen = active.length >= MAX_VOICE_COUNT ? stealOldestTail(frame) : undefined;
-    insertByDescendingFadeFrame(active, allocation);
+    const stolen = slotCount >= MAX_VOICE_COUNT ? takeOldestTail(frame) : undefined;
+    if (stolen) {
+      fadeFrames[fadeFrames.indexOf(stolen.fadeFrame)] = allocation.fadeFrame;
+    } else {
+      fadeFrames[slotCount] = allocation.fadeFrame;
+      slotCount += 1;
+    }
     if (!isHeld) {
       tails.push(allocation);
     }
@@ -95,11 +101,14 @@ function createVoiceAllocator(): (
   };
 }
 
-function insertByDescendingFadeFrame(allocations: Allocation[], allocation: Allocation): void {
-  let index = allocations.length;
-  while (index > 0 && allocations[index - 1].fadeFrame < allocation.fadeFrame) {
-    allocations[index] = allocations[index - 1];
-    index -= 1;
+/** Moves the slots that are still in use at `frame` to the front, and returns their count. */
+function freeEndedSlots(fadeFrames: number[], slotCount: number, frame: number): number {
+  let usedCount = slotCount;
+  for (let index = slotCount - 1; index >= 0; index -= 1) {
+    if (fadeFrames[index] <= frame) {
+      usedCount -= 1;
+      fadeFrames[index] = fadeFrames[usedCount];
+    }
   }
-  allocations[index] = allocation;
+  return usedCount;
 }

@@ -56,16 +56,16 @@ export function planHit({ id, layerId, event, sample, startFrame, isHeld, volume
   const envelope = [{ frame: 0, gain: roundGain(velocity * volume) }];
   const firstSampleFrame = isHeld ? offsetFrames % frameCount : Math.min(offsetFrames, frameCount);
   return {
-    id,
-    layerId,
-    padIndex,
-    sampleId: sample.id,
-    offsetFrames: firstSampleFrame,
     startFrame,
     endFrame: isHeld ? Infinity : startFrame + frameCount - firstSampleFrame,
     isLooped: isHeld,
-    envelope: offsetFrames > 0 ? addFadeIn(envelope, VOICE_FADE_FRAMES) : envelope,
     chokeKey: choke === 'self' ? `${padIndex}:${sample.id}` : (choke ?? null),
+    sampleId: sample.id,
+    offsetFrames: firstSampleFrame,
+    envelope: offsetFrames > 0 ? addFadeIn(envelope, VOICE_FADE_FRAMES) : envelope,
+    id,
+    layerId,
+    padIndex,
   };
 }
 
@@ -74,13 +74,29 @@ export function planHit({ id, layerId, event, sample, startFrame, isHeld, volume
  * would end within that fade anyway.
  */
 export function releaseVoice(voice: Voice, frame: number): Voice {
-  const elapsedFrames = Math.max(0, frame - voice.startFrame);
-  const frameCount = elapsedFrames + VOICE_FADE_FRAMES;
-  const endFrame = voice.startFrame + frameCount;
-  if (endFrame >= voice.endFrame) {
+  const fadeStartFrame = Math.max(frame, voice.startFrame);
+  return fadeOutVoice(voice, fadeStartFrame, fadeStartFrame + VOICE_FADE_FRAMES);
+}
+
+/** Returns the same object if `voice` ends by `endFrame` anyway. */
+export function fadeOutVoice(voice: Voice, fadeStartFrame: number, endFrame: number): Voice {
+  if (voice.endFrame <= endFrame) {
     return voice;
   }
-  return { ...voice, endFrame, envelope: addFadeOut(voice.envelope, elapsedFrames, frameCount) };
+  const { startFrame } = voice;
+  // The fields are in the order of `planHit`. On Hermes, a spread would be slower to run and to read.
+  return {
+    startFrame,
+    endFrame,
+    isLooped: voice.isLooped,
+    chokeKey: voice.chokeKey,
+    sampleId: voice.sampleId,
+    offsetFrames: voice.offsetFrames,
+    envelope: addFadeOut(voice.envelope, fadeStartFrame - startFrame, endFrame - startFrame),
+    id: voice.id,
+    layerId: voice.layerId,
+    padIndex: voice.padIndex,
+  };
 }
 
 /** Moves `voice` later by `frameCount`, such as into a later pass. */
