@@ -35,12 +35,12 @@ export function savePadEdits(app: AppRuntime): Promise<ActionResult> {
     : saveAsNewPack(app, pack);
 }
 
-/** Replaces the pads of a saved pack after confirmation. Any other pack gets a copy instead. */
+/** Replaces the pads of a saved pack after confirmation. */
 export function overwritePack(app: AppRuntime, pack: Pack): Promise<ActionResult> {
-  if (pack.origin !== 'user') {
-    return saveAsNewPack(app, pack);
-  }
   return runAction(app, async () => {
+    if (pack.origin !== 'user') {
+      throw new Error(`Pack ${pack.id} has origin ${pack.origin} and cannot be overwritten`);
+    }
     const isConfirmed = await app.dialogs.askConfirmation({
       title: `Overwrite “${pack.name}”?`,
       message: 'Its 16 pads are replaced with the ones you have now.',

@@ -1,7 +1,7 @@
 import type { Sample } from '@/src/storage/records/sample';
 import { UserFacingError } from '@/src/utils/errors';
 
-import { findIncompatibilityReason } from './probe/audioProperties';
+import { findIncompatibilityReason } from './probe/compatibility';
 import { readMp3Info } from './probe/readMp3Info';
 import { isOggPage, readOggInfo } from './probe/readOggInfo';
 import { isWavFile, readWavInfo } from './probe/readWavInfo';

@@ -1,4 +1,5 @@
 import { SAMPLE_RATE_HZ } from '@/src/synth/stereoAudio';
+import { formatInteger } from '@/src/utils/formatters';
 
 import { BIT_DEPTH, CHANNEL_COUNT } from '../pcm';
 import type { StreamInfo } from './streamInfo';
@@ -15,7 +16,7 @@ export function findIncompatibilityReason(info: StreamInfo): string | null {
     return 'Big-endian WAV format';
   }
   if (info.sampleRate !== SAMPLE_RATE_HZ) {
-    return `${formatSampleRate(info.sampleRate)} sample rate`;
+    return `${formatInteger(info.sampleRate)} Hz sample rate`;
   }
   if (info.bitDepth !== BIT_DEPTH) {
     return `${info.bitDepth}-bit depth`;
@@ -24,8 +25,4 @@ export function findIncompatibilityReason(info: StreamInfo): string | null {
     return info.channels === 1 ? 'Mono (1 channel)' : `${info.channels} channels`;
   }
   return null;
-}
-
-export function formatSampleRate(sampleRate: number): string {
-  return `${sampleRate.toLocaleString('en-US')} Hz`;
 }
