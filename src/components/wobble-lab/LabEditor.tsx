@@ -163,13 +163,18 @@ export function LabEditor({ session, onClose }: Props): ReactElement {
 const styles = StyleSheet.create({
   progress: { width: TOUCH_TARGET_PT },
   panel: { flexGrow: 0, flexBasis: PANEL_HEIGHT_PT, minHeight: 2 * TOUCH_TARGET_PT },
-  panelContent: { gap: SPACING.sm, paddingTop: SPACING.md, paddingBottom: 0 },
+  panelContent: {
+    gap: SPACING.sm,
+    paddingHorizontal: SPACING.xl,
+    paddingTop: SPACING.md,
+    paddingBottom: 0,
+  },
   controls: {
     ...CONTENT_COLUMN,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: SPACING.sm,
-    paddingHorizontal: SPACING.lg,
+    gap: 6,
+    paddingHorizontal: SPACING.xl,
     paddingTop: SPACING.sm,
     paddingBottom: SPACING.md,
   },

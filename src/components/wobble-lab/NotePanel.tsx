@@ -41,7 +41,7 @@ export function NotePanel({ recipe, packKey, onChange }: Props): ReactElement {
     <>
       {packKey && (
         <AppText variant="subtitle" color="secondaryText">
-          These fit the pack’s {packKey.root} {packKey.scale}: {scaleNames.join(' ')}
+          In tune with this pack: {scaleNames.join(', ')}
         </AppText>
       )}
       <View accessibilityRole="radiogroup" accessibilityLabel="Note" style={styles.notes}>

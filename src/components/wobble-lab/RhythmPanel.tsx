@@ -19,10 +19,12 @@ import { Button } from '../primitives/Button';
 import { Field } from '../primitives/Field';
 import { PillGroup } from '../primitives/PillGroup';
 
+const HOLD_ARROW_PATH = 'M2 7h24V3l8 5-8 5V9H2z';
+
 const RATE_TILES = ([...WOBBLE_RATES, 'hold', 'rest'] as const).map((rate) => ({
   ...RATE_OPTIONS[rate],
   value: rate,
-  path: buildTilePath(rate === 'hold' ? 'drone' : 'classic', [rate]),
+  path: rate === 'hold' ? HOLD_ARROW_PATH : buildTilePath('classic', [rate]),
 }));
 
 const LENGTH_OPTIONS = PATTERN_BEAT_COUNTS.map((beatCount) => ({

@@ -1,4 +1,4 @@
-import { range } from 'es-toolkit';
+import { difference, range } from 'es-toolkit';
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
@@ -6,6 +6,7 @@ import { bassRecipeSchema } from '@/src/storage/records/bassRecipe';
 import { buildBassRecipe } from '@/test/fixtures/bassRecipes';
 
 import { isWobbleCharacter } from './characters';
+import { applyBassline } from './editRecipe';
 import { mutateRecipe } from './mutateRecipe';
 import { createRandomSource } from '../blocks/random';
 
@@ -28,4 +29,12 @@ test('a mutation keeps the note, the tempo and the length', () => {
 
 test('a wobble stays a wobble', () => {
   assert.ok(mutations.every(({ character }) => isWobbleCharacter(character)));
+});
+
+test('a typed bassline keeps all but one of its words', () => {
+  const typed = applyBassline(original, 'wub yoi grr pew');
+  for (const seed of range(20)) {
+    const { beats } = mutateRecipe(typed, createRandomSource(seed));
+    assert.equal(difference(beats, typed.beats).length, 1);
+  }
 });
