@@ -10,18 +10,17 @@ import type { FrameRange } from '@/src/synth/frameRange';
 import { cutSlice } from '@/src/synth/shape/chop';
 import type { Transient } from '@/src/synth/shape/detectTransients';
 import { SPACING } from '@/src/theme/tokens';
-import { formatCount } from '@/src/utils/formatters';
 
 import { MarkerPanel } from './MarkerPanel';
+import { SliceCountPills } from './SliceCountPills';
 import { SliceGrid } from './SliceGrid';
 import { SliceMarkers } from './SliceMarkers';
 import { fitFirstPadIndex, suggestFirstPadIndex } from './targetPads';
-import { useSlices, type CutRule } from './useSlices';
+import { useSlices } from './useSlices';
 import { ModalScreen } from '../frames/ModalScreen';
 import { ScrollColumn } from '../frames/ScrollColumn';
 import { AppText } from '../primitives/AppText';
 import { IconButton } from '../primitives/IconButton';
-import { PillGroup } from '../primitives/PillGroup';
 import { Playhead } from '../primitives/Playhead';
 import { ToolTabs } from '../primitives/ToolTabs';
 import { SoundHeading } from '../shape/SoundHeading';
@@ -69,6 +68,9 @@ export function ChopEditor({
 
   const { rule, markers, ranges } = slices;
   const viewport = zoomedRange ?? { startFrame: 0, endFrame: frameCount };
+  const listenRange = zoomedRange
+    ? ranges[slices.selectedIndex]
+    : { startFrame: markers[0], endFrame: frameCount };
   const firstPadIndex = fitFirstPadIndex(
     chosenPadIndex ?? suggestFirstPadIndex(pads, markers.length),
     markers.length,
@@ -115,17 +117,7 @@ export function ChopEditor({
         {preview.isPlaying ? (
           <IconButton label="Stop" icon="stop" onPress={preview.stopAudio} />
         ) : (
-          <IconButton
-            label="Listen"
-            icon="play"
-            onPress={() =>
-              playRange(
-                zoomedRange
-                  ? ranges[slices.selectedIndex]
-                  : { startFrame: markers[0], endFrame: frameCount },
-              )
-            }
-          />
+          <IconButton label="Listen" icon="play" onPress={() => playRange(listenRange)} />
         )}
       </SoundHeading>
 
@@ -133,6 +125,7 @@ export function ChopEditor({
         <SliceMarkers
           slices={slices}
           viewport={viewport}
+          color={sound.color}
           onMoveEnd={(index) => playRange(ranges[index])}
         />
         {preview.isPlaying && (
@@ -153,15 +146,7 @@ export function ChopEditor({
         {zoomedRange ? (
           <MarkerPanel slices={slices} />
         ) : (
-          <PillGroup
-            label="Number of slices"
-            options={sliceCounts.map((value) => ({
-              value,
-              label: formatSliceCount({ ...rule, sliceCount: value }),
-            }))}
-            value={rule.sliceCount}
-            onChange={(sliceCount) => slices.applyRule({ ...rule, sliceCount })}
-          />
+          <SliceCountPills slices={slices} sliceCounts={sliceCounts} />
         )}
         <SliceGrid
           pads={pads}
@@ -172,27 +157,20 @@ export function ChopEditor({
           onPressOtherPad={setChosenPadIndex}
         />
         <AppText variant="subtitle" color="secondaryText" style={styles.hint}>
-          Tap a slice to hear it, or a grey pad to move there.
+          Tap to listen, or tap a grey pad to move there.
         </AppText>
       </ScrollColumn>
     </ModalScreen>
   );
 }
 
-function formatSliceCount({ method, sliceCount }: CutRule): string {
-  if (sliceCount === 1) {
-    return 'One pad';
-  }
-  return method === 'equal' ? formatCount(sliceCount, 'slice') : `Up to ${sliceCount}`;
-}
-
 const styles = StyleSheet.create({
   panel: { flexGrow: 0 },
   panelContent: {
-    gap: SPACING.md,
+    gap: SPACING.sm,
     paddingHorizontal: SPACING.xl,
     paddingTop: SPACING.md,
-    paddingBottom: SPACING.md,
+    paddingBottom: SPACING.sm,
   },
   hint: { textAlign: 'center' },
 });

@@ -1,6 +1,6 @@
 import { chunk } from 'es-toolkit';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import type { PadAssignment } from '@/src/storage/records/pack';
 import { convertFramesToMs } from '@/src/synth/musicalTime';
@@ -10,11 +10,12 @@ import { RADIUS, SPACING } from '@/src/theme/tokens';
 import { formatLength } from '@/src/utils/formatters';
 
 import type { Slices } from './useSlices';
+import { GRID_SIDE } from '../pads/padGeometry';
 import { AppText } from '../primitives/AppText';
 import { Touchable } from '../primitives/Touchable';
 
-const PADS_PER_ROW = 4;
 const CELL_GAP_PT = 6;
+const TALL_WINDOW_PT = 760;
 
 type Props = {
   pads: readonly PadAssignment[];
@@ -35,6 +36,7 @@ export function SliceGrid({
   onPressOtherPad,
 }: Props): ReactElement {
   const styles = useStyles();
+  const isTallWindow = useWindowDimensions().height >= TALL_WINDOW_PT;
 
   function renderSlice(padIndex: number, sliceIndex: number): ReactElement {
     const { startFrame, endFrame } = slices.ranges[sliceIndex];
@@ -78,8 +80,8 @@ export function SliceGrid({
 
   return (
     <View style={styles.grid}>
-      {chunk(pads, PADS_PER_ROW).map((row) => (
-        <View key={row[0].padIndex} style={styles.row}>
+      {chunk(pads, GRID_SIDE).map((row) => (
+        <View key={row[0].padIndex} style={[styles.row, isTallWindow && styles.tallRow]}>
           {row.map((pad) => {
             const sliceIndex = pad.padIndex - firstPadIndex;
             return slices.ranges[sliceIndex]
@@ -95,6 +97,7 @@ export function SliceGrid({
 const useStyles = createStylesHook((colors) => ({
   grid: { gap: CELL_GAP_PT },
   row: { flexDirection: 'row', gap: CELL_GAP_PT },
+  tallRow: { minHeight: 60 },
   cell: {
     flex: 1,
     alignItems: 'center',
@@ -102,7 +105,7 @@ const useStyles = createStylesHook((colors) => ({
     paddingHorizontal: SPACING.xs / 2,
     borderWidth: 2,
     borderRadius: RADIUS.tool,
-    borderColor: colors.inset,
-    backgroundColor: colors.inset,
+    borderColor: colors.control,
+    backgroundColor: colors.control,
   },
 }));

@@ -14,11 +14,17 @@ import { DragHandle } from '../primitives/DragHandle';
 import { bindFrameHandle, getViewportFraction } from '../shape/viewport';
 
 const FLAG_PT = 22;
+const SELECTION_OPACITY = 0.2;
 
-type Props = { slices: Slices; viewport: FrameRange; onMoveEnd(index: number): void };
+type Props = {
+  slices: Slices;
+  viewport: FrameRange;
+  color: string;
+  onMoveEnd(index: number): void;
+};
 
 /** A numbered marker at the start of each visible slice, and a tint on the selected slice. */
-export function SliceMarkers({ slices, viewport, onMoveEnd }: Props): ReactElement {
+export function SliceMarkers({ slices, viewport, color, onMoveEnd }: Props): ReactElement {
   const styles = useStyles();
   const { width, height, onLayout } = useLayoutSize();
   const getX = (frame: number): number => clamp(getViewportFraction(viewport, frame), 0, 1) * width;
@@ -30,13 +36,20 @@ export function SliceMarkers({ slices, viewport, onMoveEnd }: Props): ReactEleme
   // Crowded markers take turns across several rows, so that each keeps a full touch target.
   const neededRowCount = Math.ceil((visibleMarkers.length * TOUCH_TARGET_PT) / width);
   const rowCount = Math.min(neededRowCount, Math.floor(height / TOUCH_TARGET_PT));
-  const rowHeight = height / rowCount;
+  const rowHeight = rowCount === 1 ? height : TOUCH_TARGET_PT;
 
   return (
     <View style={StyleSheet.absoluteFill} onLayout={onLayout}>
       {slices.markers.length > 1 && (
         <View
-          style={[styles.selection, { left: getX(startFrame), right: width - getX(endFrame) }]}
+          style={[
+            styles.selection,
+            {
+              left: getX(startFrame),
+              right: width - getX(endFrame),
+              backgroundColor: applyOpacity(color, SELECTION_OPACITY),
+            },
+          ]}
         />
       )}
       {visibleMarkers.map(({ frame, index }) => (
@@ -67,16 +80,12 @@ export function SliceMarkers({ slices, viewport, onMoveEnd }: Props): ReactEleme
 }
 
 const useStyles = createStylesHook((colors) => ({
-  selection: {
-    position: 'absolute',
-    height: '100%',
-    backgroundColor: applyOpacity(colors.selection, 0.18),
-  },
+  selection: { position: 'absolute', height: '100%' },
   line: {
     position: 'absolute',
-    width: 2,
+    width: 1.5,
     height: '100%',
-    marginLeft: -1,
+    marginLeft: -0.75,
     backgroundColor: colors.selection,
   },
   row: { position: 'absolute', width: '100%', pointerEvents: 'box-none' },

@@ -60,6 +60,6 @@ export function LevelPanel({ recipe, onChange }: ShapePanelProps): ReactElement 
 }
 
 const styles = StyleSheet.create({
-  fades: { flexDirection: 'row', gap: SPACING.xl },
+  fades: { flexDirection: 'row', alignItems: 'flex-end', gap: SPACING.xl },
   fade: { flex: 1 },
 });

@@ -1,6 +1,6 @@
 import { compact, isEqual } from 'es-toolkit';
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import type { ShapeSession } from '@/src/actions/openShapeSession';
 import { saveShapedSample } from '@/src/actions/saveShapedSample';
@@ -12,7 +12,7 @@ import type { FrameRange } from '@/src/synth/frameRange';
 import { convertFramesToMs } from '@/src/synth/musicalTime';
 import { createNeutralRecipe, isNeutralDraft } from '@/src/synth/shape/recipeRules';
 import { countDryFrames } from '@/src/synth/shape/shapeAudio';
-import { CONTENT_COLUMN, SPACING } from '@/src/theme/tokens';
+import { SPACING } from '@/src/theme/tokens';
 import { formatLength } from '@/src/utils/formatters';
 
 import { listShapeChanges } from './describeShape';
@@ -21,17 +21,16 @@ import { FitPanel } from './FitPanel';
 import { LevelPanel } from './LevelPanel';
 import { PitchPanel } from './PitchPanel';
 import { ResultLane } from './ResultLane';
+import { ShapeControls } from './ShapeControls';
 import { SoundHeading } from './SoundHeading';
 import { TrimLane } from './TrimLane';
 import { TrimPanel } from './TrimPanel';
 import { useAudioPreview } from './useAudioPreview';
 import { useShapedAudio } from './useShapedAudio';
-import { zoomToRange } from './viewport';
+import { widenToInclude, zoomToRange } from './viewport';
 import { ModalScreen } from '../frames/ModalScreen';
 import { ScrollColumn } from '../frames/ScrollColumn';
-import { Button } from '../primitives/Button';
 import { IconButton } from '../primitives/IconButton';
-import { ProgressBar } from '../primitives/ProgressBar';
 import { Toggle } from '../primitives/Toggle';
 import { ToolTabs } from '../primitives/ToolTabs';
 
@@ -44,7 +43,7 @@ const SHAPE_TOOLS = [
 ] as const;
 
 /** Holds the tallest panel, so that the waveform keeps its size when the tool changes. */
-const PANEL_HEIGHT_PT = 190;
+const PANEL_HEIGHT_PT = 200;
 
 type ShapeTool = (typeof SHAPE_TOOLS)[number]['value'];
 type Props = { session: ShapeSession; onClose(): void };
@@ -59,23 +58,23 @@ export function ShapeEditor({ session, onClose }: Props): ReactElement {
   const [isLooped, setIsLooped] = useState(false);
   const disarmDiscardGuard = useDiscardGuard(!isEqual(recipe, session.recipe));
   const preview = useAudioPreview(pad.gain);
-  const {
-    value: audio,
-    error,
-    isPending,
-    percent,
-  } = useShapedAudio(audioSource, recipe, (edited) =>
-    isLooped && preview.isPlaying
-      ? preview.replaceAudio(edited, true)
-      : preview.playAudio(edited, isLooped),
-  );
+  const rendering = useShapedAudio(audioSource, recipe, auditionEdit);
 
+  const { value: audio, error, isPending } = rendering;
   const draft = { source, recipe };
   const lengthMs = convertFramesToMs(audio?.left.length ?? countDryFrames(recipe));
   const panelProps = {
     recipe,
     onChange: (changes: Partial<ShapeRecipe>) => setRecipe({ ...recipe, ...changes }),
   };
+
+  function auditionEdit(editedAudio: StereoAudio): void {
+    if (isLooped && preview.isPlaying) {
+      preview.replaceAudio(editedAudio, isLooped);
+    } else {
+      preview.playAudio(editedAudio, isLooped);
+    }
+  }
 
   async function saveToPad(): Promise<void> {
     const result = await saveShapedSample(app, pad.padIndex, draft, (options) =>
@@ -84,15 +83,6 @@ export function ShapeEditor({ session, onClose }: Props): ReactElement {
     if (result.status === 'done') {
       disarmDiscardGuard();
       onClose();
-    }
-  }
-
-  function toggleLoop(): void {
-    setIsLooped(!isLooped);
-    if (isLooped) {
-      preview.stopAudio();
-    } else if (audio) {
-      preview.playAudio(audio, true);
     }
   }
 
@@ -106,17 +96,15 @@ export function ShapeEditor({ session, onClose }: Props): ReactElement {
       <SoundHeading
         name={source.name}
         summary={[formatLength(lengthMs), ...listShapeChanges(draft)].join(' · ')}
-        problem={compact([error?.message, error?.detail]).join('. ')}>
-        <View style={styles.progress}>
-          {isPending && <ProgressBar label="Shaping the sound" percent={percent} />}
-        </View>
-      </SoundHeading>
+        problem={compact([error?.message, error?.detail]).join('. ')}
+        progress={rendering}
+      />
 
       {tool === 'trim' ? (
         <TrimLane
           {...panelProps}
           source={audioSource}
-          viewport={zoomedRange ?? { startFrame: 0, endFrame: frameCount }}
+          viewport={widenToInclude(zoomedRange ?? { startFrame: 0, endFrame: frameCount }, recipe)}
           color={pad.color}
           preview={preview}
         />
@@ -142,51 +130,25 @@ export function ShapeEditor({ session, onClose }: Props): ReactElement {
         {tool === 'effects' && <EffectsPanel {...panelProps} />}
       </ScrollColumn>
 
-      <View style={styles.controls}>
-        <IconButton
-          label="Reset to the original"
-          icon="restore"
-          disabled={isNeutralDraft(draft)}
-          onPress={() => setRecipe(createNeutralRecipe(source, recipe.bpm))}
-        />
-        <Button
-          label={preview.isPlaying ? 'Stop' : 'Listen'}
-          icon={preview.isPlaying ? 'stop' : 'play'}
-          disabled={!audio}
-          style={styles.listen}
-          onPress={() =>
-            audio && !preview.isPlaying ? preview.playAudio(audio, isLooped) : preview.stopAudio()
-          }
-        />
-        <IconButton
-          label="Repeat"
-          icon="loop"
-          variant={isLooped ? 'primary' : 'neutral'}
-          accessibilityRole="switch"
-          aria-checked={isLooped}
-          onPress={toggleLoop}
-        />
-      </View>
+      <ShapeControls
+        audio={audio}
+        preview={preview}
+        isLooped={isLooped}
+        canReset={!isNeutralDraft(draft)}
+        onLoopChange={setIsLooped}
+        onReset={() => setRecipe(createNeutralRecipe(source, recipe.bpm))}
+      />
     </ModalScreen>
   );
 }
 
 const styles = StyleSheet.create({
-  progress: { width: 44 },
-  panel: { flexGrow: 0, flexBasis: PANEL_HEIGHT_PT },
+  panel: { flexGrow: 0 },
   panelContent: {
-    gap: SPACING.sm,
-    paddingHorizontal: SPACING.xl,
-    paddingTop: SPACING.md,
-    paddingBottom: 0,
-  },
-  controls: {
-    ...CONTENT_COLUMN,
-    flexDirection: 'row',
+    minHeight: PANEL_HEIGHT_PT,
     gap: SPACING.md,
     paddingHorizontal: SPACING.xl,
-    paddingTop: SPACING.xs,
-    paddingBottom: SPACING.md,
+    paddingTop: SPACING.md,
+    paddingBottom: SPACING.sm,
   },
-  listen: { flex: 1 },
 });

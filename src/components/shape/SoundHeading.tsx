@@ -4,23 +4,33 @@ import { StyleSheet, View } from 'react-native';
 import { SPACING } from '@/src/theme/tokens';
 
 import { AppText } from '../primitives/AppText';
+import { ProgressBar } from '../primitives/ProgressBar';
 
 type Props = {
   name: string;
   summary: string;
   /** Replaces `summary`. */
   problem?: string;
+  /** Shown beside the name while the sound renders. */
+  progress?: { isPending: boolean; percent: number };
   /** Shown at the end of the row. */
   children?: ReactNode;
 };
 
-export function SoundHeading({ name, summary, problem, children }: Props): ReactElement {
+export function SoundHeading({ name, summary, problem, progress, children }: Props): ReactElement {
   return (
     <View style={styles.row}>
       <View style={styles.text}>
-        <AppText variant="headline" numberOfLines={1}>
-          {name}
-        </AppText>
+        <View style={styles.nameRow}>
+          <AppText variant="headline" numberOfLines={1} style={styles.name}>
+            {name}
+          </AppText>
+          {progress?.isPending && (
+            <View style={styles.progress}>
+              <ProgressBar label="Making the sound" percent={progress.percent} />
+            </View>
+          )}
+        </View>
         {problem ? (
           <AppText accessibilityRole="alert" variant="subtitle" color="dangerText">
             {problem}
@@ -45,4 +55,7 @@ const styles = StyleSheet.create({
     paddingBottom: SPACING.sm,
   },
   text: { flex: 1, gap: 2 },
+  nameRow: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+  name: { flex: 1 },
+  progress: { width: 44 },
 });

@@ -1,18 +1,24 @@
 import { useCallback, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import type { AudioSource } from '@/src/audio/source/audioSource';
 import { measureSourcePeaks } from '@/src/audio/source/sourcePeaks';
 import { useTaskResult } from '@/src/hooks/useTaskResult';
 import type { FrameRange } from '@/src/synth/frameRange';
+import { convertFramesToMs } from '@/src/synth/musicalTime';
 import { applyOpacity } from '@/src/theme/applyOpacity';
-import { SPACING } from '@/src/theme/tokens';
+import { createStylesHook } from '@/src/theme/createStylesHook';
+import { SPACING, TOUCH_TARGET_PT } from '@/src/theme/tokens';
+import { formatClock } from '@/src/utils/formatters';
 import type { TaskOptions } from '@/src/utils/job';
 
+import { AppText } from '../primitives/AppText';
 import { Waveform } from '../primitives/Waveform';
 
 /** One for each bar of a wide window. */
 const PEAK_COUNT = 384;
+const LANE_OPACITY = 0.1;
+const RULER_FRACTIONS = [0, 0.5, 1];
 
 type Props = {
   source: AudioSource;
@@ -23,8 +29,9 @@ type Props = {
   children?: ReactNode;
 };
 
-/** A tinted lane that draws part of a sound and fills the height that is left. */
+/** A tinted lane that draws part of a sound above a ruler, and fills the height that is left. */
 export function SourceLane({ source, viewport, color, children }: Props): ReactElement {
+  const styles = useStyles();
   const { startFrame, endFrame } = viewport;
   const measurePeaks = useCallback(
     (options: TaskOptions) =>
@@ -34,14 +41,31 @@ export function SourceLane({ source, viewport, color, children }: Props): ReactE
   const { value: peaks } = useTaskResult(measurePeaks);
 
   return (
-    <View style={[styles.lane, { backgroundColor: applyOpacity(color, 0.14) }]}>
-      {peaks && <Waveform peaks={peaks} color={color} style={styles.waveform} />}
-      {children}
+    <View style={styles.canvas}>
+      <View style={[styles.lane, { backgroundColor: applyOpacity(color, LANE_OPACITY) }]}>
+        {peaks && <Waveform peaks={peaks} color={color} style={styles.waveform} />}
+        {children}
+      </View>
+      <View aria-hidden style={styles.ruler}>
+        {RULER_FRACTIONS.map((fraction) => (
+          <AppText key={fraction} variant="caption" color="secondaryText">
+            {formatClock(convertFramesToMs(startFrame + fraction * (endFrame - startFrame)))}
+          </AppText>
+        ))}
+      </View>
     </View>
   );
 }
 
-const styles = StyleSheet.create({
-  lane: { flex: 1, minHeight: 72, marginHorizontal: SPACING.xl, marginBottom: SPACING.md },
+const useStyles = createStylesHook((colors) => ({
+  canvas: {
+    flex: 1,
+    minHeight: 2 * TOUCH_TARGET_PT,
+    paddingHorizontal: SPACING.xl,
+    paddingTop: SPACING.sm,
+    backgroundColor: colors.inset,
+  },
+  lane: { flex: 1 },
   waveform: { flex: 1, marginVertical: SPACING.md },
-});
+  ruler: { flexDirection: 'row', justifyContent: 'space-between', paddingVertical: SPACING.xs },
+}));

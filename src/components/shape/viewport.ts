@@ -20,6 +20,13 @@ export function zoomToRange({ startFrame, endFrame }: FrameRange, frameCount: nu
   };
 }
 
+export function widenToInclude(viewport: FrameRange, range: FrameRange): FrameRange {
+  return {
+    startFrame: Math.min(viewport.startFrame, range.startFrame),
+    endFrame: Math.max(viewport.endFrame, range.endFrame),
+  };
+}
+
 /** Binds a handle to a frame. `onMove` receives whole frames and must clamp them. */
 export function bindFrameHandle(
   viewport: FrameRange,
