@@ -12,7 +12,7 @@ type MovableFileHandle = FileSystemFileHandle & {
 /** A FileStore on the browser's origin private file system, as strict as the device's. */
 export function createOpfsFileStore(): FileStore {
   return {
-    exists: async (path) => (await findEntryKind(path)) !== null,
+    exists: async (path) => path === '.' || (await findEntryKind(path)) !== null,
     getByteCount: async (path) => (await getOpfsFile(path)).size,
     async getFreeByteCount() {
       const { quota, usage = 0 } = await navigator.storage.estimate();

@@ -1,5 +1,6 @@
 import { attemptAsync } from 'es-toolkit';
 
+import { recoverInterruptedInstalls } from '@/src/catalogue/install/installTransaction';
 import { recoverTakes } from '@/src/recording/take/takeJournal';
 import type { AppRuntime } from '@/src/state/appRuntime';
 import { getPads, PAD_LAYOUT_ID, setCurrentPack } from '@/src/state/currentPads';
@@ -11,6 +12,7 @@ import { EXPORTS_DIRECTORY, SAMPLES_DIRECTORY, TEMPORARY_DIRECTORY } from '@/src
 import { collectLayerSampleIds, collectPadSampleIds } from '@/src/storage/sampleReferences';
 
 import { checkLibrary } from './checkLibrary';
+import { pruneStoreSamples } from './pruneStoreSamples';
 
 /** Makes the pads playable first, at a cost that does not depend on the size of the library. */
 export async function launchApp(app: AppRuntime): Promise<void> {
@@ -24,6 +26,7 @@ export async function launchApp(app: AppRuntime): Promise<void> {
     return;
   }
   await runStep(app, deleteStaleFiles);
+  await runStep(app, pruneStoreSamples);
   app.launch.setState({ phase: 'ready' });
   await runStep(app, checkLibrary);
 }
@@ -88,9 +91,10 @@ async function loadCurrentSamples(app: AppRuntime): Promise<void> {
   await app.transport.preparePads(pads);
 }
 
-async function loadLibrary({ samples, packs, sequences, exports }: AppRuntime): Promise<void> {
+async function loadLibrary(app: AppRuntime): Promise<void> {
+  await recoverInterruptedInstalls(app);
   // Samples come first, so that no pack or sequence is listed before its samples.
-  for (const collection of [samples, packs, sequences, exports]) {
+  for (const collection of [app.samples, app.packs, app.sequences, app.exports]) {
     await collection.loadRecords();
   }
 }

@@ -16,6 +16,7 @@ import { packSchema, padLayoutSchema, type Pack, type PadLayout } from '@/src/st
 import { sampleSchema, type Sample } from '@/src/storage/records/sample';
 import { sequenceSchema, type Sequence } from '@/src/storage/records/sequence';
 
+import { createCatalogueStore, type CatalogueStore } from './catalogueStore';
 import { createCollectionStore, type CollectionStore } from './collectionStore';
 import { createDialogStore, type DialogStore } from './dialogStore';
 import { createFeedbackHostStore, type FeedbackHostStore } from './feedbackHostStore';
@@ -36,6 +37,7 @@ export type AppStores = {
   /** Includes the sequences in Recently Deleted. */
   sequences: CollectionStore<Sequence>;
   exports: CollectionStore<ExportRecord>;
+  catalogue: CatalogueStore;
   history: HistoryStore;
   dialogs: DialogStore;
   toasts: ToastStore;
@@ -66,6 +68,7 @@ export function createAppStores(services: Services): AppStores {
     padLayouts: createCollection(PADS_DIRECTORY, padLayoutSchema),
     sequences: createCollection(SEQUENCES_DIRECTORY, sequenceSchema),
     exports: createCollection(EXPORTS_DIRECTORY, exportRecordSchema),
+    catalogue: createCatalogueStore(),
     history: createHistoryStore(),
     dialogs: createDialogStore(),
     toasts,

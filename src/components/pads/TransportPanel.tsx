@@ -8,6 +8,7 @@ import { AppText } from '@/src/components/primitives/AppText';
 import { Button } from '@/src/components/primitives/Button';
 import { Clock } from '@/src/components/primitives/Clock';
 import { UndoRedoButtons } from '@/src/components/primitives/UndoRedoButtons';
+import { MatchTempoButton } from '@/src/components/timing/MatchTempoButton';
 import { useApp } from '@/src/hooks/useApp';
 import { useCurrentSequence } from '@/src/hooks/useLibrary';
 import { useSetting } from '@/src/hooks/useSetting';
@@ -39,14 +40,15 @@ export function TransportPanel({ isEditing, isWide }: Props): ReactElement {
           getTimeMs={app.transport.getPositionMs}
           style={styles.grow}
         />
-        {sequence && canFitToBars(sequence) && (
+        {sequence && canFitToBars(sequence) ? (
           <Button
             isCompact
             label="Fit to bars"
             variant="plain"
-            style={styles.shrink}
             onPress={() => void fitSequenceToBars(app, sequence)}
           />
+        ) : (
+          <MatchTempoButton isCompact />
         )}
         <UndoRedoButtons sequenceId={sequence?.id ?? null} />
       </View>
@@ -68,7 +70,6 @@ export function TransportPanel({ isEditing, isWide }: Props): ReactElement {
 const styles = StyleSheet.create({
   panel: { gap: 6 },
   grow: { flexGrow: 1 },
-  shrink: { flexShrink: 1 },
   clockRow: { flexDirection: 'row', alignItems: 'center' },
   status: { marginTop: -6, fontWeight: '400' },
   thinStrip: { height: 18 },

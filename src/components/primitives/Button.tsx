@@ -54,6 +54,6 @@ export function Button({
 const styles = StyleSheet.create({
   button: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: 6 },
   regular: { minHeight: 48, paddingHorizontal: SPACING.lg, borderRadius: RADIUS.tool },
-  compact: { paddingHorizontal: SPACING.md, borderRadius: RADIUS.group },
+  compact: { flexShrink: 1, paddingHorizontal: SPACING.md, borderRadius: RADIUS.group },
   label: { flexShrink: 1, textAlign: 'center' },
 });

@@ -2,6 +2,7 @@ import { useEffect, useState, type ReactElement } from 'react';
 
 import { listLibraryProblems, showLibraryProblems } from '@/src/actions/checkLibrary';
 import { runAction } from '@/src/actions/runAction';
+import { shareLibraryBackup } from '@/src/actions/shareProjectFile';
 import { CellGroup } from '@/src/components/primitives/CellGroup';
 import { ListRow } from '@/src/components/primitives/ListRow';
 import { useApp } from '@/src/hooks/useApp';
@@ -37,6 +38,7 @@ export function StorageGroup(): ReactElement {
         subtitle={usage ? `Exports take ${formatByteCount(usage.exportBytes)}` : 'Measuring…'}
         value={usage ? formatByteCount(usage.totalBytes) : undefined}
       />
+      <ListRow icon="backup" title="Back up library" onPress={() => void shareLibraryBackup(app)} />
       {problemCount > 0 && (
         <ListRow
           hasChevron

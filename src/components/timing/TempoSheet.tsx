@@ -12,6 +12,8 @@ import { createTapTempo } from '@/src/recording/tempo/tapTempo';
 import { MAX_BPM, MIN_BPM } from '@/src/storage/records/fields';
 import { SPACING } from '@/src/theme/tokens';
 
+import { MatchTempoButton } from './MatchTempoButton';
+
 type Props = { onClosed(): void };
 
 export function TempoSheet({ onClosed }: Props): ReactElement {
@@ -49,6 +51,7 @@ export function TempoSheet({ onClosed }: Props): ReactElement {
         formatValue={(value) => `${value} BPM`}
         onCommit={changeBpm}
       />
+      <MatchTempoButton />
     </PanelSheet>
   );
 }
