@@ -12,6 +12,7 @@ import type { FrameRange } from '@/src/synth/frameRange';
 import { convertFramesToMs } from '@/src/synth/musicalTime';
 import { createNeutralRecipe, isNeutralDraft } from '@/src/synth/shape/recipeRules';
 import { countDryFrames } from '@/src/synth/shape/shapeAudio';
+import type { StereoAudio } from '@/src/synth/stereoAudio';
 import { SPACING } from '@/src/theme/tokens';
 import { formatLength } from '@/src/utils/formatters';
 
