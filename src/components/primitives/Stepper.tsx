@@ -19,6 +19,8 @@ type Props = {
   allowsFraction?: boolean;
   /** Called as soon as the typed text is a valid value. */
   onChange(value: number): void;
+  /** With it, invalid text and its error stay on screen after the field loses focus. */
+  onValidityChange?(isValid: boolean): void;
 };
 
 /** A typed number between a minus and a plus button. */
@@ -29,9 +31,11 @@ export function Stepper({
   max,
   allowsFraction = false,
   onChange,
+  onValidityChange,
 }: Props): ReactElement {
   const playHaptic = useHaptics();
   const [draft, setDraft] = useState<string | null>(null);
+  const isInvalid = draft !== null && parseValue(draft) === null;
 
   function parseValue(text: string): number | null {
     const parsed = parseDecimal(text);
@@ -42,6 +46,7 @@ export function Stepper({
   function handleChangeText(text: string): void {
     setDraft(text);
     const typedValue = parseValue(text);
+    onValidityChange?.(typedValue !== null);
     if (typedValue !== null) {
       onChange(typedValue);
     }
@@ -50,6 +55,7 @@ export function Stepper({
   function stepTo(nextValue: number): void {
     playHaptic('tick');
     setDraft(null);
+    onValidityChange?.(true);
     onChange(clamp(nextValue, min, max));
   }
 
@@ -68,7 +74,7 @@ export function Stepper({
           inputMode={allowsFraction ? 'decimal' : 'numeric'}
           style={[styles.input, allowsFraction && styles.wideInput]}
           value={draft ?? String(value)}
-          onBlur={() => setDraft(null)}
+          onBlur={() => setDraft(isInvalid && onValidityChange ? draft : null)}
           onChangeText={handleChangeText}
         />
         <IconButton
@@ -78,7 +84,7 @@ export function Stepper({
           onPress={() => stepTo(Math.floor(value) + 1)}
         />
       </View>
-      {draft !== null && parseValue(draft) === null && (
+      {isInvalid && (
         <AppText accessibilityRole="alert" variant="pill" color="dangerText">
           Enter {min} to {max}
         </AppText>
