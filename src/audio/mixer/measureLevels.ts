@@ -4,9 +4,9 @@ import type { FrameRange } from '@/src/synth/frameRange';
 import { createCheckpoint, type TaskOptions } from '@/src/utils/job';
 import { createLruCache } from '@/src/utils/lruCache';
 
+import { getMixFrameCount, type MixRequest } from './mixRequest';
 import { createSegmentMixer } from './segmentMixer';
 import { iterateSegments } from './segments';
-import { getMixFrameCount, type MixRequest } from './streamMix';
 import { cutPlan } from '../plan/cutPlan';
 import { getLastEndFrame } from '../plan/voice';
 

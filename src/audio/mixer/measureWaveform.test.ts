@@ -9,6 +9,7 @@ import { buildSampleKit, createConstantPcm, createRampPcm } from '@/test/fixture
 
 import { PCM_FULL_SCALE } from '../pcm';
 import { measureWaveform } from './measureWaveform';
+import { planSequence } from '../plan/planSequence';
 
 const KIT = buildSampleKit({
   loud: { pcm: createConstantPcm(2000, 24_576) },
@@ -50,7 +51,8 @@ test('peaks are clipped at 1', async () => {
 });
 
 test('a sequence without a length is flat', async () => {
-  assert.deepEqual(await measureWaveform(buildRequest(0, [])), [0, 0, 0]);
+  const plan = planSequence(buildSequence({ lengthMs: 0, layers: [] }), KIT.samples);
+  assert.deepEqual(await measureWaveform({ ...buildRequest(1000, []), plan }), [0, 0, 0]);
 });
 
 test('an aborted signal cancels the measurement', async () => {

@@ -1,35 +1,16 @@
-import type { FrameRange } from '@/src/synth/frameRange';
-import { UserFacingError } from '@/src/utils/errors';
-import { formatCount } from '@/src/utils/formatters';
 import { createCheckpoint, type TaskOptions } from '@/src/utils/job';
 import { createLruCache } from '@/src/utils/lruCache';
 
 import { CHANNEL_COUNT, type Pcm } from '../pcm';
-import type { MixSource } from './mixSource';
+import { getMixFrameCount, requireAllSamples, type MixRequest } from './mixRequest';
 import { createSegmentMixer } from './segmentMixer';
 import { iterateSegments } from './segments';
 import { cutPlan } from '../plan/cutPlan';
-import type { VoicePlan } from '../plan/voice';
 
 const MAX_BLOCK_FRAMES = 32768;
 
 /** About 95 s of audio. A repeat or a bar that recurs within that is copied, not mixed again. */
 const SEGMENT_CACHE_BYTES = 16 * 1024 * 1024;
-
-export type MixRequest = {
-  plan: VoicePlan;
-  /** A non-empty range within the plan's length, from `resolveSelection`. */
-  range: FrameRange;
-  loopCount: number;
-  source: MixSource;
-};
-
-export function getMixFrameCount({
-  range,
-  loopCount,
-}: Pick<MixRequest, 'range' | 'loopCount'>): number {
-  return (range.endFrame - range.startFrame) * loopCount;
-}
 
 /** Passes the clipped mix to `writeBlock` in order. A block is valid until its write resolves. */
 export async function streamMix(
@@ -76,14 +57,4 @@ export async function mixToMemory(request: MixRequest, options?: TaskOptions): P
   };
   await streamMix(request, appendBlock, options);
   return pcm;
-}
-
-function requireAllSamples({ missingSampleIds }: VoicePlan): void {
-  if (missingSampleIds.length > 0) {
-    const soundCount = formatCount(missingSampleIds.length, 'sound');
-    throw new UserFacingError(`This sequence is missing ${soundCount}`, {
-      detail: 'Mute or delete the layers whose sounds are no longer in the library.',
-      cause: new Error(`Missing sample ids: ${missingSampleIds.join(', ')}`),
-    });
-  }
 }

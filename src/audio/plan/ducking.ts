@@ -27,9 +27,11 @@ export function applyDucking(
   const triggers: Voice[] = [];
   const bassIndexes: number[] = [];
   for (let index = 0; index < voices.length; index += 1) {
-    const family = samples.get(voices[index].sampleId)?.family;
-    if (family === 'kicks' || family === 'snares') {
-      triggers.push(voices[index]);
+    const voice = voices[index];
+    const family = samples.get(voice.sampleId)?.family;
+    // A drum with an offset is the tail that a crop left, not a hit.
+    if ((family === 'kicks' || family === 'snares') && voice.offsetFrames === 0) {
+      triggers.push(voice);
     } else if (family === 'wobbles' || family === 'basses') {
       bassIndexes.push(index);
     }

@@ -2,7 +2,7 @@ import type { SampleMap } from '@/src/storage/records/sample';
 import type { Layer, Sequence } from '@/src/storage/records/sequence';
 import { convertMsToFrames } from '@/src/synth/musicalTime';
 
-import { getEventStartFrame, getSequenceLengthFrames } from './timing';
+import { getEventStartFrame, getSequenceLengthFrames, type SequenceTiming } from './timing';
 import { planHit, releaseVoice, type Voice } from './voice';
 
 /** The voices of one layer, before any other voice chokes, steals or ducks them. */
@@ -76,18 +76,21 @@ function planLayerVoices(
   return { voices, missingSampleIds: [...missingSampleIds] };
 }
 
-/** Each later part of a slide starts where the previous part ends, so quantising moves it whole. */
-function listEventStartFrames(layer: Layer, settings: SequenceSettings): number[] {
-  const lengthFrames = getSequenceLengthFrames(settings);
+/**
+ * Returns the start frame of each event, in the order of `events`. A later part of a slide starts
+ * where the previous part ends, so quantising moves a slide as a whole.
+ */
+export function listEventStartFrames(layer: Layer, timing: SequenceTiming): number[] {
+  const lengthFrames = getSequenceLengthFrames(timing);
   const releaseFrames = new Map<string, number>();
   const createKey = (padIndex: number, timeMs: number): string =>
-    `${padIndex}:${timeMs % settings.lengthMs}`;
+    `${padIndex}:${timeMs % timing.lengthMs}`;
 
   return layer.events.map((event) => {
     const { padIndex, tMs, releaseMs, offsetFrames } = event;
     const slideFrame =
       offsetFrames === undefined ? undefined : releaseFrames.get(createKey(padIndex, tMs));
-    const startFrame = slideFrame ?? getEventStartFrame(event, layer, settings);
+    const startFrame = slideFrame ?? getEventStartFrame(event, layer, timing);
     if (releaseMs !== null) {
       const releaseFrame = (startFrame + getHeldFrames(tMs, releaseMs)) % lengthFrames;
       releaseFrames.set(createKey(padIndex, releaseMs), releaseFrame);

@@ -166,6 +166,12 @@ describe('ducking', () => {
     assert.equal(getVoiceGain(bass, 88_200 + 9500), 0.25);
   });
 
+  test('the cropped tail of a kick ducks nothing', () => {
+    const events = [{ sampleId: 'bass' }, { ...kick, offsetFrames: 5000 }];
+    const [bass] = planVoices([{ events }], { duckAmount: 0.75 });
+    assert.equal(getVoiceGain(bass, 9500), 1);
+  });
+
   test('other families are not ducked', () => {
     const [voice] = planVoices([{ events: [{}, kick] }], { duckAmount: 0.75 });
     assert.deepEqual(voice.envelope, [{ frame: 0, gain: 1 }]);

@@ -10,6 +10,8 @@ import { applyVoiceLimit } from './stealing';
 import { getSequenceLengthFrames } from './timing';
 import type { Voice, VoicePlan } from './voice';
 
+export type PlanSettings = Pick<Sequence, 'lengthMs' | 'bpm' | 'bars' | 'volume' | 'duckAmount'>;
+
 /**
  * Decides everything that one pass of `sequence` sounds. Layers are cached by identity, so replace
  * a layer or `samples` instead of mutating it, and pass the same `samples` while it is unchanged.
@@ -18,15 +20,15 @@ export function planSequence(sequence: Sequence, samples: SampleMap): VoicePlan 
   return planLayers(listAudibleLayers(sequence), sequence, samples);
 }
 
-/** Plans `layers` as if they were the only ones in `sequence`, whatever their mute and solo. */
-export function planLayers(layers: Layer[], sequence: Sequence, samples: SampleMap): VoicePlan {
-  const lengthFrames = getSequenceLengthFrames(sequence);
+/** Plans `layers` as if they were the only ones in their sequence, whatever their mute and solo. */
+export function planLayers(layers: Layer[], settings: PlanSettings, samples: SampleMap): VoicePlan {
+  const lengthFrames = getSequenceLengthFrames(settings);
   if (lengthFrames === 0) {
     return { lengthFrames, voices: [], missingSampleIds: [] };
   }
 
-  const { duckAmount = 0 } = sequence;
-  const plannedLayers = layers.map((layer) => getLayerVoices(layer, sequence, samples));
+  const { duckAmount = 0 } = settings;
+  const plannedLayers = layers.map((layer) => getLayerVoices(layer, settings, samples));
   const mergedVoices = mergeVoiceLists(plannedLayers.map(({ voices }) => voices));
   const chokedVoices = applyChokes(mergedVoices, lengthFrames);
   const limitedVoices = applyVoiceLimit(chokedVoices, lengthFrames);
