@@ -1,0 +1,145 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+
+import { getPads } from '@/src/state/currentPads';
+import { CONFIRMED } from '@/src/state/dialogStore';
+import { collectUsedSampleIds } from '@/src/state/sampleUsage';
+import { undoEdit } from '@/src/state/sequenceHistory';
+import { BUILT_IN_SAMPLES, DEFAULT_PACK } from '@/src/storage/builtInLibrary';
+import {
+  buildEvent,
+  buildLayer,
+  buildPack,
+  buildPad,
+  buildSequence,
+} from '@/test/fixtures/records';
+import { buildStoredSample, type StoredLibrary } from '@/test/fixtures/storedLibrary';
+import {
+  answerDialog,
+  launchTestApp,
+  relaunchTestApp,
+  type TestApp,
+} from '@/test/fixtures/testApp';
+import { buildSine } from '@/test/fixtures/testSignals';
+
+import { deleteSample } from './deleteSample';
+
+const STORED = buildStoredSample(buildSine(440, { frameCount: 441 }));
+const SAMPLE_ID = STORED.sample.id;
+const OTHER_ID = BUILT_IN_SAMPLES[0].id;
+const OTHER_EVENT = buildEvent({ sampleId: OTHER_ID });
+const SEQUENCE = buildSequence({
+  name: 'Drop',
+  layers: [buildLayer({ events: [buildEvent(), OTHER_EVENT, buildEvent({ tMs: 500 })] })],
+});
+const DELETED_SEQUENCE = buildSequence({
+  id: 'old',
+  name: 'Old',
+  deletedAt: new Date().toISOString(),
+});
+const SLIDE_PAD = buildPad({
+  sampleId: OTHER_ID,
+  slideSampleIds: [OTHER_ID, SAMPLE_ID, OTHER_ID, OTHER_ID],
+});
+const USED_EVERYWHERE = {
+  pads: [SLIDE_PAD, buildPad({ padIndex: 4 })],
+  sequences: [SEQUENCE, DELETED_SEQUENCE],
+};
+
+function launchWithSample(library: StoredLibrary = {}) {
+  return launchTestApp({ samples: [STORED], ...library });
+}
+
+async function runDeletion(app: TestApp, answer: string | null = CONFIRMED) {
+  const [{ status }, dialog] = await Promise.all([
+    deleteSample(app, STORED.sample),
+    answerDialog(app, answer),
+  ]);
+  return { status, items: 'items' in dialog ? dialog.items : undefined };
+}
+
+test('deletes the record and the audio', async () => {
+  const app = await launchWithSample();
+  await runDeletion(app);
+  assert.deepEqual(app.services.files.listFilePaths(), []);
+});
+
+test('is blocked by the packs that use the sample, and lists them', async () => {
+  const unrelatedPack = buildPack({ id: 'day', name: 'Day', pads: DEFAULT_PACK.pads });
+  const app = await launchWithSample({ packs: [buildPack({ name: 'Night' }), unrelatedPack] });
+
+  assert.deepEqual(await runDeletion(app), { status: 'cancelled', items: ['Night'] });
+  assert.ok(app.samples.getRecord(SAMPLE_ID));
+});
+
+test('is blocked by a pack that uses the sample only for a slide', async () => {
+  const app = await launchWithSample({
+    packs: [buildPack({ pads: DEFAULT_PACK.pads.with(0, SLIDE_PAD) })],
+  });
+  assert.equal((await runDeletion(app)).status, 'cancelled');
+});
+
+test('names the pads and the hits that will go', async () => {
+  const { items } = await runDeletion(await launchWithSample(USED_EVERYWHERE), null);
+  assert.deepEqual(items, [
+    'Pad 1 will stop sliding',
+    'Pad 5 will be empty',
+    '“Drop” will lose 2 hits',
+    '“Old” in Recently Deleted will lose 1 hit',
+  ]);
+});
+
+test('writes nothing without confirmation', async () => {
+  const app = await launchWithSample(USED_EVERYWHERE);
+  const { mutationCount } = app.services.files.status;
+  await runDeletion(app, null);
+  assert.equal(app.services.files.status.mutationCount, mutationCount);
+});
+
+test('removes only the hits of the sample', async () => {
+  const app = await launchWithSample(USED_EVERYWHERE);
+  await runDeletion(app);
+  assert.deepEqual(app.sequences.getRecord(SEQUENCE.id)?.layers[0].events, [OTHER_EVENT]);
+});
+
+test('empties a pad that plays the sample, but not one that only slides to it', async () => {
+  const app = await launchWithSample(USED_EVERYWHERE);
+  await runDeletion(app);
+  assert.deepEqual([getPads(app)[4].sampleId, getPads(app)[0].sampleId], [null, OTHER_ID]);
+});
+
+test('does not let Undo bring back hits of the deleted sample', async () => {
+  const app = await launchWithSample(USED_EVERYWHERE);
+  await runDeletion(app);
+  undoEdit(app, SEQUENCE.id);
+  assert.equal(collectUsedSampleIds(app).has(SAMPLE_ID), false);
+});
+
+test('counts the hits of a take in progress', async () => {
+  const sequence = buildSequence({ name: 'Live', lengthMs: 0, layers: [] });
+  const app = await launchWithSample({ pads: [buildPad()], sequences: [sequence] });
+  app.transport.record(sequence);
+  await app.services.engine.advanceClock(200);
+  app.transport.pressPad(1, 0);
+
+  assert.equal((await runDeletion(app)).items?.at(-1), '“Live” will lose 1 hit');
+});
+
+test('leaves no dangling sample after a kill at any step', async () => {
+  let status = 'failed';
+  for (let mutationCount = 0; status === 'failed'; mutationCount += 1) {
+    const app = await launchWithSample(USED_EVERYWHERE);
+    app.services.files.injectFault('kill', mutationCount);
+    ({ status } = await runDeletion(app));
+
+    const relaunched = await relaunchTestApp(app);
+    const hasRecord = relaunched.samples.getRecord(SAMPLE_ID) !== undefined;
+    const message = `Killed after ${mutationCount} mutations`;
+    assert.ok(hasRecord || !collectUsedSampleIds(relaunched).has(SAMPLE_ID), message);
+    assert.equal(
+      await relaunched.services.files.exists(STORED.sample.filePath),
+      hasRecord,
+      message,
+    );
+  }
+});
