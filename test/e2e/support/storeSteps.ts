@@ -1,0 +1,25 @@
+import type { Page } from '@playwright/test';
+
+import type { LocalStore } from '@/test/fixtures/localStore';
+
+/** Sends the catalogue request to `store`, because the web build has a fixed store address. */
+export async function connectStore(page: Page, store: LocalStore) {
+  await page.route('**/catalogue', (route) => route.continue({ url: `${store.url}/catalogue` }));
+}
+
+export function getCard(page: Page, title: string) {
+  return page.getByRole('group', { name: title, exact: true });
+}
+
+export function getCardButton(page: Page, title: string, name: string) {
+  return getCard(page, title).getByRole('button', { name, exact: true });
+}
+
+export async function installFromCard(
+  page: Page,
+  title: string,
+  buttonName: 'Free' | 'Update' = 'Free',
+) {
+  await getCardButton(page, title, buttonName).click();
+  await getCardButton(page, title, 'Installed').waitFor();
+}
