@@ -1,0 +1,145 @@
+import { clamp, keyBy, omit } from 'es-toolkit';
+
+import { listEventStartFrames, listVoiceIds } from '@/src/audio/plan/layerVoices';
+import { listAudibleLayers, planLayers, planSequence } from '@/src/audio/plan/planSequence';
+import { resolveSelection, type Selection } from '@/src/audio/plan/selection';
+import type { SequenceTiming } from '@/src/audio/plan/timing';
+import { VOICE_FADE_FRAMES, type Voice } from '@/src/audio/plan/voice';
+import type { SampleMap } from '@/src/storage/records/sample';
+import type { Layer, PadEvent, Section, Sequence } from '@/src/storage/records/sequence';
+import type { FrameRange } from '@/src/synth/frameRange';
+import { convertBarsToFrames, convertFramesToMs, convertMsToFrames } from '@/src/synth/musicalTime';
+
+import { moveEventsToFrames } from './flattenTiming';
+import { moveEvent } from './moveEvent';
+
+/** Events store whole milliseconds, so a start is only this exact. */
+const TOLERANCE_FRAMES = convertMsToFrames(1);
+
+/** An event with the frames of the uncropped sequence in which it sounds. */
+type SoundingEvent = FrameRange & { event: PadEvent };
+
+/**
+ * Keeps what an export of `selection` plays: a sound begun earlier continues from its middle, and
+ * one that outlasts the selection is released at its end. Muted layers are cropped too.
+ */
+export function cropToSelection(
+  sequence: Sequence,
+  selection: Selection,
+  samples: SampleMap,
+): Sequence {
+  if (selection.startMs === 0 && selection.endMs === sequence.lengthMs) {
+    return sequence;
+  }
+  const range = resolveSelection(selection, sequence);
+  const timing = getCroppedTiming(range, sequence.bpm);
+  const voicesById = keyBy(planAllLayers(sequence, samples), ({ id }) => id);
+  const layers = sequence.layers
+    .map((layer) => {
+      const soundingEvents = listSoundingEvents(layer, sequence, voicesById);
+      const keptEvents = soundingEvents.filter((sounding) => isAudibleInRange(sounding, range));
+      return createCroppedLayer(layer, keptEvents, range, timing);
+    })
+    .filter(({ events }) => events.length > 0);
+  const sections = cropSections(sequence.sections ?? [], selection, timing.lengthMs);
+
+  return {
+    ...omit(sequence, ['bars', 'sections']),
+    ...timing,
+    ...(sections.length > 0 && { sections }),
+    layers,
+  };
+}
+
+function getCroppedTiming(range: FrameRange, bpm: number | undefined): SequenceTiming {
+  const frameCount = range.endFrame - range.startFrame;
+  const lengthMs = convertFramesToMs(frameCount);
+  if (bpm === undefined) {
+    return { lengthMs };
+  }
+  const bars = Math.round(frameCount / convertBarsToFrames(1, bpm));
+  // Each edge is rounded to a frame, so whole bars can be one frame off.
+  const isWholeBars = Math.abs(convertBarsToFrames(bars, bpm) - frameCount) <= 1;
+  return isWholeBars ? { lengthMs, bpm, bars } : { lengthMs, bpm };
+}
+
+/** An inaudible layer is planned alone, because it chokes no other layer. */
+function planAllLayers(sequence: Sequence, samples: SampleMap): Voice[] {
+  const audibleLayers = new Set(listAudibleLayers(sequence));
+  const inaudibleVoices = sequence.layers
+    .filter((layer) => !audibleLayers.has(layer))
+    .flatMap((layer) => planLayers([layer], sequence, samples).voices);
+  return [...planSequence(sequence, samples).voices, ...inaudibleVoices];
+}
+
+function listSoundingEvents(
+  layer: Layer,
+  timing: SequenceTiming,
+  voicesById: Partial<Record<string, Voice>>,
+): SoundingEvent[] {
+  const voiceIds = listVoiceIds(layer);
+  return listEventStartFrames(layer, timing).map((startFrame, index) => ({
+    event: layer.events[index],
+    startFrame,
+    // An event whose sample is missing has no voice.
+    endFrame: voicesById[voiceIds[index]]?.endFrame ?? startFrame + 1,
+  }));
+}
+
+/** False also for a sound that an edge would cut down to a fade, which is heard as a click. */
+function isAudibleInRange({ startFrame, endFrame }: FrameRange, range: FrameRange): boolean {
+  const overlapFrames = Math.min(endFrame, range.endFrame) - Math.max(startFrame, range.startFrame);
+  const isUncut = overlapFrames === endFrame - startFrame;
+  return isUncut || overlapFrames > VOICE_FADE_FRAMES + TOLERANCE_FRAMES;
+}
+
+/** Keeps the layer's raw times and grid, unless the new origin would then move one of its hits. */
+function createCroppedLayer(
+  layer: Layer,
+  keptEvents: SoundingEvent[],
+  range: FrameRange,
+  timing: SequenceTiming,
+): Layer {
+  const rangeStartMs = convertFramesToMs(range.startFrame);
+  const events = keptEvents.map((sounding) => {
+    const tMs = sounding.startFrame < range.startFrame ? 0 : sounding.event.tMs - rangeStartMs;
+    return moveEvent(cutEvent(sounding, range), clamp(tMs, 0, timing.lengthMs - 1));
+  });
+  const croppedLayer = { ...layer, events };
+
+  const expectedFrames = keptEvents.map(({ startFrame }) =>
+    Math.max(0, startFrame - range.startFrame),
+  );
+  const isInTime = listEventStartFrames(croppedLayer, timing).every(
+    (frame, index) => Math.abs(frame - expectedFrames[index]) <= TOLERANCE_FRAMES,
+  );
+  return isInTime ? croppedLayer : moveEventsToFrames(croppedLayer, expectedFrames);
+}
+
+/** Changes the offset and the hold of the event, so that it plays only what is inside `range`. */
+function cutEvent({ event, startFrame, endFrame }: SoundingEvent, range: FrameRange): PadEvent {
+  const skippedFrames = Math.max(0, range.startFrame - startFrame);
+  const offsetEvent =
+    skippedFrames > 0
+      ? { ...event, offsetFrames: (event.offsetFrames ?? 0) + skippedFrames }
+      : event;
+
+  if (endFrame > range.endFrame) {
+    const heldFrames = range.endFrame - VOICE_FADE_FRAMES - startFrame - skippedFrames;
+    return { ...offsetEvent, releaseMs: event.tMs + convertFramesToMs(heldFrames) };
+  }
+  if (event.releaseMs === null) {
+    return offsetEvent;
+  }
+  return { ...offsetEvent, releaseMs: event.releaseMs - convertFramesToMs(skippedFrames) };
+}
+
+function cropSections(sections: Section[], selection: Selection, lengthMs: number): Section[] {
+  return sections
+    .filter(({ startMs, endMs }) => startMs < selection.endMs && endMs > selection.startMs)
+    .map(({ name, startMs, endMs }) => ({
+      name,
+      startMs: Math.max(0, startMs - selection.startMs),
+      endMs: endMs >= selection.endMs ? lengthMs : endMs - selection.startMs,
+    }));
+}
