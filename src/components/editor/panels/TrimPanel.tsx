@@ -1,0 +1,105 @@
+import { useEffect, type ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { AppText } from '@/src/components/primitives/AppText';
+import { Field } from '@/src/components/primitives/Field';
+import { InputBox } from '@/src/components/primitives/InputBox';
+import { PillGroup } from '@/src/components/primitives/PillGroup';
+import { Stepper } from '@/src/components/primitives/Stepper';
+import { Toggle } from '@/src/components/primitives/Toggle';
+import { MAX_LOOP_COUNT } from '@/src/storage/records/exportRecord';
+import { createStylesHook } from '@/src/theme/createStylesHook';
+import { SPACING } from '@/src/theme/tokens';
+
+import type { TrimForm } from '../useTrimForm';
+
+const TIME_FIELDS = [
+  { edge: 'startMs', label: 'Start (s)', accessibilityLabel: 'Selection start' },
+  { edge: 'endMs', label: 'End (s)', accessibilityLabel: 'Selection end' },
+] as const;
+
+const SNAP_OPTIONS = [
+  { value: 'off', label: 'Off' },
+  { value: 'beat', label: 'Beat' },
+  { value: 'bar', label: 'Bar' },
+] as const;
+
+/** Three touch targets and the gaps between them. */
+const SNAP_MIN_WIDTH_PT = 148;
+
+type Props = { form: TrimForm };
+
+export function TrimPanel({ form }: Props): ReactElement {
+  const styles = useStyles();
+  const { error, setIsLoopCountValid } = form;
+
+  // The stepper's invalid text goes when it unmounts.
+  useEffect(() => () => setIsLoopCountValid(true), [setIsLoopCountValid]);
+
+  return (
+    <>
+      <View style={styles.row}>
+        {TIME_FIELDS.map(({ edge, label, accessibilityLabel }) => (
+          <Field key={edge} label={label} style={styles.timeField}>
+            <InputBox
+              selectTextOnFocus
+              accessibilityLabel={accessibilityLabel}
+              accessibilityHint="In seconds"
+              inputMode="decimal"
+              style={[styles.timeInput, error?.edge === edge && styles.invalidInput]}
+              value={form.texts[edge]}
+              onChangeText={(text) => form.setTimeText(edge, text)}
+            />
+          </Field>
+        ))}
+        <Field label="Snap" style={styles.snapField}>
+          <PillGroup
+            label="Snap the handles"
+            options={SNAP_OPTIONS}
+            value={form.snapUnit}
+            onChange={form.setSnapUnit}
+          />
+        </Field>
+      </View>
+      {error && (
+        <AppText
+          accessibilityRole="alert"
+          accessibilityLiveRegion="polite"
+          variant="pill"
+          color="dangerText">
+          {error.message}
+        </AppText>
+      )}
+      <View style={styles.row}>
+        <Toggle label="Loop" isOn={form.isLoopOn} onChange={form.setIsLoopOn} />
+        <Stepper
+          label="Repeat count"
+          value={form.loopCount}
+          min={1}
+          max={MAX_LOOP_COUNT}
+          onChange={form.setLoopCount}
+          onValidityChange={setIsLoopCountValid}
+        />
+      </View>
+    </>
+  );
+}
+
+const useStyles = createStylesHook((colors) => ({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'flex-start',
+    justifyContent: 'space-between',
+    gap: SPACING.sm,
+  },
+  timeField: { flex: 1 },
+  snapField: { flex: 1, minWidth: SNAP_MIN_WIDTH_PT },
+  timeInput: {
+    paddingHorizontal: 0,
+    borderWidth: 2,
+    borderColor: colors.control,
+    fontVariant: ['tabular-nums'],
+    textAlign: 'center',
+  },
+  invalidInput: { borderColor: colors.danger },
+}));

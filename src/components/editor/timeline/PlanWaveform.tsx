@@ -1,0 +1,78 @@
+import { memo, useCallback, useMemo, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { measureWaveform } from '@/src/audio/mixer/measureWaveform';
+import type { MixSource } from '@/src/audio/mixer/mixSource';
+import type { VoicePlan } from '@/src/audio/plan/voice';
+import { AppText } from '@/src/components/primitives/AppText';
+import { Waveform } from '@/src/components/primitives/Waveform';
+import { countWaveformBars } from '@/src/components/primitives/waveformPath';
+import { useTaskResult } from '@/src/hooks/useTaskResult';
+import type { FrameRange } from '@/src/synth/frameRange';
+import { SPACING } from '@/src/theme/tokens';
+import type { TaskOptions } from '@/src/utils/job';
+
+import { projectPeaks } from './projectPeaks';
+import { addOverscan, getSpanFrames } from './zoomMath';
+import { useDebouncedValue } from '../useDebouncedValue';
+
+/** During a pinch or a slider drag the last peaks are redrawn instead of measured again. */
+const MEASUREMENT_DELAY_MS = 100;
+
+type Props = {
+  plan: VoicePlan;
+  source: MixSource;
+  viewport: FrameRange;
+  trackWidth: number;
+  color: string;
+  /** The peak that fills the height, unless a louder one was measured. */
+  minFullScale: number;
+};
+
+/** Draws the visible part of `plan`, which it measures in the background. */
+export const PlanWaveform = memo(function PlanWaveform({
+  plan,
+  source,
+  viewport,
+  trackWidth,
+  color,
+  minFullScale,
+}: Props): ReactElement {
+  const barCount = countWaveformBars(trackWidth);
+  const { startFrame, endFrame } = addOverscan(viewport, plan.lengthFrames);
+  const peakCount = Math.round((barCount * (endFrame - startFrame)) / getSpanFrames(viewport));
+  const latestRequest = useMemo(
+    () => ({ plan, source, peakCount, range: { startFrame, endFrame } }),
+    [plan, source, peakCount, startFrame, endFrame],
+  );
+  const request = useDebouncedValue(latestRequest, MEASUREMENT_DELAY_MS);
+  const measurePeaks = useCallback(
+    async ({ signal }: TaskOptions) => ({
+      range: request.range,
+      peaks: await measureWaveform(request, { signal }),
+    }),
+    [request],
+  );
+  const { value: measured = { range: viewport, peaks: [] }, error } = useTaskResult(measurePeaks);
+
+  if (error) {
+    return (
+      <AppText variant="caption" color="dangerText" numberOfLines={2} style={styles.error}>
+        {error.message}
+      </AppText>
+    );
+  }
+  return (
+    <Waveform
+      peaks={projectPeaks(measured, viewport, barCount)}
+      fullScale={Math.max(minFullScale, ...measured.peaks)}
+      color={color}
+      style={styles.waveform}
+    />
+  );
+});
+
+const styles = StyleSheet.create({
+  waveform: { flex: 1 },
+  error: { padding: SPACING.xs, textAlign: 'center' },
+});

@@ -1,0 +1,88 @@
+import { clamp } from 'es-toolkit';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { resolveSelection, type Selection } from '@/src/audio/plan/selection';
+import { AppText } from '@/src/components/primitives/AppText';
+import { Icon } from '@/src/components/primitives/Icon';
+import { IconButton } from '@/src/components/primitives/IconButton';
+import { Touchable } from '@/src/components/primitives/Touchable';
+import { getViewportFraction } from '@/src/components/shape/viewport';
+import type { Sequence } from '@/src/storage/records/sequence';
+import { SPACING } from '@/src/theme/tokens';
+import { formatCount, formatLength } from '@/src/utils/formatters';
+
+import type { Zoom } from './useZoom';
+import { WorkspaceToolbar } from '../WorkspaceToolbar';
+
+const ZOOM_STEP = 2;
+
+type Props = {
+  sequence: Sequence;
+  selection: Selection;
+  zoom: Zoom;
+  isClipping: boolean;
+  onClippingPress(): void;
+};
+
+export function TimelineToolbar({
+  sequence,
+  selection,
+  zoom,
+  isClipping,
+  onClippingPress,
+}: Props): ReactElement {
+  // The buttons zoom around the start of the selection, so that its handle stays in view.
+  const { startFrame } = resolveSelection(selection, sequence);
+  const anchorFraction = clamp(getViewportFraction(zoom.viewport, startFrame), 0, 1);
+
+  return (
+    <WorkspaceToolbar sequenceId={sequence.id}>
+      {isClipping ? (
+        <Touchable
+          accessibilityLabel="Clipping"
+          accessibilityHint="Opens the Mix tool"
+          style={[styles.status, styles.warning]}
+          onPress={onClippingPress}>
+          <Icon name="warning" size={18} color="dangerText" />
+          <AppText variant="pill" color="dangerText">
+            Clipping
+          </AppText>
+        </Touchable>
+      ) : (
+        <AppText
+          variant="pill"
+          color="secondaryText"
+          numberOfLines={2}
+          style={[styles.status, styles.summary]}>
+          {describeTiming(sequence)}
+        </AppText>
+      )}
+      <IconButton
+        label="Zoom out"
+        icon="zoomOut"
+        variant="plain"
+        disabled={!zoom.canZoomOut}
+        onPress={() => zoom.zoomBy(1 / ZOOM_STEP, anchorFraction)}
+      />
+      <IconButton
+        label="Zoom in"
+        icon="zoomIn"
+        variant="plain"
+        disabled={!zoom.canZoomIn}
+        onPress={() => zoom.zoomBy(ZOOM_STEP, anchorFraction)}
+      />
+    </WorkspaceToolbar>
+  );
+}
+
+function describeTiming({ bars, bpm, lengthMs }: Sequence): string {
+  const length = bars === undefined ? formatLength(lengthMs) : formatCount(bars, 'bar');
+  return bpm === undefined ? length : `${length} · ${bpm} BPM`;
+}
+
+const styles = StyleSheet.create({
+  status: { flex: 1, paddingLeft: SPACING.md },
+  summary: { fontWeight: '400' },
+  warning: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
+});
