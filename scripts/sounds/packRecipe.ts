@@ -1,6 +1,6 @@
 import { kebabCase, round, sortBy } from 'es-toolkit';
 
-import { PAD_COLORS } from '@/constants/padColors';
+import { FAMILY_STYLES } from '@/constants/sampleFamilies';
 import type { MusicalKey } from '@/src/storage/records/musicalKey';
 import { packSchema, type Pack, type PadAssignment } from '@/src/storage/records/pack';
 import type { Sample, SampleFamily } from '@/src/storage/records/sample';
@@ -10,17 +10,17 @@ import { parseRhythm, type PatternTiming } from './notation';
 import { RECORD_TIMESTAMP } from './renderSounds';
 
 /** The gains let a kick, a snare, a wobble and a loop start together without clipping. */
-const PAD_DEFAULTS: Record<SampleFamily, Pick<PadAssignment, 'color' | 'gain'>> = {
-  kicks: { color: PAD_COLORS.red, gain: 0.36 },
-  snares: { color: PAD_COLORS.orange, gain: 0.34 },
-  hats: { color: PAD_COLORS.yellow, gain: 0.16 },
-  percussion: { color: PAD_COLORS.lime, gain: 0.18 },
-  wobbles: { color: PAD_COLORS.purple, gain: 0.34 },
-  basses: { color: PAD_COLORS.blue, gain: 0.3 },
-  voices: { color: PAD_COLORS.pink, gain: 0.3 },
-  loops: { color: PAD_COLORS.teal, gain: 0.24 },
-  fx: { color: PAD_COLORS.cyan, gain: 0.24 },
-  keys: { color: PAD_COLORS.green, gain: 0.24 },
+const DEFAULT_PAD_GAINS: Record<SampleFamily, number> = {
+  kicks: 0.39,
+  snares: 0.34,
+  hats: 0.24,
+  percussion: 0.18,
+  wobbles: 0.32,
+  basses: 0.32,
+  voices: 0.36,
+  loops: 0.24,
+  fx: 0.24,
+  keys: 0.24,
 };
 
 type PadRecipe = {
@@ -56,14 +56,14 @@ export function createPack(recipe: PackRecipe, samples: readonly Sample[]): Pack
     if (!sample?.family) {
       throw new Error(`Pack "${name}" uses the unknown sound "${sound}"`);
     }
-    const defaults = PAD_DEFAULTS[sample.family];
+
     return {
       padIndex,
       sampleId: sample.id,
       label,
-      color: defaults.color,
+      color: FAMILY_STYLES[sample.family].color,
       mode: isSustained(sample) ? 'hold' : 'oneshot',
-      gain: gain ?? defaults.gain,
+      gain: gain ?? DEFAULT_PAD_GAINS[sample.family],
       choke: getChoke(sample.family, bassChoke),
     };
   });

@@ -21,7 +21,7 @@ export const DUBSTEP_PACK: PackRecipe = {
     { sound: 'Anvil Kick', label: 'Kick' },
     { sound: 'Hammer Snare', label: 'Snare' },
     { sound: 'Spark Hat', label: 'Hat' },
-    { sound: 'Spark Open Hat', label: 'Open Hat' },
+    { sound: 'Spark Open Hat', label: 'Open Hat', gain: 0.16 },
   ],
   demo: {
     bars: 8,
@@ -55,7 +55,7 @@ export const DUBSTEP_PACK: PackRecipe = {
           Stab: 'x... .... x... .... x... .... .... ....',
         },
       },
-      { name: 'Arp', grid: '1/4', tracks: { Arp: '.... .... .... .... o--- ---- ---- --..' } },
+      { name: 'Arp', grid: '1/4', tracks: { Arp: '.... .... .... .... x--- ---- ---- --..' } },
       {
         name: 'Voice and FX',
         grid: '1/4',

@@ -8,7 +8,7 @@ export const MELODIC_DUBSTEP_PACK: PackRecipe = {
   pads: [
     { sound: 'Arena Beat', label: 'Beat' },
     { sound: 'Aurora Chords', label: 'Chords' },
-    { sound: 'Hold the Light', label: 'The Light' },
+    { sound: 'Hold On to Me', label: 'Hold On' },
     { sound: 'Alarm Riser', label: 'Riser' },
     { sound: 'Skyline' },
     { sound: 'Daybreak' },
@@ -21,7 +21,7 @@ export const MELODIC_DUBSTEP_PACK: PackRecipe = {
     { sound: 'Arena Kick', label: 'Kick' },
     { sound: 'Canyon Snare', label: 'Snare' },
     { sound: 'Glass Hat', label: 'Hat' },
-    { sound: 'Steam Open Hat', label: 'Open Hat' },
+    { sound: 'Steam Open Hat', label: 'Open Hat', gain: 0.16 },
   ],
   demo: {
     bars: 8,
@@ -49,7 +49,7 @@ export const MELODIC_DUBSTEP_PACK: PackRecipe = {
           Skyline: 'x--- .... .... .... x-.. .... .... ....',
           Daybreak: '.... x--- .... .... .... x--- .... ....',
           Updraft: '.... .... x--- .... .... .... x--- ....',
-          Starfall: '.... .... .... x--- .... .... .... x...',
+          Starfall: '.... .... .... x--- .... .... .... ....',
           Lionheart: '.... .... .... .... ..x- .... .... ....',
         },
       },
@@ -59,7 +59,7 @@ export const MELODIC_DUBSTEP_PACK: PackRecipe = {
         grid: '1/4',
         tracks: {
           'Sky Chop': '.x.. .o.. .... .... .x.. .o.. .... ....',
-          'The Light': '.... .... .... .... .... .... .... .x..',
+          'Hold On': '.... .... .... .... .... .... .... x...',
         },
       },
     ],

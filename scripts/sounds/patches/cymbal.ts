@@ -45,7 +45,7 @@ export function createCymbal(options: CymbalOptions): SoundRecipe {
         // The drive adds sum and difference tones, as the non-linearity of a real plate does.
         { source: createMetalSource(name, plate), effects: [createDrive(9)] },
         { source: { type: 'noise', width: 0.5 }, peakDb: noiseDb },
-        createNoiseBurst({ centreHz: presenceHz, q: 0.4, decayMs: 25, peakDb: 4 }),
+        createNoiseBurst({ centreHz: presenceHz, q: 0.4, decayMs: 25, peakDb: -1 }),
       ],
       effects: [
         { type: 'highpass', frequencyHz: lowCutHz },
@@ -54,7 +54,7 @@ export function createCymbal(options: CymbalOptions): SoundRecipe {
         { type: 'lowpass', frequencyHz: HIGHEST_MODE_HZ },
         { type: 'decay', ...envelope },
         ...effects,
-        { type: 'limit', driveDb: 3 },
+        { type: 'limit', driveDb: 5 },
       ],
     },
   };

@@ -37,7 +37,7 @@ export function createHall(wetGain: number, decayMs: number = 1500): Effect {
 
 /** A dotted-eighth echo. */
 export function createDubEcho(bpm: number, wetGain: number): Effect {
-  return { type: 'echo', delayMs: convertBeatsToMs(0.75, bpm), feedback: 0.45, wetGain };
+  return { type: 'echo', delayMs: convertBeatsToMs(0.75, bpm), feedback: 0.55, wetGain };
 }
 
 export function createDrive(driveDb: number): Effect {

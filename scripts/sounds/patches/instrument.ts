@@ -48,7 +48,7 @@ export function createKeys({
     patch: {
       durationMs,
       layers: [{ source: { type: 'patch', patch: createChordPatch(instrument, chord, gateMs) } }],
-      effects: [INSTRUMENT_LOW_CUT, ...effects, { type: 'limit', driveDb: 4 }],
+      effects: [...effects, INSTRUMENT_LOW_CUT, { type: 'limit', driveDb: 4 }],
     },
   };
 }

@@ -4,7 +4,7 @@ import { convertGainToDb } from '@/src/synth/blocks/decibels';
 import { convertBarsToFrames } from '@/src/synth/musicalTime';
 
 import { convertBarsToMs, parseMelody, parseRhythm } from '../notation';
-import type { SoundRecipe } from '../soundRecipe';
+import type { PatchSoundRecipe } from '../soundRecipe';
 import { createDrive, createGate } from './effectPresets';
 import { createChordPatch, INSTRUMENT_LOW_CUT, type Instrument } from './instrument';
 import type { Effect, PatchLayer } from '../synthesis/patch';
@@ -34,7 +34,7 @@ type MelodyTrack = {
   effects?: Effect[];
 };
 
-export function createDrumLoop(options: LoopOptions<DrumTrack>): SoundRecipe {
+export function createDrumLoop(options: LoopOptions<DrumTrack>): PatchSoundRecipe {
   const layers = options.tracks.flatMap(({ sound, steps, peakDb, pan, grid = '1/16' }) =>
     parseRhythm(steps, { ...options, grid }).map(({ startMs, velocity }): PatchLayer => ({
       source: { type: 'sound', name: sound },
@@ -43,12 +43,12 @@ export function createDrumLoop(options: LoopOptions<DrumTrack>): SoundRecipe {
       pan,
     })),
   );
-  return createLoop(options, layers, [createDrive(1), { type: 'limit', driveDb: 1.5 }]);
+  return createLoop(options, layers, [createDrive(1), { type: 'limit', driveDb: 2 }]);
 }
 
 export function createMusicLoop(
   options: LoopOptions<MelodyTrack> & { key: NoteName },
-): SoundRecipe {
+): PatchSoundRecipe {
   const durationMs = getRenderedMs(options);
   const layers = options.tracks.map(({ instrument, grid, notes, peakDb, effects }): PatchLayer => {
     const noteLayers = parseMelody(notes, { ...options, grid }).map((step): PatchLayer => ({
@@ -62,7 +62,11 @@ export function createMusicLoop(
     };
   });
   return {
-    ...createLoop(options, layers, [INSTRUMENT_LOW_CUT, { type: 'limit', driveDb: 6 }]),
+    ...createLoop(options, layers, [
+      INSTRUMENT_LOW_CUT,
+      { type: 'limit', driveDb: 7 },
+      createDrive(-3),
+    ]),
     key: options.key,
   };
 }
@@ -71,7 +75,7 @@ function createLoop(
   options: LoopOptions<unknown>,
   layers: PatchLayer[],
   outputEffects: Effect[],
-): SoundRecipe {
+): PatchSoundRecipe {
   const { name, bpm, bars, crackleDb, effects } = options;
   const crackle: PatchLayer = {
     source: { type: 'crackle', clicksPerSecond: 70 },

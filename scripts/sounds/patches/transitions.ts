@@ -107,9 +107,9 @@ export function createImpact(options: ImpactOptions): SoundRecipe {
         cutoffHz: createRamp(durationMs, blastCutoffsHz),
         q: 1.2,
       },
-      { type: 'decay', holdMs: 25, decayMs: 1.1 * durationMs },
+      { type: 'decay', holdMs: 40, decayMs: 1.5 * durationMs },
     ],
-    peakDb: -2,
+    peakDb: 2,
   };
   return {
     name,
@@ -124,7 +124,7 @@ export function createImpact(options: ImpactOptions): SoundRecipe {
       ],
       effects: [
         createDrive(7),
-        createHall(0.22, durationMs),
+        createHall(0.26, 1.4 * durationMs),
         ...effects,
         DC_BLOCKER,
         { type: 'limit', driveDb: 3 },

@@ -19,41 +19,47 @@ type VoiceStyle = {
 };
 
 const TIGHT_DOUBLES = [
-  { semitones: 0.12, startMs: 17, pan: -1, peakDb: -9 },
-  { semitones: -0.12, startMs: 11, pan: 1, peakDb: -9 },
+  { semitones: 0.12, startMs: 17, pan: -1, peakDb: -11 },
+  { semitones: -0.12, startMs: 11, pan: 1, peakDb: -11 },
 ];
 
 const VOICE_STYLES = {
-  clean: { doubles: TIGHT_DOUBLES, breathDb: -20, tone: [createDrive(2)] },
-  gritty: { doubles: TIGHT_DOUBLES, breathDb: -15, tone: [createDrive(10)] },
-  whisper: { doubles: [], breathDb: -1, tone: [] },
+  clean: { doubles: TIGHT_DOUBLES, breathDb: -22, tone: [] },
+  gritty: { doubles: TIGHT_DOUBLES, breathDb: -19, tone: [createDrive(4)] },
+  whisper: { doubles: [], breathDb: -4, tone: [] },
   megaphone: {
     doubles: TIGHT_DOUBLES,
     breathDb: -18,
     tone: [
-      { type: 'highpass', frequencyHz: 420 },
+      { type: 'highpass', frequencyHz: 340 },
       { type: 'peaking', frequencyHz: 1700, q: 1.2, gainDb: 6 },
-      createDrive(13),
+      createDrive(7),
       { type: 'lowpass', frequencyHz: 7500 },
     ],
   },
   crowd: {
     doubles: [
-      { semitones: -3.2, startMs: 6, pan: -0.8, peakDb: -3 },
-      { semitones: 1.7, startMs: 21, pan: 0.9, peakDb: -3 },
-      { semitones: -1.4, startMs: 14, pan: 0.6, peakDb: -3 },
-      { semitones: 0.8, startMs: 30, pan: -0.7, peakDb: -4 },
+      { semitones: -1.1, startMs: 0, pan: -0.9, peakDb: -6 },
+      { semitones: 1.2, startMs: 27, pan: 0.9, peakDb: -6 },
+      { semitones: -0.5, startMs: 8, pan: 0.7, peakDb: -5 },
+      { semitones: 0.6, startMs: 19, pan: -0.7, peakDb: -5 },
     ],
-    breathDb: -6,
-    tone: [createDrive(8)],
+    breathDb: -10,
+    tone: [createDrive(4)],
   },
 } satisfies Record<string, VoiceStyle>;
 
 const VOCAL_STRIP: Effect[] = [
   { type: 'highpass', frequencyHz: 135 },
   { type: 'peaking', frequencyHz: 320, gainDb: -3 },
-  { type: 'highshelf', frequencyHz: 2200, gainDb: 11 },
-  { type: 'compress', thresholdDb: -16, ratio: 3, attackMs: 0.5, releaseMs: 60 },
+  { type: 'compress', thresholdDb: -10, ratio: 2, attackMs: 0.5, releaseMs: 60 },
+];
+
+/** It follows the drive, because driving boosted sibilants turns "s" into "sh". */
+const PRESENCE_BOOST: Effect[] = [
+  { type: 'deEss' },
+  { type: 'highshelf', frequencyHz: 2400, gainDb: 10 },
+  { type: 'highshelf', frequencyHz: 5500, gainDb: 7 },
 ];
 
 const OUTPUT_STAGE: Effect[] = [
@@ -88,7 +94,7 @@ export function createSpokenVoice(options: SpokenVoiceOptions): SoundRecipe {
   const { name, stem, style, semitones = 0, vocoder, stutter, tailMs, effects } = options;
   const speech = { stem, semitones };
   const layers = createSpeechLayers(speech, VOICE_STYLES[style]);
-  const dryEffects = [...VOCAL_STRIP, ...VOICE_STYLES[style].tone];
+  const dryEffects = [...VOCAL_STRIP, ...VOICE_STYLES[style].tone, ...PRESENCE_BOOST];
   let durationMs = measureSpeechMs(speech) + tailMs;
 
   if (vocoder) {
@@ -134,7 +140,7 @@ export function createSungVoice(options: SungVoiceOptions): SoundRecipe {
       ],
       effects: [
         { type: 'formant', vowels },
-        { type: 'highshelf', frequencyHz: 3000, gainDb: 5 },
+        { type: 'highshelf', frequencyHz: 5000, gainDb: 9 },
         { type: 'limit', driveDb: 6 },
         createGate(10, gateMs, SUNG_RELEASE_MS),
         createDrive(2),

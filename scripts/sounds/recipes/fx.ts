@@ -10,6 +10,22 @@ import { createRamp } from '../patches/layers';
 import { createScratch, createToneEffect } from '../patches/soundEffects';
 import { createImpact, createRiser } from '../patches/transitions';
 import type { SoundRecipe } from '../soundRecipe';
+import type { Effect } from '../synthesis/patch';
+
+/** The low-pass keeps the fastest part of the spin from aliasing. */
+const SPIN_BACK: Effect[] = [
+  { type: 'reverse' },
+  { type: 'lowpass', frequencyHz: 2600 },
+  {
+    type: 'varispeed',
+    speed: [
+      [0, 2],
+      [60, 6],
+      [500, 2.8],
+      [1300, 0.3],
+    ],
+  },
+];
 
 export const FX_RECIPES: SoundRecipe[] = [
   createRiser({
@@ -33,6 +49,14 @@ export const FX_RECIPES: SoundRecipe[] = [
     glide: { waveform: 'sine', note: 'A3', semitones: 12, peakDb: -9 },
     pulseDepth: 0.15,
     effects: VINTAGE_SAMPLER,
+  }),
+  createRiser({
+    name: 'Smoke Riser',
+    bpm: 84,
+    bars: 1,
+    glide: { waveform: 'saw', note: 'C3', semitones: 12, peakDb: 6 },
+    pulseDepth: 0.35,
+    effects: [{ type: 'lowpass', frequencyHz: 4200 }],
   }),
   createImpact({
     name: 'Forge Impact',
@@ -125,4 +149,40 @@ export const FX_RECIPES: SoundRecipe[] = [
     effects: [{ type: 'decay', holdMs: 200, decayMs: 2200 }, createDrive(13)],
   }),
   createScratch({ name: 'Baby Scratch', bpm: 90, strokeSpeeds: [1.5, -1.3, 2, -1] }),
+  {
+    name: 'Downdraft',
+    family: 'fx',
+    patch: {
+      durationMs: 1700,
+      layers: [{ source: { type: 'noise', width: 0.9 } }],
+      effects: [
+        {
+          type: 'sweep',
+          filter: 'bandpass',
+          cutoffHz: createRamp(1700, [11000, 2000, 350]),
+          q: 2.2,
+        },
+        { type: 'tremolo', rateHz: createRamp(1700, [19, 5]), depth: 0.55 },
+        { type: 'highpass', frequencyHz: 150 },
+        createHall(0.15),
+        { type: 'gain', envelope: createRamp(1700, [1, 0.9, 0]) },
+        { type: 'limit', driveDb: 4 },
+      ],
+    },
+  },
+  {
+    name: 'Rewind',
+    family: 'fx',
+    patch: {
+      durationMs: 1300,
+      layers: [
+        { source: { type: 'sound', name: 'Forge Beat' }, effects: SPIN_BACK },
+        { source: { type: 'sound', name: 'Ember Arp' }, effects: SPIN_BACK },
+      ],
+      effects: [
+        { type: 'highpass', frequencyHz: 90 },
+        { type: 'limit', driveDb: 4 },
+      ],
+    },
+  },
 ];

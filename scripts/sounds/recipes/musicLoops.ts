@@ -51,7 +51,7 @@ export const MUSIC_LOOP_RECIPES: SoundRecipe[] = [
         instrument: MELODICA,
         grid: '1/8',
         notes: 'D5 - - F5 E5 . A4 - - . . . C5 . A4 C5',
-        peakDb: -7,
+        peakDb: -11,
       },
     ],
   }),

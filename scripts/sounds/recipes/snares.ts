@@ -5,13 +5,13 @@ import type { SoundRecipe } from '../soundRecipe';
 export const SNARE_RECIPES: SoundRecipe[] = [
   createSnare({
     name: 'Hammer Snare',
-    durationMs: 480,
-    driveDb: 10,
+    durationMs: 560,
+    driveDb: 11,
     body: { frequencyHz: 175, decayMs: 230, peakDb: 0 },
     ring: { frequencyHz: 349, decayMs: 200, peakDb: -9 },
-    wires: { centreHz: 4600, holdMs: 40, decayMs: 430, peakDb: -4 },
-    clap: { frequencyHz: 1300, spacingMs: 8, decayMs: 320, peakDb: -5 },
-    effects: [createRoom(0.1, 650)],
+    wires: { centreHz: 4600, holdMs: 50, decayMs: 520, peakDb: 0 },
+    clap: { frequencyHz: 1300, spacingMs: 8, decayMs: 420, peakDb: -1 },
+    effects: [createRoom(0.13, 750)],
   }),
   createSnare({
     name: 'Spring Snare',
@@ -19,8 +19,8 @@ export const SNARE_RECIPES: SoundRecipe[] = [
     driveDb: 10,
     body: { frequencyHz: 220, decayMs: 170, peakDb: 0 },
     ring: { frequencyHz: 587, decayMs: 210, peakDb: -2 },
-    wires: { centreHz: 3000, decayMs: 190, peakDb: -4 },
-    effects: [{ type: 'echo', delayMs: 37, feedback: 0.72, wetGain: 0.2 }, createHall(0.12, 1300)],
+    wires: { centreHz: 3000, holdMs: 12, decayMs: 230, peakDb: 1 },
+    effects: [{ type: 'echo', delayMs: 37, feedback: 0.72, wetGain: 0.2 }, createHall(0.19, 1400)],
   }),
   createSnare({
     name: 'Pan Snare',
@@ -28,7 +28,7 @@ export const SNARE_RECIPES: SoundRecipe[] = [
     driveDb: 12,
     body: { frequencyHz: 247, decayMs: 140, peakDb: 0 },
     ring: { frequencyHz: 659, decayMs: 520, peakDb: -1 },
-    wires: { centreHz: 6500, decayMs: 230, peakDb: -4 },
+    wires: { centreHz: 6000, holdMs: 30, decayMs: 300, peakDb: 1 },
     effects: [createRoom(0.06)],
   }),
   createSnare({
@@ -36,9 +36,9 @@ export const SNARE_RECIPES: SoundRecipe[] = [
     durationMs: 850,
     driveDb: 10,
     body: { frequencyHz: 196, decayMs: 280, peakDb: 0 },
-    wires: { centreHz: 6000, holdMs: 50, decayMs: 760, peakDb: -5 },
-    clap: { frequencyHz: 1600, spacingMs: 9, decayMs: 450, peakDb: -6 },
-    effects: [createHall(0.13, 1500)],
+    wires: { centreHz: 6000, holdMs: 50, decayMs: 800, peakDb: -2 },
+    clap: { frequencyHz: 1600, spacingMs: 9, decayMs: 520, peakDb: -4 },
+    effects: [createHall(0.24, 1800)],
   }),
   createSnare({
     name: 'Crate Snare',
@@ -46,7 +46,7 @@ export const SNARE_RECIPES: SoundRecipe[] = [
     driveDb: 10,
     body: { frequencyHz: 205, decayMs: 160, peakDb: 0 },
     ring: { frequencyHz: 330, decayMs: 260, peakDb: -4 },
-    wires: { centreHz: 2700, holdMs: 20, decayMs: 270, peakDb: -1, width: 0.2 },
+    wires: { centreHz: 2700, holdMs: 20, decayMs: 270, peakDb: 2, width: 0.2 },
     effects: [createRoom(0.07), ...VINTAGE_SAMPLER],
   }),
   createSnare({
@@ -55,8 +55,8 @@ export const SNARE_RECIPES: SoundRecipe[] = [
     driveDb: 11,
     body: { frequencyHz: 156, decayMs: 240, peakDb: 0 },
     ring: { frequencyHz: 392, decayMs: 640, peakDb: -6 },
-    wires: { centreHz: 2400, decayMs: 300, peakDb: -2 },
-    effects: [createRoom(0.15, 900), ...VINTAGE_SAMPLER],
+    wires: { centreHz: 2400, holdMs: 10, decayMs: 330, peakDb: 3 },
+    effects: [createRoom(0.18, 1000), ...VINTAGE_SAMPLER],
   }),
   createSnare({
     name: 'Whip Snare',
@@ -71,7 +71,7 @@ export const SNARE_RECIPES: SoundRecipe[] = [
     durationMs: 300,
     driveDb: 10,
     body: { frequencyHz: 185, decayMs: 260, peakDb: 0 },
-    wires: { centreHz: 2600, q: 0.35, width: 0.9, holdMs: 60, decayMs: 1700, peakDb: -7 },
+    wires: { centreHz: 2600, q: 0.35, width: 0.9, holdMs: 60, decayMs: 1700, peakDb: -4 },
     effects: [createRoom(0.16, 1400)],
   }),
   createSnare({
@@ -79,7 +79,7 @@ export const SNARE_RECIPES: SoundRecipe[] = [
     durationMs: 380,
     driveDb: 9,
     body: { frequencyHz: 147, decayMs: 400, peakDb: 0 },
-    wires: { centreHz: 5200, holdMs: 15, decayMs: 170, peakDb: -2 },
+    wires: { centreHz: 5200, holdMs: 25, decayMs: 200, peakDb: 2 },
     effects: [createRoom(0.04, 250)],
   }),
   createSnare({

@@ -1,10 +1,13 @@
+import { createBiquadFilter } from '@/src/synth/blocks/biquadFilter';
 import type { Envelope } from '@/src/synth/blocks/envelope';
 import { convertTimeToCoefficient } from '@/src/synth/blocks/smoothing';
 import { SAMPLE_RATE_HZ, type StereoAudio } from '@/src/synth/stereoAudio';
 
-import { getDecayPerFrame, getValueAtFrame, MS_PER_FRAME, TWO_PI } from './signal';
+import { followEnvelope, getDecayPerFrame, getValueAtFrame, MS_PER_FRAME, TWO_PI } from './signal';
 
 const DEFAULT_ATTACK_MS = 0.1;
+const SIBILANCE_HZ = 2800;
+const DE_ESSER_DEPTH = 0.7;
 const LIMITER_ATTACK_MS = 1.5;
 const LIMITER_RELEASE_MS = 25;
 
@@ -34,6 +37,23 @@ export function applyTremolo(audio: StereoAudio, { rateHz, depth }: TremoloOptio
   multiplyFrames(audio, (frame) => {
     phase += getValueAtFrame(rateHz, frame) / SAMPLE_RATE_HZ;
     return 1 - (depth * (1 + Math.cos(TWO_PI * phase))) / 2;
+  });
+}
+
+/** Lowers the gain while most of the level is in the sibilant range. */
+export function applyDeEsser(audio: StereoAudio): void {
+  const sibilance = audio.left.slice();
+  createBiquadFilter({ type: 'highpass', frequencyHz: SIBILANCE_HZ })(
+    sibilance,
+    0,
+    sibilance.length,
+  );
+  const sibilantLevels = followEnvelope(sibilance);
+  const levels = followEnvelope(audio.left);
+  multiplyFrames(audio, (frame) => {
+    const sibilantShare =
+      levels[frame] > 0 ? Math.min(1, sibilantLevels[frame] / levels[frame]) : 0;
+    return 1 - DE_ESSER_DEPTH * sibilantShare ** 2;
   });
 }
 

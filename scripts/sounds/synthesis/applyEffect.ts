@@ -11,7 +11,13 @@ import { createSweptFilter } from '@/src/synth/blocks/sweptFilter';
 import { convertMsToFrames } from '@/src/synth/musicalTime';
 import type { StereoAudio } from '@/src/synth/stereoAudio';
 
-import { applyDecay, applyGainEnvelope, applyLimiter, applyTremolo } from './amplitude';
+import {
+  applyDecay,
+  applyDeEsser,
+  applyGainEnvelope,
+  applyLimiter,
+  applyTremolo,
+} from './amplitude';
 import { applyFormantFilter } from './formantFilter';
 import type { Effect } from './patch';
 import { getValueAtFrame } from './signal';
@@ -52,6 +58,8 @@ export function applyEffect(audio: StereoAudio, effect: Effect): void {
     case 'limit':
       normalisePeak(audio, effect.driveDb);
       return applyLimiter(audio);
+    case 'deEss':
+      return applyDeEsser(audio);
     case 'crush':
       normalisePeak(audio, 0);
       return processChannels(() => createBitCrusher(effect));

@@ -1,3 +1,4 @@
+import { createBiquadFilter, type BiquadOptions } from '@/src/synth/blocks/biquadFilter';
 import type { Envelope } from '@/src/synth/blocks/envelope';
 import { addScaled } from '@/src/synth/blocks/gain';
 import { createSweptFilter } from '@/src/synth/blocks/sweptFilter';
@@ -23,6 +24,9 @@ const FORMANT_BANDS = [
   { q: 14, gain: 0.35 },
 ];
 
+/** Keeps the fundamental under an open vowel, which otherwise sounds like a reed. */
+const CHEST_FILTER: BiquadOptions = { type: 'lowpass', frequencyHz: 170 };
+
 export type FormantOptions = {
   vowels: readonly (readonly [timeMs: number, vowel: keyof typeof VOWEL_FORMANTS_HZ])[];
 };
@@ -31,7 +35,7 @@ export type FormantOptions = {
 export function applyFormantFilter(audio: StereoAudio, { vowels }: FormantOptions): void {
   for (const output of [audio.left, audio.right]) {
     const input = output.slice();
-    output.fill(0);
+    createBiquadFilter(CHEST_FILTER)(output, 0, output.length);
     FORMANT_BANDS.forEach(({ q, gain }, formantIndex) => {
       const centreHz: Envelope = vowels.map(([timeMs, vowel]) => [
         timeMs,

@@ -5,6 +5,8 @@ import { createStereoAudio, type StereoAudio } from '@/src/synth/stereoAudio';
 
 const PEAK_DB = -0.5;
 const FADE_IN_FRAMES = 8;
+/** Takes the seam through zero, so that a loop does not click when its pad is first pressed. */
+const SEAM_FADE_FRAMES = 24;
 const FADE_OUT_FRACTION = 0.15;
 const MAX_FADE_OUT_FRAMES = convertMsToFrames(120);
 
@@ -25,6 +27,8 @@ export function masterLoop(audio: StereoAudio, loopFrames: number): StereoAudio 
     addScaled(loop.left, left.subarray(startFrame), 1);
     addScaled(loop.right, right.subarray(startFrame), 1);
   }
+  applyFadeIn(loop, SEAM_FADE_FRAMES);
+  applyFadeOut(loop, SEAM_FADE_FRAMES);
   normalisePeak(loop, PEAK_DB);
   return loop;
 }

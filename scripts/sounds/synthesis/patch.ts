@@ -48,6 +48,7 @@ export type Effect =
   | ({ type: 'saturate' } & SaturatorOptions)
   | ({ type: 'compress' } & CompressorOptions)
   | { type: 'limit'; driveDb: number }
+  | { type: 'deEss' }
   | ({ type: 'crush' } & BitCrusherOptions)
   | { type: 'echo'; delayMs: number; feedback: number; wetGain: number }
   | ({ type: 'reverb' } & ReverbOptions)

@@ -10,7 +10,7 @@ import { renderOscillator } from './oscillator';
 import type { Patch, Source } from './patch';
 import { renderSpeech } from './speech';
 
-export type PatchContext = {
+type PatchContext = {
   getRandom: RandomSource;
   /** Resolves a `sound` source. The result is shared, so it must not be modified. */
   getSound(name: string): StereoAudio;

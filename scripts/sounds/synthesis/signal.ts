@@ -1,8 +1,11 @@
 import { getEnvelopeValue, type Envelope } from '@/src/synth/blocks/envelope';
+import { convertCutoffToCoefficient } from '@/src/synth/blocks/smoothing';
 import { SAMPLE_RATE_HZ } from '@/src/synth/stereoAudio';
 
 export const MS_PER_FRAME = 1000 / SAMPLE_RATE_HZ;
 export const TWO_PI = 2 * Math.PI;
+
+const FOLLOWER_CUTOFF_HZ = 55;
 
 /** Reads an envelope whose positions are milliseconds. */
 export function getValueAtFrame(envelope: Envelope, frame: number): number {
@@ -37,4 +40,17 @@ export function measureRms(values: Float32Array): number {
     sum += values[frame] * values[frame];
   }
   return Math.sqrt(sum / values.length);
+}
+
+export function followEnvelope(values: Float32Array): Float32Array {
+  const coefficient = convertCutoffToCoefficient(FOLLOWER_CUTOFF_HZ);
+  const levels = new Float32Array(values.length);
+  let firstStage = 0;
+  let secondStage = 0;
+  for (let frame = 0; frame < values.length; frame += 1) {
+    firstStage += coefficient * (Math.abs(values[frame]) - firstStage);
+    secondStage += coefficient * (firstStage - secondStage);
+    levels[frame] = secondStage;
+  }
+  return levels;
 }

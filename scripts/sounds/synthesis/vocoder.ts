@@ -1,15 +1,13 @@
 import { createBiquadFilter } from '@/src/synth/blocks/biquadFilter';
-import { convertCutoffToCoefficient } from '@/src/synth/blocks/smoothing';
 import type { StereoAudio } from '@/src/synth/stereoAudio';
 
-import { measureRms } from './signal';
+import { followEnvelope, measureRms } from './signal';
 import { renderSpeech, type SpeechOptions } from './speech';
 
 const BAND_COUNT = 22;
 const LOWEST_BAND_HZ = 180;
 const HIGHEST_BAND_HZ = 7200;
 const BAND_Q = 5;
-const FOLLOWER_CUTOFF_HZ = 55;
 /** Limits the boost of a band in which the carrier has no partial. */
 const MIN_RELATIVE_BAND_RMS = 0.04;
 
@@ -48,17 +46,4 @@ function extractBand(values: Float32Array, frequencyHz: number): Float32Array {
     createBiquadFilter({ type: 'bandpass', frequencyHz, q: BAND_Q })(band, 0, band.length);
   }
   return band;
-}
-
-function followEnvelope(values: Float32Array): Float32Array {
-  const coefficient = convertCutoffToCoefficient(FOLLOWER_CUTOFF_HZ);
-  const levels = new Float32Array(values.length);
-  let firstStage = 0;
-  let secondStage = 0;
-  for (let frame = 0; frame < values.length; frame += 1) {
-    firstStage += coefficient * (Math.abs(values[frame]) - firstStage);
-    secondStage += coefficient * (firstStage - secondStage);
-    levels[frame] = secondStage;
-  }
-  return levels;
 }

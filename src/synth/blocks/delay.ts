@@ -1,7 +1,7 @@
 import type { StereoProcessor } from './processor';
 import { convertCutoffToCoefficient } from './smoothing';
 
-export type DelayOptions = {
+type DelayOptions = {
   /** A positive integer. */
   delayFrames: number;
   /** Gain of each echo against the one before, below 1. */
