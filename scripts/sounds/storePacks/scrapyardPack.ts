@@ -1,0 +1,63 @@
+import type { PackRecipe } from '../packRecipe';
+
+export const SCRAPYARD_PACK: PackRecipe = {
+  name: 'Scrapyard',
+  key: { root: 'F#', scale: 'minor' },
+  bpm: 150,
+  bassChoke: 'A',
+  pads: [
+    { sound: 'Scrapyard Beat', label: 'Beat' },
+    { sound: 'Siege Horns', label: 'Horns' },
+    { sound: 'Break It Down', label: 'Break It' },
+    { sound: 'Wrecking Impact', label: 'Impact' },
+    { sound: 'Car Crusher', label: 'Crusher' },
+    { sound: 'Nail Gun' },
+    { sound: 'Bandsaw', gain: 0.26 },
+    { sound: 'Jackhammer', label: 'Hammer' },
+    { sound: 'Yard Dog' },
+    { sound: 'Arc Welder', label: 'Welder' },
+    { sound: 'Wrecker', label: 'Stab' },
+    { sound: 'Diesel Sub', label: 'Sub' },
+    { sound: 'Crusher Kick', label: 'Kick' },
+    { sound: 'Girder Snare', label: 'Snare' },
+    { sound: 'Chain Hat', label: 'Hat' },
+    { sound: 'Hubcap Snare', label: 'Hubcap', gain: 0.28 },
+  ],
+  demo: {
+    bars: 8,
+    layers: [
+      {
+        name: 'Drums',
+        grid: '1/16',
+        tracks: {
+          Kick: 'x.....o......... x..o..x.........',
+          Snare: '........x.......',
+          Hubcap: '................ ..............oo',
+        },
+      },
+      { name: 'Hats', grid: '1/16', tracks: { Hat: '..o.x.o...o.x.og' } },
+      {
+        name: 'Bass',
+        grid: '1/4',
+        tracks: {
+          Stab: 'x... .... x... .... x... .... .... ....',
+          Crusher: '.x-- .... .x.. .... .x-- .... x-.. ....',
+          'Nail Gun': '.... x-.. .... .... .... ..x- .... x...',
+          Bandsaw: '.... .... ..x- .... .... .... ..x- ....',
+          Hammer: '.... .... .... x-.. .... x-.. .... ....',
+          'Yard Dog': '.... ..x- .... .... .... .... .... ....',
+          Welder: '.... .... .... ..x- .... .... .... .x..',
+        },
+      },
+      { name: 'Horns', grid: '1/4', tracks: { Horns: '.... .... .... .... o--- ---- ---- --..' } },
+      {
+        name: 'Voice and FX',
+        grid: '1/4',
+        tracks: {
+          Impact: 'o... .... .... .... .... .... .... ....',
+          'Break It': '.... .... .... .... .... .... .... ..x.',
+        },
+      },
+    ],
+  },
+};

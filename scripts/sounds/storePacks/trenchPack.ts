@@ -1,0 +1,77 @@
+import type { PackRecipe } from '../packRecipe';
+
+export const TRENCH_PACK: PackRecipe = {
+  name: 'Trench',
+  key: { root: 'C#', scale: 'minor' },
+  bpm: 140,
+  bassChoke: 'A',
+  pads: [
+    { sound: 'Trench Beat', label: 'Beat', gain: 0.21 },
+    { sound: 'Midnight Zone', label: 'Midnight' },
+    { sound: 'Go Deeper', label: 'Deeper' },
+    { sound: 'Seabed Impact', label: 'Impact' },
+    { sound: 'Ballast', gain: 0.29 },
+    { sound: 'Leviathan' },
+    { sound: 'Cold Current', label: 'Current' },
+    { sound: 'Propeller' },
+    { sound: 'Anglerfish', label: 'Angler' },
+    { sound: 'Sonar Ping', label: 'Sonar', gain: 0.16 },
+    { sound: 'Depth Charge', label: '808' },
+    { sound: 'Seabed Sub', label: 'Sub' },
+    { sound: 'Ballast Kick', label: 'Kick', gain: 0.34 },
+    { sound: 'Bulkhead Snare', label: 'Snare', gain: 0.31 },
+    { sound: 'Droplet Hat', label: 'Hat' },
+    { sound: 'Airlock Open Hat', label: 'Open Hat', gain: 0.16 },
+  ],
+  demo: {
+    bars: 8,
+    layers: [
+      {
+        name: 'Drums',
+        grid: '1/16',
+        swing: 0.26,
+        tracks: {
+          Kick: 'x............... x.........o.....',
+          Snare: '........x.......',
+        },
+      },
+      {
+        name: 'Hats',
+        grid: '1/16',
+        swing: 0.26,
+        tracks: {
+          Hat: '..xg.gx...xg.ox.',
+          'Open Hat': '................ ............o...',
+        },
+      },
+      {
+        name: 'Bass',
+        grid: '1/4',
+        tracks: {
+          '808': 'x... .... x... .... .... .... x... ....',
+          Ballast: '..x- .... .... .... .... x-.. ..x- ....',
+          Leviathan: '.... x--- .... .... .... .... .... x-..',
+          Current: '.... .... .... .... x--- .... .... ....',
+          Propeller: '.... .... ..x- .... .... ..x- .... ....',
+          Angler: '.... .... .... x--- .... .... .... ....',
+        },
+      },
+      {
+        name: 'Melody',
+        grid: '1/4',
+        tracks: {
+          Sonar: '.x.. .... .o.. .... .... .... .... ....',
+          Midnight: '.... .... .... .... o--- ---- ---- ----',
+        },
+      },
+      {
+        name: 'Voice and FX',
+        grid: '1/4',
+        tracks: {
+          Impact: 'o... .... .... .... .... .... .... ....',
+          Deeper: '.... .... .... .... .... .... .... ..x.',
+        },
+      },
+    ],
+  },
+};
