@@ -23,6 +23,7 @@ import {
 import { buildSine } from '@/test/fixtures/testSignals';
 
 import { deleteSample } from './deleteSample';
+import { findSampleReferences, finishSampleDeletions } from './removeSample';
 
 const STORED = buildStoredSample(buildSine(440, { frameCount: 441 }));
 const SAMPLE_ID = STORED.sample.id;
@@ -125,21 +126,25 @@ test('counts the hits of a take in progress', async () => {
   assert.equal((await runDeletion(app)).items?.at(-1), '“Live” will lose 1 hit');
 });
 
-test('leaves no dangling sample after a kill at any step', async () => {
-  let status = 'failed';
-  for (let mutationCount = 0; status === 'failed'; mutationCount += 1) {
-    const app = await launchWithSample(USED_EVERYWHERE);
-    app.services.files.injectFault('kill', mutationCount);
-    ({ status } = await runDeletion(app));
+for (const faultKind of ['kill', 'diskFull'] as const) {
+  test(`deletes everything or nothing after a ${faultKind} fault at any step`, async () => {
+    let status = 'failed';
+    for (let mutationCount = 0; status === 'failed'; mutationCount += 1) {
+      const app = await launchWithSample(USED_EVERYWHERE);
+      app.services.files.injectFault(faultKind, mutationCount);
+      ({ status } = await runDeletion(app));
 
-    const relaunched = await relaunchTestApp(app);
-    const hasRecord = relaunched.samples.getRecord(SAMPLE_ID) !== undefined;
-    const message = `Killed after ${mutationCount} mutations`;
-    assert.ok(hasRecord || !collectUsedSampleIds(relaunched).has(SAMPLE_ID), message);
-    assert.equal(
-      await relaunched.services.files.exists(STORED.sample.filePath),
-      hasRecord,
-      message,
-    );
-  }
-});
+      const relaunched = await relaunchTestApp(app);
+      await finishSampleDeletions(relaunched);
+
+      const { pads, sequences } = findSampleReferences(relaunched, SAMPLE_ID);
+      const hasAudio = await relaunched.services.files.exists(STORED.sample.filePath);
+      const expected = relaunched.samples.getRecord(SAMPLE_ID) ? [true, 2, 2] : [false, 0, 0];
+      assert.deepEqual(
+        [hasAudio, pads.length, sequences.length],
+        expected,
+        `mutationCount ${mutationCount}`,
+      );
+    }
+  });
+}

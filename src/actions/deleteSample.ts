@@ -1,17 +1,13 @@
 import { sumBy } from 'es-toolkit';
 
-import { removeSampleEvents } from '@/src/recording/edits/removeSampleEvents';
 import type { AppRuntime } from '@/src/state/appRuntime';
-import { getPads, updatePads } from '@/src/state/currentPads';
-import { purgeSamples } from '@/src/state/sampleUsage';
-import { editSequence } from '@/src/state/sequenceHistory';
 import type { PadAssignment } from '@/src/storage/records/pack';
 import type { Sample } from '@/src/storage/records/sample';
 import type { Sequence } from '@/src/storage/records/sequence';
-import { collectPackSampleIds, collectPadSampleIds } from '@/src/storage/sampleReferences';
+import { collectPackSampleIds } from '@/src/storage/sampleReferences';
 import { formatCount } from '@/src/utils/formatters';
 
-import { createEmptyPad } from './clearPad';
+import { findSampleReferences, removeSample } from './removeSample';
 import { CANCELLED, runAction, type ActionResult } from './runAction';
 
 export function canDeleteSample({ source }: Sample): boolean {
@@ -39,44 +35,23 @@ export function deleteSample(app: AppRuntime, sample: Sample): Promise<ActionRes
       return CANCELLED;
     }
 
-    removeReferences(app, sample.id);
-    await purgeSamples(app, [sample]);
+    await removeSample(app, sample.id);
     return app.toasts.showToast(`Deleted “${sample.name}”`);
   });
 }
 
 function confirmDeletion(app: AppRuntime, { id, name }: Sample): Promise<boolean> {
+  const { pads, sequences } = findSampleReferences(app, id);
   return app.dialogs.askConfirmation({
     title: `Delete “${name}”?`,
     message: 'This can’t be undone.',
     items: [
-      ...listAffectedPads(app, id).map((pad) => describePadLoss(pad, id)),
-      ...listAffectedSequences(app, id).map((sequence) => describeHitLoss(sequence, id)),
+      ...pads.map((pad) => describePadLoss(pad, id)),
+      ...sequences.map((sequence) => describeHitLoss(sequence, id)),
     ],
     confirmLabel: 'Delete',
     isDestructive: true,
   });
-}
-
-function removeReferences(app: AppRuntime, sampleId: string): void {
-  const pads = listAffectedPads(app, sampleId).map((pad) =>
-    pad.sampleId === sampleId ? createEmptyPad(pad) : { ...pad, slideSampleIds: undefined },
-  );
-  updatePads(app, pads);
-  for (const { id } of listAffectedSequences(app, sampleId)) {
-    editSequence(app, id, {
-      label: 'Delete sample',
-      apply: (sequence) => removeSampleEvents(sequence, sampleId),
-    });
-  }
-}
-
-function listAffectedPads(app: AppRuntime, sampleId: string): PadAssignment[] {
-  return getPads(app).filter((pad) => collectPadSampleIds([pad]).has(sampleId));
-}
-
-function listAffectedSequences(app: AppRuntime, sampleId: string): Sequence[] {
-  return app.sequences.listRecords().filter((sequence) => countHits(sequence, sampleId) > 0);
 }
 
 function countHits({ layers }: Sequence, sampleId: string): number {

@@ -19,3 +19,11 @@ test('stores the new name, and none of the unsaved pad edits', async () => {
 test('does not number an unchanged name', async () => {
   assert.equal((await renameSavedPack('Night'))?.name, 'Night');
 });
+
+test('keeps a change that was saved while the prompt was open', async () => {
+  const app = await launchWithEditedPack(SAVED_PACK);
+  const result = renamePack(app, SAVED_PACK);
+  await app.packs.saveRecords([{ ...SAVED_PACK, bpm: 90 }]);
+  await Promise.all([result, answerDialog(app, 'Dawn')]);
+  assert.equal(app.packs.getRecord(SAVED_PACK.id)?.bpm, 90);
+});

@@ -11,9 +11,11 @@ export function renamePack(app: AppRuntime, pack: Pack): Promise<ActionResult> {
       initialName: pack.name,
       confirmLabel: 'Rename',
     });
-    if (name === null || name === pack.name) {
+    // An overwrite may have finished while the prompt was open.
+    const latestPack = app.packs.getRecord(pack.id);
+    if (!latestPack || name === null || name === latestPack.name) {
       return CANCELLED;
     }
-    return app.packs.saveRecords([{ ...pack, name: createPackName(app, name) }]);
+    return app.packs.saveRecords([{ ...latestPack, name: createPackName(app, name) }]);
   });
 }

@@ -10,6 +10,7 @@ import { useApp } from '@/src/hooks/useApp';
 import { usePads, useSample } from '@/src/hooks/useLibrary';
 
 import { AppearanceGroup } from './AppearanceGroup';
+import { ChokeGroup } from './ChokeGroup';
 import { PlaybackGroup } from './PlaybackGroup';
 import { SampleGroup } from './SampleGroup';
 import { SoundToolsGroup, type SoundToolCallbacks } from './SoundToolsGroup';
@@ -41,8 +42,9 @@ export function PadEditorScreen({
           {...soundToolCallbacks}
         />
         {sample && <AppearanceGroup pad={pad} />}
+        {sample && <ChokeGroup pad={pad} />}
         {sample && canTagSample(sample) && (
-          <CellGroup footer="They sort the library, and keep this sound in tune and in time.">
+          <CellGroup footer="Used by the library’s filters, Spread and Match tempo.">
             <ListRow
               hasChevron
               title="Family, key and tempo"

@@ -7,25 +7,23 @@ import { PillGroup, type PillOption } from '@/src/components/primitives/PillGrou
 import { Stepper } from '@/src/components/primitives/Stepper';
 import { Toggle } from '@/src/components/primitives/Toggle';
 import { listFamilyOptions } from '@/src/components/sample-library/familyOptions';
-import { useCurrentBpm } from '@/src/hooks/useLibrary';
+import { useCurrentBpm, useCurrentPack } from '@/src/hooks/useLibrary';
 import { MAX_BPM, MIN_BPM } from '@/src/storage/records/fields';
 import { NOTE_NAMES, type NoteName } from '@/src/storage/records/musicalKey';
 
 const FAMILY_OPTIONS = listFamilyOptions('None');
 
-const KEY_OPTIONS: PillOption<NoteName | undefined>[] = [
-  { value: undefined, label: 'None' },
-  ...NOTE_NAMES.map((noteName) => ({
-    value: noteName,
-    label: noteName,
-    accessibilityLabel: noteName.replace('#', ' sharp'),
-  })),
-];
+const KEY_OPTIONS: PillOption<NoteName>[] = NOTE_NAMES.map((noteName) => ({
+  value: noteName,
+  label: noteName,
+  accessibilityLabel: noteName.replace('#', ' sharp'),
+}));
 
 type Props = { initialTags: SampleTags; onClosed(tags: SampleTags): void };
 
 export function TagsSheet({ initialTags, onClosed }: Props): ReactElement {
   const currentBpm = useCurrentBpm();
+  const currentKey = useCurrentPack()?.key?.root ?? 'C';
   const [family, setFamily] = useState(initialTags.family);
   const [key, setKey] = useState(initialTags.key);
   const [bpm, setBpm] = useState(initialTags.bpm);
@@ -41,9 +39,14 @@ export function TagsSheet({ initialTags, onClosed }: Props): ReactElement {
           onChange={setFamily}
         />
       </Field>
-      <Field label="Key">
+      <Toggle
+        label="Has a key"
+        isOn={key !== undefined}
+        onChange={(hasKey) => setKey(hasKey ? currentKey : undefined)}
+      />
+      {key !== undefined && (
         <PillGroup label="Key" layout="wrap" options={KEY_OPTIONS} value={key} onChange={setKey} />
-      </Field>
+      )}
       <Toggle
         label="Has a tempo"
         isOn={bpm !== undefined}

@@ -1,4 +1,4 @@
-import { useMemo, useState, type ReactElement, type Ref } from 'react';
+import { useCallback, useMemo, useState, type ReactElement, type Ref } from 'react';
 import { FlatList, Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { SectionHeading } from '@/src/components/primitives/SectionHeading';
@@ -35,6 +35,15 @@ export function SampleList({
   const itemLayouts = useMemo(() => listItemLayouts(items, rowHeight), [items, rowHeight]);
   const [swipedSampleId, setSwipedSampleId] = useState<string | null>(null);
 
+  const handleSwipe = useCallback((sampleId: string, isOpen: boolean) => {
+    if (isOpen) {
+      setSwipedSampleId(sampleId);
+    } else {
+      // A row reports that it has closed after the next one has opened.
+      setSwipedSampleId((currentId) => (currentId === sampleId ? null : currentId));
+    }
+  }, []);
+
   function renderItem({ item }: { item: LibraryItem }): ReactElement {
     if (item.kind === 'heading') {
       return (
@@ -51,9 +60,9 @@ export function SampleList({
           packName={item.packName}
           height={rowHeight - StyleSheet.hairlineWidth}
           isAssigned={item.sample.id === assignedSampleId}
-          isLastSwiped={item.sample.id === swipedSampleId}
+          isSwipedOpen={item.sample.id === swipedSampleId}
           onSelect={onSelect}
-          onSwipeStart={setSwipedSampleId}
+          onSwipe={handleSwipe}
         />
       </View>
     );

@@ -29,9 +29,9 @@ type Props = {
   height: number;
   /** Whether the pad that is being edited has this sample. */
   isAssigned: boolean;
-  isLastSwiped: boolean;
+  isSwipedOpen: boolean;
   onSelect(sample: Sample): void;
-  onSwipeStart(sampleId: string): void;
+  onSwipe(sampleId: string, isOpen: boolean): void;
 };
 
 export const SampleRow = memo(function SampleRow({
@@ -39,9 +39,9 @@ export const SampleRow = memo(function SampleRow({
   packName,
   height,
   isAssigned,
-  isLastSwiped,
+  isSwipedOpen,
   onSelect,
-  onSwipeStart,
+  onSwipe,
 }: Props): ReactElement {
   const app = useApp();
   const colors = useColors();
@@ -54,6 +54,12 @@ export const SampleRow = memo(function SampleRow({
     formatLength(sample.durationMs),
     packName,
   ]);
+
+  function handlePress(): void {
+    if (!isSwipedOpen) {
+      onSelect(sample);
+    }
+  }
 
   const row = (
     <ListRow
@@ -87,7 +93,7 @@ export const SampleRow = memo(function SampleRow({
         </>
       }
       onAccessibilityAction={isDeletable ? handleDelete : undefined}
-      onPress={() => onSelect(sample)}
+      onPress={handlePress}
     />
   );
   if (!isDeletable) {
@@ -96,9 +102,9 @@ export const SampleRow = memo(function SampleRow({
   return (
     <SwipeToDelete
       itemName={sample.name}
-      canStayOpen={isLastSwiped}
+      isOpen={isSwipedOpen}
       onDelete={handleDelete}
-      onSwipeStart={() => onSwipeStart(sample.id)}>
+      onOpenChange={(isOpen) => onSwipe(sample.id, isOpen)}>
       {row}
     </SwipeToDelete>
   );

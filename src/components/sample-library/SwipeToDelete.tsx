@@ -1,4 +1,4 @@
-import { useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
+import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 
 import { Button } from '@/src/components/primitives/Button';
@@ -7,9 +7,9 @@ import { createStylesHook } from '@/src/theme/createStylesHook';
 type Props = {
   /** Completes the accessible name of the Delete button. */
   itemName: string;
-  /** The list clears it to close this row when another is swiped. */
-  canStayOpen: boolean;
-  onSwipeStart(): void;
+  /** True from the start of a swipe. Clearing it closes the row. */
+  isOpen: boolean;
+  onOpenChange(isOpen: boolean): void;
   onDelete(): void;
   children: ReactNode;
 };
@@ -17,20 +17,18 @@ type Props = {
 /** Reveals a Delete button on a swipe to the left. */
 export function SwipeToDelete({
   itemName,
-  canStayOpen,
-  onSwipeStart,
+  isOpen,
+  onOpenChange,
   onDelete,
   children,
 }: Props): ReactElement {
   const styles = useStyles();
   const rowRef = useRef<SwipeableMethods>(null);
-  const [isOpen, setIsOpen] = useState(false);
 
   useEffect(() => {
-    if (isOpen && !canStayOpen) {
-      rowRef.current?.close();
-    }
-  }, [isOpen, canStayOpen]);
+    const row = rowRef.current;
+    return isOpen ? () => row?.close() : undefined;
+  }, [isOpen]);
 
   function renderDeleteButton(): ReactElement {
     return (
@@ -42,7 +40,7 @@ export function SwipeToDelete({
         disabled={!isOpen}
         style={styles.button}
         onPress={() => {
-          rowRef.current?.close();
+          onOpenChange(false);
           onDelete();
         }}
       />
@@ -55,11 +53,8 @@ export function SwipeToDelete({
       childrenContainerStyle={styles.row}
       overshootRight={false}
       renderRightActions={renderDeleteButton}
-      onSwipeableClose={() => setIsOpen(false)}
-      onSwipeableOpenStartDrag={() => {
-        setIsOpen(true);
-        onSwipeStart();
-      }}>
+      onSwipeableClose={() => onOpenChange(false)}
+      onSwipeableOpenStartDrag={() => onOpenChange(true)}>
       {children}
     </Swipeable>
   );
