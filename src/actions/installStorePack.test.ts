@@ -96,6 +96,15 @@ test('an update keeps the record of an unchanged sample', async () => {
   assert.equal(app.samples.getRecord(pads[0].sampleId), expectedSample);
 });
 
+test('an update keeps the name that the user gave the pack', async () => {
+  const app = await launchWithStorePack();
+  await app.packs.saveRecords([{ ...app.packs.getRecord(STORE_PACK_ID)!, name: 'Mine' }]);
+
+  await publishAndInstall(app, PACK_VERSION_2);
+
+  assert.deepEqual(snapshotLibrary(app).packs, ['Mine v2']);
+});
+
 test('an update deletes a replaced sample that nothing uses', async () => {
   const app = await launchWithStorePack();
 

@@ -6,11 +6,11 @@ import {
 } from '@/src/catalogue/install/libraryRecords';
 import { writeProjectFile } from '@/src/catalogue/project/writeProjectFile';
 import type { AppRuntime } from '@/src/state/appRuntime';
-import { createTemporaryDirectory, deleteIfExists } from '@/src/storage/fileOperations';
 import type { Sample } from '@/src/storage/records/sample';
 import { createSharedFileName } from '@/src/storage/sharedFileName';
 
 import { CANCELLED, runAction, type ActionResult } from './runAction';
+import { shareTemporaryZip } from './shareTemporaryZip';
 
 export function shareSequenceFile(app: AppRuntime, sequenceId: string): Promise<ActionResult> {
   return runAction(app, async () => {
@@ -44,19 +44,12 @@ async function shareRecords(
 ): Promise<void> {
   const { services } = app;
   const records = addReferencedSamples(app, selection);
-  // The receiving app may read the file later, so it stays until the next launch.
-  const directory = await createTemporaryDirectory(services.files);
-  const zipPath = `${directory}/${createSharedFileName(name, 'wubsmith.zip')}`;
-  try {
+  await shareTemporaryZip(services, createSharedFileName(name, 'wubsmith.zip'), async (zipPath) => {
     const { omittedSamples } = await app.tasks.runTask('Preparing project file', (options) =>
       writeProjectFile(services, records, zipPath, options),
     );
     await reportOmittedSamples(app, omittedSamples);
-    await services.shareFile(zipPath, 'application/zip');
-  } catch (error) {
-    await deleteIfExists(services.files, directory);
-    throw error;
-  }
+  });
 }
 
 function addReferencedSamples(

@@ -7,7 +7,7 @@ import { isHttpsOrLoopbackUrl } from '@/dev/services/localStoreUrls';
 import { serveRequests } from '@/server/storeServer';
 import type { DownloadOptions } from '@/src/storage/fileStore';
 import { createMemoryFileStore } from '@/test/fakes/memoryFileStore';
-import { sendPartialBody } from '@/test/fixtures/localStore';
+import { sendPartialBody, sendSlowBody } from '@/test/fixtures/localStore';
 import { buildCatalogueEntry } from '@/test/fixtures/storePacks';
 
 import { createHttpCatalogueClient } from './httpCatalogueClient';
@@ -82,11 +82,7 @@ for (const [description, handleRequest, expectedError] of CATALOGUE_FAULTS) {
 }
 
 test('times out a catalogue response that keeps sending and never ends', async (context) => {
-  const sendEndlessBody: RequestListener = (_request, response) => {
-    const timer = setInterval(() => response.write(' '), 10);
-    response.on('close', () => clearInterval(timer));
-  };
-  const { client } = await connectClient(context, sendEndlessBody, SHORT_TIMEOUT_MS);
+  const { client } = await connectClient(context, sendSlowBody, SHORT_TIMEOUT_MS);
 
   await assert.rejects(client.getCatalogue(), /canceled/);
 });

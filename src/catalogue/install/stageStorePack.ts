@@ -43,7 +43,7 @@ export async function stageStorePack(
   }
 
   const pack = remapPack(createStorePack(manifest), sampleIdMap);
-  const isUpdate = library.packs.some(({ id }) => id === pack.id);
+  const installedPack = library.packs.find(({ id }) => id === pack.id);
   return {
     audioMoves: samples.map(({ contentHash, filePath }) => ({
       extractedPath: archive.getExtractedPath(getPackAudioEntryPath(contentHash)),
@@ -51,10 +51,11 @@ export async function stageStorePack(
     })),
     newRecords: {
       samples: samples.filter(({ id }) => !installedSamples.has(id)),
-      packs: isUpdate ? [] : [pack],
+      packs: installedPack ? [] : [pack],
       sequences: [],
     },
-    updatedPack: isUpdate ? pack : undefined,
+    // The user may have renamed the pack.
+    updatedPack: installedPack && { ...pack, name: installedPack.name },
   };
 }
 

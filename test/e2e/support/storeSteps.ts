@@ -1,6 +1,10 @@
 import type { Page } from '@playwright/test';
 
 import type { LocalStore } from '@/test/fixtures/localStore';
+import { hashBytes } from '@/test/fixtures/storedLibrary';
+
+import type { AppDriver } from './appDriver';
+import { exportFromEditor, openEditor } from './editorSteps';
 
 /** Sends the catalogue request to `store`, because the web build has a fixed store address. */
 export async function connectStore(page: Page, store: LocalStore) {
@@ -22,4 +26,11 @@ export async function installFromCard(
 ) {
   await getCardButton(page, title, buttonName).click();
   await getCardButton(page, title, 'Installed').waitFor();
+}
+
+/** Exports the current sequence from Pads, and leaves the editor open. */
+export async function exportAndHashSequence(app: AppDriver) {
+  await openEditor(app);
+  const { bytes } = await exportFromEditor(app);
+  return hashBytes(bytes);
 }
