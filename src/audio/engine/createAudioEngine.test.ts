@@ -4,6 +4,7 @@ import { test } from 'node:test';
 import { SAMPLE_RATE_HZ } from '@/src/synth/stereoAudio';
 import { createFakeAudioOutput } from '@/test/fakes/fakeAudioOutput';
 import { createMemoryFileStore } from '@/test/fakes/memoryFileStore';
+import { SILENT_SAMPLE_FILES } from '@/test/fakes/silentSampleFiles';
 import { buildVoice } from '@/test/fixtures/engineFixture';
 import { buildSample } from '@/test/fixtures/records';
 import { measureRetainedMemory } from '@/test/fixtures/retainedMemory';
@@ -12,22 +13,12 @@ import { createAudioEngine } from './createAudioEngine';
 
 const MAX_DECODED_BYTES = 256 * 1024 * 1024;
 
-/** Files of any length that take no memory. */
-const SILENT_FILES = {
-  readBytes: () => Promise.reject(new Error('A long recordable sample must not be read whole')),
-  openReader: async () => ({
-    byteCount: Infinity,
-    readBytes: async (_: number, length: number) => new Uint8Array(length),
-    close: async () => {},
-  }),
-};
-
 test('plays sixteen five-minute samples at once within 256 MB', async () => {
   const device = createFakeAudioOutput({ sampleRate: 48000, isRendered: false });
   const dependencies = {
     output: device.output,
     files: createMemoryFileStore(),
-    sampleFiles: SILENT_FILES,
+    sampleFiles: SILENT_SAMPLE_FILES,
   };
   const engine = createAudioEngine(dependencies, device.timers);
   const samples = Array.from({ length: 16 }, (_, index) =>

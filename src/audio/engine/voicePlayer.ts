@@ -17,6 +17,10 @@ import { getChunkFrameCount, getChunkIndex, getSoundFrameCount, type Sound } fro
 
 /** Two render quanta: the time that a command needs to reach the audio thread. */
 const COMMAND_DELAY_FRAMES = 256;
+
+/** Exceeds a render burst, so that the first chunk of a live hit starts on a known frame. */
+const FIRST_CHUNK_DELAY_FRAMES = convertMsToFrames(25);
+
 const DISPOSAL_DELAY_FRAMES = convertMsToFrames(50);
 const CHUNK_LOOK_AHEAD_FRAMES = convertMsToFrames(1800);
 const MAX_VOICE_FRAMES = convertMsToFrames(24 * 60 * 60 * 1000);
@@ -159,8 +163,7 @@ export function createVoicePlayer(
         const nodes = graph.takeNodes(buffer);
         gain = nodes.gain;
         automation = createGainAutomation(gain.gain, clock, voice, voice.startFrame);
-        // Later chunks can only follow a first one that starts on a known frame.
-        delayFrames = hasSeams ? COMMAND_DELAY_FRAMES : 0;
+        delayFrames = hasSeams ? clock.getFrame() + FIRST_CHUNK_DELAY_FRAMES - cursorFrame : 0;
         startSource(nodes.source, hasSeams ? getCursorSeconds() : context.currentTime);
         automation.writePoints(voice.startFrame);
       }
@@ -184,7 +187,7 @@ export function createVoicePlayer(
     fadeOut,
     cutOff,
     disposeEndedNodes(renderedFrame) {
-      const disposalFrame = renderedFrame - DISPOSAL_DELAY_FRAMES;
+      const disposalFrame = renderedFrame - delayFrames - DISPOSAL_DELAY_FRAMES;
       const hasEnded = ({ startFrame, endFrame }: ScheduledSource): boolean =>
         startFrame < disposalFrame && Math.min(endFrame, voice.endFrame) < disposalFrame;
       if (sources.length > 0 && hasEnded(sources[0])) {

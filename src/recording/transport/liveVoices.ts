@@ -1,7 +1,7 @@
 import type { Scheduler } from '@/src/audio/engine/scheduler';
 import type { Sound } from '@/src/audio/engine/sound';
 import { chokeVoice } from '@/src/audio/plan/choking';
-import { findVoiceToSteal } from '@/src/audio/plan/stealing';
+import { findVoiceToSteal, MAX_VOICE_COUNT } from '@/src/audio/plan/stealing';
 import { releaseVoice, type Voice } from '@/src/audio/plan/voice';
 
 /** The voices of live hits, which choke and steal like those of the plan. */
@@ -38,22 +38,31 @@ export function createLiveVoices(scheduler: Scheduler): LiveVoices {
     return cutFrame === undefined ? voice : releaseVoice(voice, cutFrame);
   }
 
-  function cutVoice(voice: Voice, frame: number): Voice {
-    cutFrames.set(voice.id, frame);
-    return releaseVoice(voice, frame);
+  function cutChokedVoices(sortedVoices: Voice[]): Voice[] {
+    const lastVoicesByChokeKey = new Map<string | null, Voice>();
+    for (const hit of sortedVoices) {
+      const lastVoice = lastVoicesByChokeKey.get(hit.chokeKey);
+      if (lastVoice && isChokedBy(lastVoice, hit)) {
+        cutFrames.set(lastVoice.id, hit.startFrame);
+      }
+      lastVoicesByChokeKey.set(hit.chokeKey, hit);
+    }
+    return sortedVoices.map(applyCut);
   }
 
-  function applyChokesAndSteals(sortedVoices: Voice[]): Voice[] {
-    let activeVoices: Voice[] = [];
+  function cutStolenVoices(sortedVoices: Voice[]): Voice[] {
+    let candidates: Voice[] = [];
     for (const hit of sortedVoices) {
-      activeVoices = activeVoices
-        .filter((voice) => voice.endFrame > hit.startFrame)
-        .map((voice) => (isChokedBy(voice, hit) ? cutVoice(voice, hit.startFrame) : voice));
-      const stolenVoice = findVoiceToSteal(activeVoices, hit.startFrame);
-      if (stolenVoice) {
-        activeVoices[activeVoices.indexOf(stolenVoice)] = cutVoice(stolenVoice, hit.startFrame);
+      if (candidates.length >= MAX_VOICE_COUNT) {
+        const stolenVoice = findVoiceToSteal(candidates, hit.startFrame);
+        if (stolenVoice) {
+          cutFrames.set(stolenVoice.id, hit.startFrame);
+        }
+        candidates = candidates.filter(
+          (voice) => voice !== stolenVoice && voice.endFrame > hit.startFrame,
+        );
       }
-      activeVoices.push(hit);
+      candidates.push(hit);
     }
     return sortedVoices.map(applyCut);
   }
@@ -61,7 +70,8 @@ export function createLiveVoices(scheduler: Scheduler): LiveVoices {
   function chokeScheduledVoices(hit: Voice): void {
     for (const voice of scheduler.listScheduledVoices()) {
       if (voice !== hit && isChokedBy(voice, hit)) {
-        scheduler.updateVoice(cutVoice(voice, hit.startFrame));
+        cutFrames.set(voice.id, hit.startFrame);
+        scheduler.updateVoice(applyCut(voice));
       }
     }
   }
@@ -106,7 +116,7 @@ export function createLiveVoices(scheduler: Scheduler): LiveVoices {
         }
       }
       audibleVoices.sort((first, second) => first.startFrame - second.startFrame);
-      return applyChokesAndSteals(audibleVoices);
+      return cutStolenVoices(cutChokedVoices(audibleVoices));
     },
     clear() {
       liveVoices.clear();
