@@ -35,8 +35,9 @@ export function deleteSample(app: AppRuntime, sample: Sample): Promise<ActionRes
       return CANCELLED;
     }
 
-    await removeSample(app, sample.id);
-    return app.toasts.showToast(`Deleted “${sample.name}”`);
+    // The Undo of a toast could put the deleted sample back on a pad.
+    app.toasts.dismissToast();
+    return removeSample(app, sample.id);
   });
 }
 
