@@ -1,5 +1,5 @@
 import type { AppRuntime } from '@/src/state/appRuntime';
-import { getCurrentSequence } from '@/src/state/currentSequence';
+import { getCurrentSequence, listActiveSequences } from '@/src/state/currentSequence';
 import { MAX_NAME_LENGTH } from '@/src/storage/records/fields';
 import type { Sequence } from '@/src/storage/records/sequence';
 import { createId } from '@/src/utils/createId';
@@ -7,19 +7,23 @@ import { createUniqueName } from '@/src/utils/text';
 
 const DEFAULT_NAME = 'New Beat';
 
+export function createSequenceName(app: AppRuntime, baseName = DEFAULT_NAME): string {
+  const takenNames = listActiveSequences(app.sequences.getState().records).map(({ name }) => name);
+  return createUniqueName(baseName, takenNames, MAX_NAME_LENGTH);
+}
+
 /**
  * Adds a sequence with the given content under a new id and a unique name. `content` may be another
  * sequence. The new one does not become current.
  */
 export function createSequence(app: AppRuntime, content: Partial<Sequence> = {}): Sequence {
-  const takenNames = app.sequences.listRecords().map(({ name }) => name);
   const timestamp = new Date().toISOString();
   const sequence: Sequence = {
     lengthMs: 0,
     layers: [],
     ...content,
     id: createId(),
-    name: createUniqueName(content.name ?? DEFAULT_NAME, takenNames, MAX_NAME_LENGTH),
+    name: createSequenceName(app, content.name),
     createdAt: timestamp,
     updatedAt: timestamp,
   };

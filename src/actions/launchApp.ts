@@ -13,6 +13,8 @@ import { collectLayerSampleIds, collectPadSampleIds } from '@/src/storage/sample
 
 import { checkLibrary } from './checkLibrary';
 import { pruneStoreSamples } from './pruneStoreSamples';
+import { purgeExpiredSequences } from './recentlyDeleted';
+import { finishSampleDeletions } from './removeSample';
 
 /** Makes the pads playable first, at a cost that does not depend on the size of the library. */
 export async function launchApp(app: AppRuntime): Promise<void> {
@@ -25,7 +27,9 @@ export async function launchApp(app: AppRuntime): Promise<void> {
     app.launch.setState({ phase: 'failed' });
     return;
   }
+  await runStep(app, finishSampleDeletions);
   await runStep(app, deleteStaleFiles);
+  await runStep(app, purgeExpiredSequences);
   await runStep(app, pruneStoreSamples);
   app.launch.setState({ phase: 'ready' });
   await runStep(app, checkLibrary);

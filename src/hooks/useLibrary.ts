@@ -1,7 +1,8 @@
+import { useMemo } from 'react';
 import { useStore } from 'zustand';
 
 import { selectPadLayout } from '@/src/state/currentPads';
-import { resolveBpm, selectSequence } from '@/src/state/currentSequence';
+import { listActiveSequences, resolveBpm, selectSequence } from '@/src/state/currentSequence';
 import { isLibraryLoading } from '@/src/state/launchStore';
 import type { Pack, PadAssignment } from '@/src/storage/records/pack';
 import type { Sample, SampleMap } from '@/src/storage/records/sample';
@@ -37,6 +38,11 @@ export function useCurrentPack(): Pack | undefined {
 /** Undefined for an unknown id and for a sequence in Recently Deleted. */
 export function useSequence(sequenceId: string | null): Sequence | undefined {
   return useStore(useApp().sequences, (state) => selectSequence(state, sequenceId));
+}
+
+export function useActiveSequences(): Sequence[] {
+  const records = useStore(useApp().sequences, (state) => state.records);
+  return useMemo(() => listActiveSequences(records), [records]);
 }
 
 export function useCurrentSequence(): Sequence | undefined {

@@ -1,3 +1,5 @@
+import { orderBy } from 'es-toolkit';
+
 import type { Pack } from '@/src/storage/records/pack';
 import type { Sequence } from '@/src/storage/records/sequence';
 import { FALLBACK_BPM } from '@/src/synth/musicalTime';
@@ -13,6 +15,20 @@ export function selectSequence(
 ): Sequence | undefined {
   const sequence = sequenceId === null ? undefined : records.get(sequenceId);
   return sequence?.deletedAt === undefined ? sequence : undefined;
+}
+
+/** Returns the sequences outside Recently Deleted, the last changed first. */
+export function listActiveSequences(records: ReadonlyMap<string, Sequence>): Sequence[] {
+  const sequences = [...records.values()].filter(({ deletedAt }) => deletedAt === undefined);
+  return orderBy(sequences, ['updatedAt'], ['desc']);
+}
+
+export function getExistingSequence(app: AppStores, sequenceId: string): Sequence {
+  const sequence = app.sequences.getRecord(sequenceId);
+  if (!sequence) {
+    throw new Error(`No sequence has sequenceId ${sequenceId}`);
+  }
+  return sequence;
 }
 
 export function getCurrentSequence(app: AppStores): Sequence | undefined {

@@ -14,6 +14,8 @@ export type DialogChoice<Value extends string = string> = {
   isDestructive?: boolean;
 };
 
+export type MenuItem = Omit<DialogChoice, 'value'> & { onSelect(): unknown };
+
 type DialogText = { title: string; message?: string };
 type AlertOptions = DialogText & { items?: readonly string[] };
 type ConfirmOptions = AlertOptions & { confirmLabel: string; isDestructive?: boolean };
@@ -40,6 +42,8 @@ export type DialogStore = StoreApi<{ queue: readonly OpenDialog[] }> & {
   askConfirmation(options: ConfirmOptions): Promise<boolean>;
   /** Resolves with null when the user cancels. */
   askChoice<Value extends string>(options: ChoiceOptions<Value>): Promise<Value | null>;
+  /** Runs the chosen item. Labels must be unique. */
+  showMenu(title: string, items: readonly MenuItem[]): Promise<void>;
   /** Resolves with a clean name of 1 to 40 characters, or null when the user cancels. */
   askName(options: NameOptions): Promise<string | null>;
 };
@@ -77,6 +81,11 @@ export function createDialogStore(): DialogStore {
     async askChoice(options) {
       const answer = await openDialog({ kind: 'choice', ...options });
       return options.choices.find((choice) => choice.value === answer)?.value ?? null;
+    },
+    async showMenu(title, items) {
+      const choices = items.map((item) => ({ ...item, value: item.label }));
+      const answer = await openDialog({ kind: 'choice', title, choices });
+      await items.find(({ label }) => label === answer)?.onSelect();
     },
     async askName(options) {
       const answer = await openDialog({ kind: 'name', ...options });

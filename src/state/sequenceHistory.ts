@@ -3,6 +3,7 @@ import type { Sequence } from '@/src/storage/records/sequence';
 
 import type { AppStores } from './appStores';
 import { getPads, isSamePad, updatePads } from './currentPads';
+import { getExistingSequence } from './currentSequence';
 import type { Snapshot } from './historyStore';
 
 export type SequenceEdit = {
@@ -59,12 +60,4 @@ function switchSnapshot(app: AppStores, source: Snapshot, target: Snapshot): voi
     app,
     target.pads.filter((pad, index) => isSamePad(currentPads[pad.padIndex], source.pads[index])),
   );
-}
-
-function getExistingSequence(app: AppStores, sequenceId: string): Sequence {
-  const sequence = app.sequences.getRecord(sequenceId);
-  if (!sequence) {
-    throw new Error(`No sequence has sequenceId ${sequenceId}`);
-  }
-  return sequence;
 }

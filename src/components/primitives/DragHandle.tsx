@@ -43,12 +43,17 @@ export function DragHandle({
 }: Props): ReactElement {
   const x = adjustable.fraction * trackWidth;
   const touchOffsetX = useSharedValue(0);
+  const dragTo = (absoluteX: number): void =>
+    onDrag(clamp((absoluteX - touchOffsetX.get()) / trackWidth, 0, 1));
   const pan = Gesture.Pan()
     .runOnJS(true)
     .activeOffsetX([-DRAG_THRESHOLD_PT, DRAG_THRESHOLD_PT])
     .onBegin(({ absoluteX }) => touchOffsetX.set(absoluteX - x))
-    .onUpdate(({ absoluteX }) => onDrag(clamp((absoluteX - touchOffsetX.get()) / trackWidth, 0, 1)))
-    .onEnd(() => onDragEnd?.());
+    .onUpdate(({ absoluteX }) => dragTo(absoluteX))
+    .onEnd(({ absoluteX }) => {
+      dragTo(absoluteX);
+      onDragEnd?.();
+    });
 
   return (
     <GestureDetector gesture={pan} touchAction="pan-y">

@@ -63,7 +63,7 @@ export function Stepper({
     <View style={styles.stepper}>
       <View style={styles.row}>
         <IconButton
-          label={`Decrease ${label.toLowerCase()}`}
+          label={`Decrease ${label}`}
           icon="remove"
           disabled={value <= min}
           onPress={() => stepTo(Math.ceil(value) - 1)}
@@ -78,7 +78,7 @@ export function Stepper({
           onChangeText={handleChangeText}
         />
         <IconButton
-          label={`Increase ${label.toLowerCase()}`}
+          label={`Increase ${label}`}
           icon="add"
           disabled={value >= max}
           onPress={() => stepTo(Math.floor(value) + 1)}

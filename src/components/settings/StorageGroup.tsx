@@ -1,6 +1,7 @@
 import { useEffect, useState, type ReactElement } from 'react';
 
 import { listLibraryProblems, showLibraryProblems } from '@/src/actions/checkLibrary';
+import { openProjectFile } from '@/src/actions/openProjectFile';
 import { runAction } from '@/src/actions/runAction';
 import { shareLibraryBackup } from '@/src/actions/shareProjectFile';
 import { CellGroup } from '@/src/components/primitives/CellGroup';
@@ -39,6 +40,7 @@ export function StorageGroup(): ReactElement {
         value={usage ? formatByteCount(usage.totalBytes) : undefined}
       />
       <ListRow icon="backup" title="Back up library" onPress={() => void shareLibraryBackup(app)} />
+      <ListRow icon="import" title="Open project file" onPress={() => void openProjectFile(app)} />
       {problemCount > 0 && (
         <ListRow
           hasChevron

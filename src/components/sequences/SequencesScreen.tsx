@@ -1,0 +1,88 @@
+import { useMemo, type ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { startNewSequence } from '@/src/actions/startNewSequence';
+import type { Selection } from '@/src/audio/plan/selection';
+import { TabScreen } from '@/src/components/frames/TabScreen';
+import { IconButton } from '@/src/components/primitives/IconButton';
+import { useApp } from '@/src/hooks/useApp';
+import { useIsWideWindow } from '@/src/hooks/useIsWideWindow';
+import { useCurrentSequence } from '@/src/hooks/useLibrary';
+import { createStylesHook } from '@/src/theme/createStylesHook';
+
+import { EditorPane } from './EditorPane';
+import { SequenceList } from './SequenceList';
+import { showListMenu, type ListLinks, type SequenceLinks } from './sequenceMenus';
+
+type Props = ListLinks & {
+  onOpenPads(): void;
+  onOpenEditor(sequenceId: string): void;
+  onResample(sequenceId: string, selection: Selection): void;
+};
+
+/** The list of sequences. In a wide window, the editor of the current one is beside it. */
+export function SequencesScreen({
+  onOpenPads,
+  onOpenEditor,
+  onResample,
+  ...listLinks
+}: Props): ReactElement {
+  const app = useApp();
+  const styles = useStyles();
+  const isWide = useIsWideWindow();
+  const currentSequence = useCurrentSequence();
+  const paneSequence = isWide ? currentSequence : undefined;
+
+  const sequenceLinks = useMemo((): SequenceLinks => {
+    const makeCurrent = (currentSequenceId: string): void =>
+      app.settings.updateSettings({ currentSequenceId });
+    return {
+      onOpenEditor: isWide ? makeCurrent : onOpenEditor,
+      onOpenOnPads(sequenceId) {
+        makeCurrent(sequenceId);
+        onOpenPads();
+      },
+    };
+  }, [app, isWide, onOpenEditor, onOpenPads]);
+
+  async function addSequence(): Promise<void> {
+    if ((await startNewSequence(app)).status === 'done') {
+      onOpenPads();
+    }
+  }
+
+  const headerButtons = (
+    <>
+      <IconButton label="More" icon="more" onPress={() => void showListMenu(app, listLinks)} />
+      <IconButton
+        label="New sequence"
+        icon="add"
+        variant="primary"
+        onPress={() => void addSequence()}
+      />
+    </>
+  );
+
+  return (
+    <View style={styles.screen}>
+      <View style={paneSequence ? styles.sidebar : styles.fullWidth}>
+        <TabScreen title="Sequences" headerButtons={headerButtons}>
+          <SequenceList links={sequenceLinks} />
+        </TabScreen>
+      </View>
+      {paneSequence && (
+        <EditorPane
+          sequence={paneSequence}
+          onOpenExports={listLinks.onOpenExports}
+          onResample={(selection) => onResample(paneSequence.id, selection)}
+        />
+      )}
+    </View>
+  );
+}
+
+const useStyles = createStylesHook((colors) => ({
+  screen: { flex: 1, flexDirection: 'row', backgroundColor: colors.surface },
+  fullWidth: { flex: 1 },
+  sidebar: { width: 340, borderRightWidth: 1, borderColor: colors.separator },
+}));

@@ -1,0 +1,43 @@
+import { doubleSequence } from '@/src/actions/doubleSequence';
+import { duplicateSequence } from '@/src/actions/duplicateSequence';
+import { openProjectFile } from '@/src/actions/openProjectFile';
+import { deleteSequence } from '@/src/actions/recentlyDeleted';
+import { renameSequence } from '@/src/actions/renameSequence';
+import { shareSequenceFile } from '@/src/actions/shareProjectFile';
+import type { AppRuntime } from '@/src/state/appRuntime';
+import type { Sequence } from '@/src/storage/records/sequence';
+
+export type SequenceLinks = {
+  onOpenOnPads(sequenceId: string): void;
+  onOpenEditor(sequenceId: string): void;
+};
+
+export type ListLinks = { onOpenExports(): void; onOpenRecentlyDeleted(): void };
+
+export function showSequenceMenu(
+  app: AppRuntime,
+  { id, name }: Sequence,
+  links: SequenceLinks,
+): Promise<void> {
+  return app.dialogs.showMenu(name, [
+    { label: 'Edit and export', icon: 'waveform', onSelect: () => links.onOpenEditor(id) },
+    { label: 'Rename', icon: 'edit', onSelect: () => renameSequence(app, id) },
+    { label: 'Duplicate', icon: 'duplicate', onSelect: () => duplicateSequence(app, id) },
+    { label: 'Double', icon: 'double', onSelect: () => doubleSequence(app, id) },
+    { label: 'Share project file', icon: 'export', onSelect: () => shareSequenceFile(app, id) },
+    {
+      label: 'Delete',
+      icon: 'delete',
+      isDestructive: true,
+      onSelect: () => deleteSequence(app, id),
+    },
+  ]);
+}
+
+export function showListMenu(app: AppRuntime, links: ListLinks): Promise<void> {
+  return app.dialogs.showMenu('Sequences', [
+    { label: 'Exports', icon: 'file', onSelect: links.onOpenExports },
+    { label: 'Open project file', icon: 'import', onSelect: () => openProjectFile(app) },
+    { label: 'Recently Deleted', icon: 'delete', onSelect: links.onOpenRecentlyDeleted },
+  ]);
+}
