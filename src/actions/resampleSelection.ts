@@ -1,9 +1,9 @@
 import { PAD_COLORS } from '@/constants/padColors';
+import { createMixRequest, getMixFrameCount } from '@/src/audio/mixer/mixRequest';
 import { createMixSource } from '@/src/audio/mixer/mixSource';
 import { streamMix } from '@/src/audio/mixer/streamMix';
 import { decodePcm, type Pcm } from '@/src/audio/pcm';
-import { planSequence } from '@/src/audio/plan/planSequence';
-import { resolveSelection, validateSelection, type Selection } from '@/src/audio/plan/selection';
+import type { Selection } from '@/src/audio/plan/selection';
 import type { AppStores } from '@/src/state/appStores';
 import { writeAudio } from '@/src/synth/frameRange';
 import { assertFitsInMemory } from '@/src/synth/shape/lengthLimit';
@@ -26,16 +26,11 @@ export async function resampleSelection(
   if (!sequence) {
     throw new UserFacingError('This sequence has been deleted');
   }
-  const selectionProblem = validateSelection(selection, sequence.lengthMs);
-  if (selectionProblem !== null) {
-    throw new UserFacingError('This selection can’t be used', { detail: `${selectionProblem}.` });
-  }
-  const range = resolveSelection(selection, sequence);
-  const frameCount = range.endFrame - range.startFrame;
+  const source = createMixSource(app.samples.getState().records, app.services.sampleFiles);
+  const request = createMixRequest(sequence, { ...selection, loopCount: 1 }, source);
+  const frameCount = getMixFrameCount(request);
   assertFitsInMemory(frameCount, 'Select a shorter part.');
 
-  const samples = app.samples.getState().records;
-  const source = createMixSource(samples, app.services.sampleFiles);
   const audio = createStereoAudio(frameCount);
   let mixedFrameCount = 0;
   let isSilent = true;
@@ -45,8 +40,7 @@ export async function resampleSelection(
     mixedFrameCount += block.left.length;
     isSilent &&= pcm.every((value) => value === 0);
   };
-  const plan = planSequence(sequence, samples);
-  await streamMix({ plan, range, loopCount: 1, source }, appendBlock, options);
+  await streamMix(request, appendBlock, options);
 
   if (isSilent) {
     throw new UserFacingError('This selection is silent', {

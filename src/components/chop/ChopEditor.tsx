@@ -157,7 +157,9 @@ export function ChopEditor({
           onPressOtherPad={setChosenPadIndex}
         />
         <AppText variant="subtitle" color="secondaryText" style={styles.hint}>
-          Tap to listen, or tap a grey pad to move there.
+          {markers.length < pads.length
+            ? 'Tap to listen, or tap a grey pad to move there.'
+            : 'Tap a slice to listen.'}
         </AppText>
       </ScrollColumn>
     </ModalScreen>

@@ -33,9 +33,9 @@ export function SliceMarkers({ slices, viewport, color, onMoveEnd }: Props): Rea
     .map((frame, index) => ({ frame, index }))
     .filter(({ frame }) => width > 0 && frame >= viewport.startFrame && frame <= viewport.endFrame);
 
-  // Crowded markers take turns across several rows, so that each keeps a full touch target.
+  // Crowded markers alternate across several rows, so that each keeps a full touch target.
   const neededRowCount = Math.ceil((visibleMarkers.length * TOUCH_TARGET_PT) / width);
-  const rowCount = Math.min(neededRowCount, Math.floor(height / TOUCH_TARGET_PT));
+  const rowCount = clamp(Math.floor(height / TOUCH_TARGET_PT), 1, neededRowCount);
   const rowHeight = rowCount === 1 ? height : TOUCH_TARGET_PT;
 
   return (

@@ -46,6 +46,9 @@ const SHAPE_TOOLS = [
 /** Holds the tallest panel, so that the waveform keeps its size when the tool changes. */
 const PANEL_HEIGHT_PT = 200;
 
+/** Keeps the text fields in view above the keyboard; the waveform shrinks instead. */
+const MIN_PANEL_HEIGHT_PT = 160;
+
 type ShapeTool = (typeof SHAPE_TOOLS)[number]['value'];
 type Props = { session: ShapeSession; onClose(): void };
 
@@ -144,7 +147,7 @@ export function ShapeEditor({ session, onClose }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  panel: { flexGrow: 0 },
+  panel: { flexGrow: 0, minHeight: MIN_PANEL_HEIGHT_PT },
   panelContent: {
     minHeight: PANEL_HEIGHT_PT,
     gap: SPACING.md,

@@ -20,7 +20,7 @@ type Props<Value> = {
   onClose(): void;
 };
 
-/** Stands in for an editing screen until its sound has loaded, and says why if it cannot. */
+/** Shows progress until `task` resolves and then renders the editor, or shows the task's error. */
 export function SoundLoader<Value>({
   title,
   task,

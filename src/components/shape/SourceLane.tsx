@@ -59,8 +59,10 @@ export function SourceLane({ source, viewport, color, children }: Props): ReactE
 
 const useStyles = createStylesHook((colors) => ({
   canvas: {
-    flex: 1,
-    minHeight: 2 * TOUCH_TARGET_PT,
+    flexGrow: 1,
+    flexShrink: 1,
+    flexBasis: 2 * TOUCH_TARGET_PT,
+    overflow: 'hidden',
     paddingHorizontal: SPACING.xl,
     paddingTop: SPACING.sm,
     backgroundColor: colors.inset,

@@ -3,7 +3,7 @@ import type { Job } from '@/src/utils/job';
 import { forEachBlock } from '../frameRange';
 import type { StereoAudio } from '../stereoAudio';
 
-/** Each level of the search averages this many points of the level below it. */
+/** Each level of the search sums this many points of the level below it. */
 const DECIMATION_FACTOR = 4;
 const POINTS_PER_STEP = 4096;
 

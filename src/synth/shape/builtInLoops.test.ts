@@ -2,12 +2,12 @@ import assert from 'node:assert/strict';
 import { readFileSync } from 'node:fs';
 import { test } from 'node:test';
 
-import manifest from '@/assets/sounds/manifest.json';
 import { DRUM_LOOP_RECIPES } from '@/scripts/sounds/recipes/drumLoops';
 import { KICK_RECIPES } from '@/scripts/sounds/recipes/kicks';
 import { SNARE_RECIPES } from '@/scripts/sounds/recipes/snares';
-import { decodePcm } from '@/src/audio/pcm';
+import { BUILT_IN_SAMPLES } from '@/src/storage/builtInLibrary';
 import { runJobSync } from '@/src/utils/job';
+import { decodeWav } from '@/test/fixtures/storedLibrary';
 
 import { convertMsToFrames } from '../musicalTime';
 import type { StereoAudio } from '../stereoAudio';
@@ -18,16 +18,15 @@ import { stretchAudio } from './stretchAudio';
 const DRUM_NAMES = new Set([...KICK_RECIPES, ...SNARE_RECIPES].map(({ name }) => name));
 
 /** Each bundled drum loop, with the frames at which its recipe places a kick or a snare. */
-const LOOPS = manifest.samples.flatMap(({ name, filePath, dataOffset }) => {
+const LOOPS = BUILT_IN_SAMPLES.flatMap(({ name, filePath }) => {
   const recipe = DRUM_LOOP_RECIPES.find((loop) => loop.name === name);
-  if (!recipe || !('patch' in recipe)) {
+  if (!recipe) {
     return [];
   }
-  const { buffer } = new Uint8Array(readFileSync(`assets/sounds/${filePath}`));
   const hitFrames = recipe.patch.layers
     .filter(({ source }) => source.type === 'sound' && DRUM_NAMES.has(source.name))
     .map(({ startMs = 0 }) => convertMsToFrames(startMs));
-  return { audio: decodePcm(new Int16Array(buffer, dataOffset)), hitFrames };
+  return { audio: decodeWav(readFileSync(`assets/sounds/${filePath}`)), hitFrames };
 });
 
 /** Returns the distance in frames from each of `hitFrames` to its nearest transient marker. */

@@ -5,7 +5,6 @@ import { bpmSchema } from '@/src/storage/records/fields';
 import type { ShapeRecipe } from '@/src/storage/records/shapeRecipe';
 import { buildSample, buildSampleMap } from '@/test/fixtures/records';
 
-import { MAX_IN_MEMORY_FRAMES } from './lengthLimit';
 import {
   createInitialDraft,
   createNeutralRecipe,
@@ -37,9 +36,9 @@ test('a shaped sample whose source was deleted opens as its own source', () => {
   assert.ok(isNeutralDraft(draft));
 });
 
-test('a long sample opens trimmed to the length limit', () => {
+test('a long sample opens trimmed to 30 seconds', () => {
   const sample = buildSample({ sampleRate: 48000, frameCount: 600 * 48000 });
-  assert.equal(createInitialDraft(sample, new Map(), 140).recipe.endFrame, MAX_IN_MEMORY_FRAMES);
+  assert.equal(createInitialDraft(sample, new Map(), 140).recipe.endFrame, 30 * 44100);
 });
 
 test('the key follows the pitch in both directions', () => {

@@ -6,11 +6,12 @@ import type { Sample, SampleMap } from '@/src/storage/records/sample';
 import type { ShapeRecipe } from '@/src/storage/records/shapeRecipe';
 
 import { convertSemitonesToRatio, SEMITONES_PER_OCTAVE } from '../blocks/pitch';
-import { convertFramesToBeats } from '../musicalTime';
+import { convertFramesToBeats, convertMsToFrames } from '../musicalTime';
 import { MAX_IN_MEMORY_FRAMES } from './lengthLimit';
 import { countPitchedFrames } from './shapeAudio';
 import { countResampledFrames, createConversionSpec } from '../resample/resampleSpecs';
 
+const INITIAL_TRIM_FRAMES = convertMsToFrames(30_000);
 const FIT_BEAT_COUNTS = [0.5, 1, 2, 4, 8, 12, 16, 24, 32, 48, 64, 128, 256];
 
 /** A fit is offered if it changes the length by at most this factor. */
@@ -66,10 +67,10 @@ function findShapeOrigin(sample: Sample, samples: SampleMap): ShapeDraft | null 
   return hasValidTrim ? { source, recipe } : null;
 }
 
-/** Reopens a shaped sample with its recipe. Any other starts trimmed to the length limit. */
+/** Reopens a shaped sample with its recipe. One over the length limit starts trimmed. */
 export function createInitialDraft(sample: Sample, samples: SampleMap, bpm: number): ShapeDraft {
   const recipe = createNeutralRecipe(sample, bpm);
-  const endFrame = Math.min(recipe.endFrame, MAX_IN_MEMORY_FRAMES);
+  const endFrame = recipe.endFrame > MAX_IN_MEMORY_FRAMES ? INITIAL_TRIM_FRAMES : recipe.endFrame;
   return findShapeOrigin(sample, samples) ?? { source: sample, recipe: { ...recipe, endFrame } };
 }
 
