@@ -39,7 +39,7 @@ export async function measureLevels(
   let peak = 0;
 
   for (const segment of iterateSegments({ plan, range, passCount: loopCount }, source.samples)) {
-    await mixer.loadChunks(segment);
+    await mixer.prepareSegment(segment);
     const segmentPeak = cache.get(segment.key) ?? mixer.measurePeak(segment, Math.min(peak, 1));
     cache.set(segment.key, segmentPeak, segment.key.length);
     peak = Math.max(peak, segmentPeak);

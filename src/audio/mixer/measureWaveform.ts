@@ -43,7 +43,7 @@ export async function measureWaveform(
     const probe = chooseProbeRange(plan, { startFrame, endFrame }, source.samples);
     let peak = 0;
     for (const segment of iterateSegments({ plan, range: probe, passCount: 1 }, source.samples)) {
-      await mixer.loadChunks(segment);
+      await mixer.prepareSegment(segment);
       peak = Math.max(peak, mixer.measurePeak(segment, peak));
     }
     peaks.push(Math.min(1, peak));

@@ -23,8 +23,8 @@ type MixOutput = {
   threshold: number;
 };
 
-/** Twelve inputs at full scale sum to less than `LANE_SIZE / 2`. */
-export const MAX_INPUT_COUNT = 12;
+/** Fourteen inputs at full scale sum to less than `LANE_SIZE / 2`. */
+export const MAX_INPUT_COUNT = 14;
 
 const LANE_SIZE = 2 ** 20;
 const RIGHT_SCALE = LANE_SIZE * GAIN_STEP_COUNT;
@@ -61,50 +61,75 @@ export function applyGainRamp(
 
 /**
  * Mixes 1 to `MAX_INPUT_COUNT` inputs of equal length. On Hermes a pass over the output costs as much
- * as five inputs, so the inputs are locals and one loop sums, unpacks and clips them.
+ * as three inputs, so the inputs are locals and one loop sums, unpacks and clips them.
  * Returns the greatest unclipped magnitude above `threshold`, or 0 if there is none.
  */
 export function mixInputs(inputs: MixInput[], { pcm, sums, threshold }: MixOutput): number {
-  const inputCount = inputs.length;
-  // Inputs are read in pairs, so an odd count needs a silent one.
-  const paddedInputs = inputs.concat({ frames: inputs[0].frames, gain: 0 });
-  const [a, b, c, d, e, f, g, h, i, j, k, l] = paddedInputs.map((input) => input.frames);
-  const [gainA, gainB, gainC, gainD, gainE, gainF, gainG, gainH, gainI, gainJ, gainK, gainL] =
-    paddedInputs.map((input) => input.gain);
+  // Input `a` is always read, `b` to `m` in pairs, and `last` if it is left over. A unary plus tells
+  // Hermes that a local is a number, which removes the type checks from the loop.
+  const inputCount = +inputs.length;
+  const leftoverCount = (inputCount - 1) % 2;
+  const [a, b, c, d, e, f, g, h, i, j, k, l, m] = inputs.map((input) => input.frames);
+  const last = inputs[inputCount - 1].frames;
+  const gains = inputs.map((input) => input.gain);
+  const gainA = +gains[0];
+  const gainB = +gains[1];
+  const gainC = +gains[2];
+  const gainD = +gains[3];
+  const gainE = +gains[4];
+  const gainF = +gains[5];
+  const gainG = +gains[6];
+  const gainH = +gains[7];
+  const gainI = +gains[8];
+  const gainJ = +gains[9];
+  const gainK = +gains[10];
+  const gainL = +gains[11];
+  const gainM = +gains[12];
+  const lastGain = +gains[inputCount - 1];
 
-  const frameCount = a.length;
-  const bias = ROUNDING_BIAS;
-  const laneBias = ROUNDING_BIAS * LANE_SIZE;
+  const frameCount = +a.length;
+  // One write stores both channels, the left in the low 16 bits.
+  const output = new Int32Array(pcm.buffer, pcm.byteOffset, frameCount);
+  const bias = +ROUNDING_BIAS;
+  const laneBias = bias * LANE_SIZE;
   const rightFactor = 1 / RIGHT_SCALE;
-  const minValue = -PCM_FULL_SCALE;
   const maxValue = PCM_FULL_SCALE - 1;
-  const upperLimit = Math.min(threshold, maxValue);
+  const minValue = -maxValue - 1;
+  const upperLimit = +Math.min(threshold, maxValue);
   const lowerLimit = -upperLimit;
   let peak = 0;
 
   for (let frame = 0; frame < frameCount; frame += 1) {
-    let sum = a[frame] * gainA + b[frame] * gainB;
+    let sum = a[frame] * gainA;
+    if (inputCount > 2) {
+      sum += b[frame] * gainB + c[frame] * gainC;
+    }
     if (inputCount > 4) {
-      sum += c[frame] * gainC + d[frame] * gainD + e[frame] * gainE + f[frame] * gainF;
-    } else if (inputCount > 2) {
-      sum += c[frame] * gainC + d[frame] * gainD;
+      sum += d[frame] * gainD + e[frame] * gainE;
     }
     if (inputCount > 6) {
-      sum += g[frame] * gainG + h[frame] * gainH;
+      sum += f[frame] * gainF + g[frame] * gainG;
+    }
+    if (inputCount > 8) {
+      sum += h[frame] * gainH + i[frame] * gainI;
       if (inputCount > 10) {
-        sum += i[frame] * gainI + j[frame] * gainJ + k[frame] * gainK + l[frame] * gainL;
-      } else if (inputCount > 8) {
-        sum += i[frame] * gainI + j[frame] * gainJ;
+        sum += j[frame] * gainJ + k[frame] * gainK;
+      }
+      if (inputCount > 12) {
+        sum += l[frame] * gainL + m[frame] * gainM;
       }
     }
+    if (leftoverCount > 0) {
+      sum += last[frame] * lastGain;
+    }
 
-    const index = 2 * frame;
     const rightPart = sum + laneBias - laneBias;
     let left = sum - rightPart;
     let right = rightPart * rightFactor;
     if (left > upperLimit || left < lowerLimit || right > upperLimit || right < lowerLimit) {
-      left += sums[index];
-      right += sums[index + 1];
+      const index = 2 * frame;
+      left += +sums[index];
+      right += +sums[index + 1];
       sums[index] = left;
       sums[index + 1] = right;
       if (left > peak || -left > peak || right > peak || -right > peak) {
@@ -115,8 +140,7 @@ export function mixInputs(inputs: MixInput[], { pcm, sums, threshold }: MixOutpu
       right = right > maxValue ? maxValue : right;
       right = right < minValue ? minValue : right;
     }
-    pcm[index] = left + bias - bias;
-    pcm[index + 1] = right + bias - bias;
+    output[frame] = (right + bias - bias) * 0x10000 + ((left + bias - bias) & 0xffff);
   }
   return peak;
 }

@@ -1,16 +1,13 @@
 import { createCheckpoint, type TaskOptions } from '@/src/utils/job';
-import { createLruCache } from '@/src/utils/lruCache';
 
 import { CHANNEL_COUNT, type Pcm } from '../pcm';
 import { getMixFrameCount, requireAllSamples, type MixRequest } from './mixRequest';
+import { createSegmentCache } from './segmentCache';
 import { createSegmentMixer } from './segmentMixer';
 import { iterateSegments } from './segments';
 import { cutPlan } from '../plan/cutPlan';
 
 const MAX_BLOCK_FRAMES = 32768;
-
-/** About 95 s of audio. A repeat or a bar that recurs within that is copied, not mixed again. */
-const SEGMENT_CACHE_BYTES = 16 * 1024 * 1024;
 
 /** Passes the clipped mix to `writeBlock` in order. A block is valid until its write resolves. */
 export async function streamMix(
@@ -25,16 +22,18 @@ export async function streamMix(
 
   const passCheckpoint = createCheckpoint(options);
   const mixer = createSegmentMixer(source, (frame) => passCheckpoint(frame / range.endFrame));
-  const cache = createLruCache<Pcm>(SEGMENT_CACHE_BYTES);
+  const cache = createSegmentCache(range.endFrame);
   const block = new Int16Array(MAX_BLOCK_FRAMES * CHANNEL_COUNT);
   let valueCount = 0;
 
   for (const segment of iterateSegments({ plan, range, passCount: loopCount }, source.samples)) {
-    let pcm = cache.get(segment.key);
+    let pcm = cache.getPcm(segment);
     if (!pcm) {
-      await mixer.loadChunks(segment);
-      pcm = mixer.mixSegment(segment);
-      cache.set(segment.key, pcm, pcm.byteLength + segment.key.length);
+      if (!mixer.isSegmentReady(segment)) {
+        await mixer.prepareSegment(segment);
+      }
+      pcm = cache.allocatePcm(segment);
+      mixer.mixSegment(segment, pcm);
     }
     if (valueCount + pcm.length > block.length) {
       await passCheckpoint(segment.startFrame / range.endFrame);

@@ -1,3 +1,5 @@
+import { memoize } from 'es-toolkit';
+
 /** `frame` counts from the start of the voice, so moving a voice leaves its envelope as it is. */
 export type GainPoint = { frame: number; gain: number };
 
@@ -12,6 +14,13 @@ export const GAIN_STEP_COUNT = 4096;
 
 export function roundGain(gain: number): number {
   return Math.round(gain * GAIN_STEP_COUNT) / GAIN_STEP_COUNT;
+}
+
+/** Voices share one envelope per gain step, which saves megabytes in a large plan. */
+const getStepEnvelope = memoize((gain: number): Envelope => [{ frame: 0, gain }]);
+
+export function getSteadyEnvelope(gain: number): Envelope {
+  return getStepEnvelope(roundGain(gain));
 }
 
 /** Returns the index of the last point at or before `frame`. */

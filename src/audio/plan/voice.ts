@@ -2,7 +2,7 @@ import type { Sample, SampleMap } from '@/src/storage/records/sample';
 import type { PadEvent } from '@/src/storage/records/sequence';
 import { convertMsToFrames } from '@/src/synth/musicalTime';
 
-import { addFadeIn, addFadeOut, roundGain, type Envelope } from './envelope';
+import { addFadeIn, addFadeOut, getSteadyEnvelope, type Envelope } from './envelope';
 
 /**
  * The fade after a release, a choke or a steal, and the fade into the middle of a sample. They are
@@ -53,7 +53,7 @@ export type Hit = {
 export function planHit({ id, layerId, event, sample, startFrame, isHeld, volume }: Hit): Voice {
   const { padIndex, velocity, choke, offsetFrames = 0 } = event;
   const { frameCount } = sample;
-  const envelope = [{ frame: 0, gain: roundGain(velocity * volume) }];
+  const envelope = getSteadyEnvelope(velocity * volume);
   const firstSampleFrame = isHeld ? offsetFrames % frameCount : Math.min(offsetFrames, frameCount);
   return {
     startFrame,
