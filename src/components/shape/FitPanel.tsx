@@ -6,7 +6,7 @@ import { listFitBeatCounts } from '@/src/synth/shape/recipeRules';
 
 import { formatBeatCount } from './describeShape';
 import type { ShapePanelProps } from './panelProps';
-import { PresetPills } from './PresetPills';
+import { RecipePills } from './RecipePills';
 import { AppText } from '../primitives/AppText';
 import { Stepper } from '../primitives/Stepper';
 
@@ -18,7 +18,7 @@ export function FitPanel({ recipe, onChange }: ShapePanelProps): ReactElement {
 
   return (
     <>
-      <PresetPills label="Fit to" presets={presets} recipe={recipe} onChange={onChange} />
+      <RecipePills label="Fit to" presets={presets} recipe={recipe} onChange={onChange} />
       <View style={styles.tempo}>
         <AppText>Beats per minute</AppText>
         <Stepper

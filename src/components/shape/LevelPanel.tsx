@@ -7,7 +7,7 @@ import { SPACING } from '@/src/theme/tokens';
 import { formatLength } from '@/src/utils/formatters';
 
 import type { ShapePanelProps } from './panelProps';
-import { PresetPills } from './PresetPills';
+import { RecipePills } from './RecipePills';
 import { Slider } from '../primitives/Slider';
 import { Toggle } from '../primitives/Toggle';
 
@@ -25,7 +25,7 @@ export function LevelPanel({ recipe, onChange }: ShapePanelProps): ReactElement 
 
   return (
     <>
-      <PresetPills
+      <RecipePills
         label="Fade presets"
         presets={FADE_PRESETS}
         recipe={recipe}

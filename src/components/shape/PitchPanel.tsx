@@ -4,7 +4,7 @@ import { MAX_PITCH_SEMITONES } from '@/src/storage/records/shapeRecipe';
 
 import { formatSemitones, formatSignedNumber } from './describeShape';
 import type { ShapePanelProps } from './panelProps';
-import { PresetPills } from './PresetPills';
+import { RecipePills } from './RecipePills';
 import { Slider } from '../primitives/Slider';
 import { Toggle } from '../primitives/Toggle';
 
@@ -17,7 +17,7 @@ const PITCH_PRESETS = [-12, -5, 0, 7, 12].map((semitones) => ({
 export function PitchPanel({ recipe, onChange }: ShapePanelProps): ReactElement {
   return (
     <>
-      <PresetPills
+      <RecipePills
         label="Pitch presets"
         presets={PITCH_PRESETS}
         recipe={recipe}

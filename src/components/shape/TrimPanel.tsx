@@ -6,7 +6,7 @@ import { SPACING } from '@/src/theme/tokens';
 
 import { FrameField } from './FrameField';
 import type { ShapePanelProps } from './panelProps';
-import { PresetPills } from './PresetPills';
+import { RecipePills } from './RecipePills';
 
 type Props = ShapePanelProps & { frameCount: number };
 
@@ -23,7 +23,7 @@ export function TrimPanel({ recipe, frameCount, onChange }: Props): ReactElement
 
   return (
     <>
-      <PresetPills label="Part to keep" presets={presets} recipe={recipe} onChange={onChange} />
+      <RecipePills label="Part to keep" presets={presets} recipe={recipe} onChange={onChange} />
       <View style={styles.fields}>
         <FrameField
           {...bounds.startFrame}

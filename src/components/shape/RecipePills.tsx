@@ -12,7 +12,7 @@ type Props = ShapePanelProps & {
 };
 
 /** Pills that each apply some changes. The one that the recipe already matches is selected. */
-export function PresetPills({ label, presets, recipe, onChange }: Props): ReactElement {
+export function RecipePills({ label, presets, recipe, onChange }: Props): ReactElement {
   const current = presets.find(({ value }) => isEqual(recipe, { ...recipe, ...value }));
   return (
     <PillGroup label={label} options={presets} value={current?.value ?? {}} onChange={onChange} />
