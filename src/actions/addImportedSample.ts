@@ -18,7 +18,6 @@ import { cleanName } from '@/src/utils/text';
 
 const MAX_IMPORT_MB = 50;
 const MAX_IMPORT_MINUTES = 10;
-const THUMBNAIL_SOURCE_FRAMES = 32768;
 const FALLBACK_NAME = 'Imported sample';
 
 /** `path` is a temporary copy of the file that the user knows as `fileName`. */
@@ -102,7 +101,7 @@ async function decodeThumbnailPeaks(
   const { dataOffset, frameCount } = sample;
   if (dataOffset !== null) {
     const pcmBytes = bytes.subarray(dataOffset, dataOffset + frameCount * BYTES_PER_FRAME);
-    return measureThumbnailPeaks(decimatePcm(pcmBytes, THUMBNAIL_SOURCE_FRAMES));
+    return measureThumbnailPeaks(decimatePcm(pcmBytes));
   }
 
   const [error, audio] = await attemptAsync(() => app.services.engine.decodeSample(sample));

@@ -2,7 +2,7 @@
 const MAX_SEARCHED_BYTES = 512 * 1024;
 
 /** Returns the offset of the first match at or after `startOffset`, or else the end of the file. */
-type SyncSearch = (startOffset: number) => number;
+export type SyncSearch = (startOffset: number) => number;
 
 export function createDataView(bytes: Uint8Array): DataView {
   return new DataView(bytes.buffer, bytes.byteOffset, bytes.byteLength);

@@ -1,4 +1,4 @@
-import { createSyncSearch, hasSignature } from './bytes';
+import { createSyncSearch, hasSignature, type SyncSearch } from './bytes';
 import { MPEG_HEADER_BYTES, MPEG_SYNC_BYTE, readMpegHeader, type MpegHeader } from './mpegHeader';
 import { skipId3Tags } from './skipId3Tags';
 import type { StreamInfo } from './streamInfo';
@@ -21,30 +21,43 @@ export function readMp3Info(bytes: Uint8Array, startOffset: number): StreamInfo 
     return null;
   }
 
-  // Packets are counted, because a length tag goes stale when a file is cut or joined.
-  let frameCount = 0;
-  let offset = hasLengthTag(bytes, dataOffset) ? dataOffset + firstHeader.byteCount : dataOffset;
-  while (offset < bytes.length) {
-    const header = readMpegHeader(bytes, offset);
-    if (!header) {
-      offset = findPacketRun(skipId3Tags(bytes, offset));
-      continue;
-    }
-    offset += header.byteCount;
-    if (offset <= bytes.length) {
-      frameCount += header.frameCount;
-    }
-  }
-
+  const audioOffset = hasLengthTag(bytes, dataOffset)
+    ? dataOffset + firstHeader.byteCount
+    : dataOffset;
   return {
     format: 'mp3',
     sampleRate: firstHeader.sampleRate,
     bitDepth: null,
     channels: firstHeader.channels,
-    frameCount,
+    frameCount: countFrames(bytes, audioOffset, findPacketRun),
     encoding: 'compressed',
     dataOffset,
   };
+}
+
+/** Walks every packet, because a length tag goes stale when a file is cut or joined. */
+function countFrames(bytes: Uint8Array, startOffset: number, findPacketRun: SyncSearch): number {
+  // The first three bytes determine a packet's size, and a file has only a few distinct values.
+  const headerCache = new Map<number, MpegHeader | null>();
+  const fileByteCount = bytes.length;
+  let frameCount = 0;
+  let offset = startOffset;
+  while (offset + MPEG_HEADER_BYTES <= fileByteCount) {
+    const cacheKey = (bytes[offset] << 16) | (bytes[offset + 1] << 8) | bytes[offset + 2];
+    let header = headerCache.get(cacheKey);
+    if (header === undefined) {
+      header = readMpegHeader(bytes, offset);
+      headerCache.set(cacheKey, header);
+    }
+
+    if (header === null) {
+      offset = findPacketRun(skipId3Tags(bytes, offset));
+    } else {
+      offset += header.byteCount;
+      frameCount += offset <= fileByteCount ? header.frameCount : 0;
+    }
+  }
+  return frameCount;
 }
 
 function isPacketRun(bytes: Uint8Array, startOffset: number): boolean {
