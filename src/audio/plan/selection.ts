@@ -1,11 +1,12 @@
 import type { FrameRange } from '@/src/synth/frameRange';
-import {
-  convertBeatsToFrames,
-  convertFramesToBeats,
-  convertMsToFrames,
-} from '@/src/synth/musicalTime';
+import { convertMsToFrames } from '@/src/synth/musicalTime';
 
-import { getSequenceLengthFrames, type SequenceTiming } from './timing';
+import {
+  findNearestStepIndex,
+  getSequenceLengthFrames,
+  getStepFrame,
+  type SequenceTiming,
+} from './timing';
 
 export const MIN_SELECTION_MS = 100;
 
@@ -46,6 +47,7 @@ function resolveEdge(edgeMs: number, timing: SequenceTiming): number {
   if (bpm === undefined) {
     return frame;
   }
-  const beatFrame = convertBeatsToFrames(Math.round(convertFramesToBeats(frame, bpm)), bpm);
+  const beatGrid = { grid: '1/4', swing: 0, bpm } as const;
+  const beatFrame = getStepFrame(findNearestStepIndex(frame, beatGrid), beatGrid);
   return Math.abs(beatFrame - frame) <= BEAT_TOLERANCE_FRAMES ? beatFrame : frame;
 }

@@ -1,5 +1,6 @@
 import type { Grid, Layer, PadEvent, Sequence } from '@/src/storage/records/sequence';
 import {
+  BEATS_PER_BAR,
   convertBarsToFrames,
   convertBeatsToFrames,
   convertFramesToBeats,
@@ -55,5 +56,9 @@ export function getStepFrame(stepIndex: number, { grid, swing, bpm }: StepGrid):
   const stepsPerBeat = GRID_STEPS_PER_BEAT[grid];
   const isTriplet = stepsPerBeat % 3 === 0;
   const swingSteps = stepIndex % 2 === 1 && !isTriplet ? swing * MAX_SWING_STEPS : 0;
-  return convertBeatsToFrames((stepIndex + swingSteps) / stepsPerBeat, bpm);
+  // Rounding from the bar line gives every bar the same offsets, so the mixer can reuse its audio.
+  const stepsPerBar = stepsPerBeat * BEATS_PER_BAR;
+  const barIndex = Math.floor(stepIndex / stepsPerBar);
+  const beatsIntoBar = (stepIndex - barIndex * stepsPerBar + swingSteps) / stepsPerBeat;
+  return convertBarsToFrames(barIndex, bpm) + convertBeatsToFrames(beatsIntoBar, bpm);
 }
