@@ -15,7 +15,7 @@ import {
   VERSIONED_DIRECTORY_NAME,
 } from './storeLayout';
 
-export type RunningServer = { url: string; close(): Promise<void> };
+type RunningServer = { url: string; close(): Promise<void> };
 
 /** Serves the catalogue and the versioned pack files of `publicDirectory`, and nothing else. */
 export function createStoreApp(publicDirectory: string, publicUrl?: string): Express {

@@ -25,7 +25,7 @@ const ARCHIVE_TIMESTAMP = new Date(2020, 0, 1, 12);
 
 const { manifestPath, manifestSchema, limits } = STORE_PACK_FORMAT;
 
-export type CompiledPack = {
+type CompiledPack = {
   manifest: PackManifest;
   archiveBytes: Uint8Array;
   coverBytes: Uint8Array;

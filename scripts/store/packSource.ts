@@ -46,7 +46,7 @@ export function listDirectorySources(packsDirectory: string): PackSource[] {
 }
 
 /** Gives a path one spelling, whichever system wrote it: `/` separators and composed accents. */
-export function normalizePackPath(filePath: string): string {
+function normalizePackPath(filePath: string): string {
   return path.posix.normalize(filePath.replaceAll('\\', '/')).normalize('NFC');
 }
 

@@ -17,25 +17,29 @@ import type { SourceManifest } from './sourceManifest';
 const COLLABORATOR = 'Wubsmith';
 const LICENCE = 'Royalty-free in your own music, including music that you sell.';
 const COVER_FILE_NAME = 'cover.svg';
-const AUDIO_INPUT_DIRECTORIES = ['../sounds', '../../src/synth'].map((directory) =>
-  path.join(__dirname, directory),
-);
+const INPUT_DIRECTORIES = [
+  'scripts/sounds',
+  'scripts/store/covers',
+  'src/synth',
+  'src/audio',
+  'constants',
+];
 
 /** Presents each of Wubsmith's own packs as the files that a pack directory would hold. */
 export function listRecipeSources(): PackSource[] {
-  const audioFingerprint = fingerprintDirectories(AUDIO_INPUT_DIRECTORIES);
-  return RECIPE_PACKS.map((recipePack) => {
-    const { storeId, title, version, drawCover } = recipePack;
-    const coverSvg = drawCover(title);
-    return {
-      storeId,
-      fingerprint: computeSha256([audioFingerprint, title, version, coverSvg].join('\n')),
-      loadFiles: () => renderPackFiles(recipePack, coverSvg),
-    };
-  });
+  const inputFingerprint = fingerprintDirectories(
+    INPUT_DIRECTORIES.map((directory) => path.join(__dirname, '../..', directory)),
+  );
+  return RECIPE_PACKS.map((recipePack) => ({
+    storeId: recipePack.storeId,
+    fingerprint: computeSha256(
+      JSON.stringify([inputFingerprint, recipePack, COLLABORATOR, LICENCE]),
+    ),
+    loadFiles: () => renderPackFiles(recipePack),
+  }));
 }
 
-function renderPackFiles({ storeId, title, version }: RecipePack, coverSvg: string): PackFiles {
+function renderPackFiles({ storeId, title, version, drawCover }: RecipePack): PackFiles {
   const { pack, sounds } = renderStorePack(storeId);
   const manifest: Partial<SourceManifest> = {
     formatVersion: 1,
@@ -54,7 +58,7 @@ function renderPackFiles({ storeId, title, version }: RecipePack, coverSvg: stri
   };
   return new Map<string, Uint8Array>([
     [STORE_PACK_FORMAT.manifestPath, Buffer.from(JSON.stringify(manifest))],
-    [COVER_FILE_NAME, Buffer.from(coverSvg)],
+    [COVER_FILE_NAME, Buffer.from(drawCover(title))],
     ...sounds.map(({ sample, wavBytes }) => [`${sample.id}.wav`, wavBytes] as const),
   ]);
 }

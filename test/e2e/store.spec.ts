@@ -208,7 +208,7 @@ test.describe('when requests fail', () => {
 
     await app.pressButton('Retry');
 
-    await expect(getCard(page, 'Sub Cellar')).toContainText(/Wubsmith.*3 samples · \d+ KB/);
+    await expect(getCard(page, 'Sub Cellar')).toContainText(/Wubsmith.*3 samples · \d+\sKB/);
   });
 
   test('a failed download says why on its card', async ({ app, page, store }) => {

@@ -10,9 +10,7 @@ import {
 } from '@/test/fixtures/storePacks';
 
 /** In `slow` mode a request waits, and a download stops halfway, until the mode changes. */
-export type CatalogueMode = 'online' | 'slow' | 'offline' | 'status500';
-
-export type FakeCatalogueClient = ReturnType<typeof createFakeCatalogueClient>;
+type CatalogueMode = 'online' | 'slow' | 'offline' | 'status500';
 
 /** A store in memory. It starts with one small pack, "Sub Cellar". */
 export function createFakeCatalogueClient(files: Pick<FileStore, 'writeBytes'>) {

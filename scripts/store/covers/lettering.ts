@@ -31,7 +31,7 @@ const GLYPH_STROKES: Record<string, string[] | undefined> = {
   Y: ['00 01 23 41 40', '23 26'],
 };
 
-export type TitleLayout = {
+type TitleLayout = {
   /** The y coordinate of the top of the capitals. The title is centred horizontally. */
   top: number;
   /** Canvas units per grid step. */

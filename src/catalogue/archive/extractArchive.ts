@@ -20,7 +20,7 @@ const SAFE_PATH_PATTERN = /^\w[\w.-]*(\/\w[\w.-]*)*\/?$/;
 
 const versionSchema = z.object({ formatVersion: z.int() });
 
-export type ArchiveServices = { files: FileStore; unzipper: Unzipper; hashContent: ContentHasher };
+type ArchiveServices = { files: FileStore; unzipper: Unzipper; hashContent: ContentHasher };
 
 export type ExtractedArchive<Manifest> = {
   manifest: Manifest;

@@ -14,6 +14,8 @@ import { CardFrame } from './CardFrame';
 import { DownloadProgress } from './DownloadProgress';
 import { StorePackButtons } from './StorePackButtons';
 
+const NO_BREAK_SPACE = '\u00a0';
+
 type Props = { entry: CatalogueEntry; onPackLoaded(): void };
 
 export const StorePackCard = memo(function StorePackCard({
@@ -22,6 +24,7 @@ export const StorePackCard = memo(function StorePackCard({
 }: Props): ReactElement {
   const app = useApp();
   const download = useStore(app.catalogue, ({ downloads }) => downloads.get(entry.id));
+  const sizeText = formatByteCount(entry.sizeBytes).replace(' ', NO_BREAK_SPACE);
 
   // The icon shows until the cover has loaded over it, and stays if the cover fails.
   const cover = (
@@ -51,7 +54,7 @@ export const StorePackCard = memo(function StorePackCard({
           {entry.collaborator}
         </AppText>
         <AppText variant="subtitle" color="secondaryText">
-          {formatCount(entry.sampleCount, 'sample')} · {formatByteCount(entry.sizeBytes)}
+          {formatCount(entry.sampleCount, 'sample')} · {sizeText}
         </AppText>
       </View>
       {download?.state === 'downloading' ? (
