@@ -1,4 +1,4 @@
-export type LruCache<Value> = {
+type LruCache<Value> = {
   get(key: string): Value | undefined;
   set(key: string, value: Value, byteCount: number): void;
 };

@@ -14,7 +14,7 @@ import { getSampleFrame, getVoiceSample, type Voice, type VoicePlan } from '../p
 /** The most audio that is mixed for one peak, so the cost does not grow with the range. */
 const PROBE_FRAMES = 4096;
 
-export type WaveformRequest = {
+type WaveformRequest = {
   plan: VoicePlan;
   /** Frames of the first pass, from 0 up. Frames past the plan's end are silent. */
   range: FrameRange;

@@ -8,7 +8,7 @@ import { roundGain } from '../plan/envelope';
 const CHECKPOINT_VOICE_FRAMES = 100_000;
 
 /** Before mixing or measuring a segment, await `prepareSegment` unless `isSegmentReady`. */
-export type SegmentMixer = {
+type SegmentMixer = {
   /** False if the segment needs audio to be read, or a checkpoint is due. */
   isSegmentReady(segment: Segment): boolean;
   prepareSegment(segment: Segment): Promise<void>;

@@ -31,7 +31,7 @@ export function cutPlan(plan: VoicePlan, range: FrameRange, samples: SampleMap):
 }
 
 /** Makes a voice that began before `frame` and ends after it fade in there, from its middle. */
-export function cutVoiceStart(voice: Voice, frame: number, samples: SampleMap): Voice {
+function cutVoiceStart(voice: Voice, frame: number, samples: SampleMap): Voice {
   const { startFrame, endFrame } = voice;
   if (startFrame >= frame) {
     return voice;

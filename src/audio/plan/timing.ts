@@ -14,7 +14,7 @@ const MAX_SWING_STEPS = 0.5;
 
 export type SequenceTiming = Pick<Sequence, 'lengthMs' | 'bpm' | 'bars'>;
 
-export type StepGrid = { grid: Grid; swing: number; bpm: number };
+type StepGrid = { grid: Grid; swing: number; bpm: number };
 
 /** Returns the exact length: from `bars` and `bpm` if the sequence has both. */
 export function getSequenceLengthFrames({ lengthMs, bpm, bars }: SequenceTiming): number {
