@@ -6,7 +6,7 @@ import type { MusicalKey } from '@/src/storage/records/musicalKey';
 import { createBassRecipe } from '@/src/synth/bass/createBassRecipe';
 import { getMidiNote } from '@/src/synth/notes';
 
-import { getBassGain } from './saveBassToPad';
+import { getBassPadSettings } from './saveBassToPad';
 
 export type LabSession = {
   padIndex: number;
@@ -30,5 +30,5 @@ export async function openLabSession(app: AppStores, padIndex: number): Promise<
           bpm,
           rates: ['1/8', '1/8', '1/8', '1/8'],
         });
-  return { padIndex, recipe, previewGain: getBassGain(app, padIndex), packKey };
+  return { padIndex, recipe, previewGain: getBassPadSettings(app, padIndex).gain, packKey };
 }

@@ -47,6 +47,13 @@ test('a bass pad keeps its gain', async () => {
   assert.equal(getPads(app)[WOBBLE_PAD_INDEX].gain, 0.9);
 });
 
+test('a bass does not stay in the choke group of the hat that it replaces', async () => {
+  const app = await launchTestApp();
+  updatePad(app, HAT_PAD_INDEX, { choke: 'A' });
+  await saveBassToPad(app, HAT_PAD_INDEX, buildBassRecipe());
+  assert.equal(getPads(app)[HAT_PAD_INDEX].choke, 'self');
+});
+
 test('a new bass turns off the slide of the previous one', async () => {
   const app = await launchTestApp();
   await setPadSlide(app, WOBBLE_PAD_INDEX, true);

@@ -13,7 +13,7 @@ import { runAction, type ActionResult } from './runAction';
 import { saveMadeSample } from './saveMadeSample';
 
 /** Leaves room for a kick and a snare, as the basses of the built-in packs do. */
-const DEFAULT_BASS_GAIN = 0.34;
+const DEFAULT_BASS_GAIN = 0.32;
 
 const DECAYING_CHARACTERS: readonly BassCharacter[] = ['808', 'pluck', 'stab', 'donk'];
 
@@ -41,15 +41,18 @@ export function saveBassToPad(
       label: cleanName(name, MAX_LABEL_LENGTH),
       color: pad.color,
       mode: isSingleHit ? 'oneshot' : 'hold',
-      gain: getBassGain(app, padIndex),
-      choke: pad.choke ?? 'self',
+      ...getBassPadSettings(app, padIndex),
     };
     replacePads(app, [bassPad], `“${sample.name}” is on pad ${padIndex + 1}`);
   });
 }
 
-/** Synthesised basses are equally loud, so a pad keeps a gain that was set for one of them. */
-export function getBassGain(app: AppStores, padIndex: number): number {
-  const { sampleId, gain } = getPads(app)[padIndex];
-  return app.samples.getRecord(sampleId)?.recipe?.kind === 'bass' ? gain : DEFAULT_BASS_GAIN;
+/** A pad keeps its gain and its choke only if they were set for another synthesised bass. */
+export function getBassPadSettings(
+  app: AppStores,
+  padIndex: number,
+): Pick<PadAssignment, 'gain' | 'choke'> {
+  const { sampleId, gain, choke } = getPads(app)[padIndex];
+  const hasBass = app.samples.getRecord(sampleId)?.recipe?.kind === 'bass';
+  return hasBass ? { gain, choke } : { gain: DEFAULT_BASS_GAIN, choke: 'self' };
 }

@@ -53,6 +53,13 @@ test('the grid rises from the bottom left', async () => {
   );
 });
 
+test('a long label is cut at a word to make room for the note', async () => {
+  const app = await launchTestApp();
+  updatePad(app, STAB_PAD_INDEX, { label: 'Sledge Stab' });
+  await spreadPad(app, STAB_PAD_INDEX, 'row');
+  assert.equal(getPads(app)[8].label, 'Sledge F1');
+});
+
 test('bass notes choke each other and no other pad', async () => {
   const app = await launchTestApp();
   updatePad(app, 0, { choke: 'D' });

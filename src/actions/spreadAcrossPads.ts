@@ -11,6 +11,7 @@ import { SEMITONES_PER_OCTAVE } from '@/src/synth/blocks/pitch';
 import { formatMidiNote, listDegreeNotes } from '@/src/synth/notes';
 import { appendSuffix } from '@/src/utils/appendSuffix';
 import { UserFacingError } from '@/src/utils/errors';
+import { countCharacters } from '@/src/utils/text';
 
 import { createDerivedName } from './addMadeSamples';
 import { formatPadRange } from './chopToPads';
@@ -22,6 +23,7 @@ import { saveMadeSamples } from './saveMadeSample';
 const PADS_PER_ROW = Math.sqrt(PAD_COUNT);
 const TONAL_FAMILIES: readonly SampleFamily[] = ['wobbles', 'basses', 'keys'];
 const NOTE_SUFFIX_PATTERN = / [A-G]#?\d( \d+)?$/;
+const MAX_NOTE_SUFFIX_LENGTH = ' C#1'.length;
 
 /** The root, third, fourth and fifth make more basslines than the first four notes of a scale. */
 const ROW_DEGREES = [0, 2, 3, 4];
@@ -62,7 +64,7 @@ export function spreadAcrossPads(app: AppRuntime, padIndex: number): Promise<Act
 
     const isBass = sample.family === 'wobbles' || sample.family === 'basses';
     const choke = isBass ? findUnusedChokeGroup(getPads(app), padIndexes) : pad.choke;
-    const baseLabel = pad.label.replace(NOTE_SUFFIX_PATTERN, '');
+    const baseLabel = getBaseLabel(pad.label);
     const pads = samples.map(({ id }, index): PadAssignment => ({
       ...pad,
       padIndex: padIndexes[index],
@@ -110,6 +112,13 @@ async function askForLayout(
     ],
   });
   return choice && layouts[choice];
+}
+
+/** Keeps only the first word of a label that the longest note suffix would cut. */
+function getBaseLabel(label: string): string {
+  const baseLabel = label.replace(NOTE_SUFFIX_PATTERN, '');
+  const hasRoom = countCharacters(baseLabel) + MAX_NOTE_SUFFIX_LENGTH <= MAX_LABEL_LENGTH;
+  return hasRoom ? baseLabel : baseLabel.split(' ')[0];
 }
 
 /** Overlapping bass notes beat against each other, so they share a group that no other pad has. */

@@ -10,7 +10,7 @@ import { PillGroup } from '../primitives/PillGroup';
 const LABEL = 'Type a bassline';
 const MAX_TEXT_LENGTH = 400;
 const SYNTAX_HINT =
-  'A word is a beat. Stretch it (wuuub) to hold, join with hyphens (yoi-yoi) to speed up, or type a dot to rest.';
+  'A word is a beat. “wuuub” is longer, “yoi-yoi” is faster, and a dot is a rest.';
 
 const EXAMPLES = [
   'wub wub yoi-yoi wuuub',

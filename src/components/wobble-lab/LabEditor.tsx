@@ -26,7 +26,6 @@ import { ModalScreen } from '../frames/ModalScreen';
 import { ScrollColumn } from '../frames/ScrollColumn';
 import { Button } from '../primitives/Button';
 import { IconButton } from '../primitives/IconButton';
-import { ProgressBar } from '../primitives/ProgressBar';
 import { ToolTabs } from '../primitives/ToolTabs';
 import { SoundHeading } from '../shape/SoundHeading';
 
@@ -97,13 +96,9 @@ export function LabEditor({ session, onClose }: Props): ReactElement {
       <SoundHeading
         name={getBassTitle(recipe)}
         summary={summary}
-        problem={rendering.error?.message}>
-        <View style={styles.progress}>
-          {rendering.isPending && (
-            <ProgressBar label="Making the bass" percent={rendering.percent} />
-          )}
-        </View>
-      </SoundHeading>
+        problem={rendering.error?.message}
+        progress={rendering}
+      />
       <PatternLane
         recipe={recipe}
         selectedBeatIndex={selectedBeatIndex}
@@ -161,7 +156,6 @@ export function LabEditor({ session, onClose }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  progress: { width: TOUCH_TARGET_PT },
   panel: { flexGrow: 0, flexBasis: PANEL_HEIGHT_PT, minHeight: 2 * TOUCH_TARGET_PT },
   panelContent: {
     gap: SPACING.sm,

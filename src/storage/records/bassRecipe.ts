@@ -54,7 +54,6 @@ export const bassRecipeSchema = z.object({
   sub: fractionSchema,
 });
 
-export type WobbleCharacter = (typeof WOBBLE_CHARACTERS)[number];
 export type PlainCharacter = (typeof PLAIN_CHARACTERS)[number];
 export type BassCharacter = z.infer<typeof characterSchema>;
 export type WobbleRate = (typeof WOBBLE_RATES)[number];

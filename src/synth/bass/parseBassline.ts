@@ -51,7 +51,7 @@ const VOWEL_RULES: [RegExp, number][] = [
   [/[iy]/, VOWELS.ee],
 ];
 
-export type Bassline = {
+type Bassline = {
   /** Padded with rests to one of `PATTERN_BEAT_COUNTS`. */
   beats: BassBeat[];
   /** Whether the text ran past `MAX_BASS_BEATS`. */

@@ -4,7 +4,7 @@ import type { BassRecipe, BeatRate, Syllable, WobbleRate } from '@/src/storage/r
 
 import { GRID_STEPS_PER_BEAT } from '../musicalTime';
 
-export const PULSES_PER_BEAT: Record<WobbleRate, number> = { ...GRID_STEPS_PER_BEAT, '1/4T': 1.5 };
+const PULSES_PER_BEAT: Record<WobbleRate, number> = { ...GRID_STEPS_PER_BEAT, '1/4T': 1.5 };
 
 /** One cycle of the movement curve: a single wobble, or a single note of a plain bass. */
 export type Pulse = Syllable & { startBeat: number; endBeat: number };
