@@ -1,8 +1,10 @@
+import { noop } from 'es-toolkit';
+
 import { UserFacingError } from '@/src/utils/errors';
 
 import type { AudioOutput } from './audioOutput';
 
-export type OutputLifecycle = {
+type OutputLifecycle = {
   /** False from the call of `suspend`, although the context stops later. */
   isRunning(): boolean;
   resume(): Promise<void>;
@@ -13,6 +15,7 @@ export type OutputLifecycle = {
 export function createOutputLifecycle(output: AudioOutput): OutputLifecycle {
   const { context } = output;
   let shouldRun = false;
+  // These only order the calls. A failure goes to the caller of the call that failed.
   let pendingResumes: Promise<unknown> = Promise.resolve();
   let pendingSuspend: Promise<unknown> | null = null;
 
@@ -49,7 +52,7 @@ export function createOutputLifecycle(output: AudioOutput): OutputLifecycle {
       shouldRun = true;
       // Resumes do not wait for each other, because one that autoplay rules block never settles.
       const result = startOutput();
-      pendingResumes = Promise.allSettled([pendingResumes, result]);
+      pendingResumes = Promise.all([pendingResumes, result.catch(noop)]).then(noop);
       await result;
     },
     async suspend() {
@@ -57,7 +60,7 @@ export function createOutputLifecycle(output: AudioOutput): OutputLifecycle {
       await pendingResumes;
       if (!shouldRun && !pendingSuspend) {
         const result = stopOutput();
-        pendingSuspend = Promise.allSettled([result]);
+        pendingSuspend = result.catch(noop);
         await result;
       }
     },

@@ -12,7 +12,7 @@ export type Loop = {
 /** A loop on the audio clock. Every pass is computed from `originFrame`, so none drifts. */
 export type Timeline = Loop & { originFrame: number };
 
-export type LoopPosition = { passIndex: number; frameInPass: number };
+type LoopPosition = { passIndex: number; frameInPass: number };
 
 /** A frame before the origin is in pass 0, at a negative position. */
 export function locateFrame({ originFrame, lengthFrames }: Timeline, frame: number): LoopPosition {

@@ -25,7 +25,7 @@ const DISPOSAL_DELAY_FRAMES = convertMsToFrames(50);
 const CHUNK_LOOK_AHEAD_FRAMES = convertMsToFrames(1800);
 const MAX_VOICE_FRAMES = convertMsToFrames(24 * 60 * 60 * 1000);
 
-export type VoicePlayerDependencies = {
+type VoicePlayerDependencies = {
   context: OutputContext;
   clock: AudioClock;
   graph: AudioGraph;

@@ -18,12 +18,12 @@ const JOURNAL_DIRECTORY = 'takes';
 export const SEGMENT_EVENT_COUNT = 100;
 
 /** Keeps one take on disk while it is recorded. Its events may only be appended. */
-export type TakeJournal = {
+type TakeJournal = {
   saveTake(take: Take, openEvents: PadEvent[]): Promise<void>;
   deleteFiles(): Promise<void>;
 };
 
-export type RecoveryDependencies = {
+type RecoveryDependencies = {
   files: FileStore;
   getSequence(sequenceId: string): Promise<Sequence | undefined>;
   /** Resolves true once `sequence` is on disk. */

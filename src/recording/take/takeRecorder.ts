@@ -17,7 +17,7 @@ const MIN_SEQUENCE_LENGTH_MS = 500;
 const DOWNBEAT_TOLERANCE_MS = 60;
 const JOURNAL_INTERVAL_FRAMES = convertMsToFrames(1000);
 
-export type TakeOptions = {
+type TakeOptions = {
   files: FileStore;
   /** For a first take, its `bars` and `lengthMs` must be those of the take. */
   sequence: Sequence;

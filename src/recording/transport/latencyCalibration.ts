@@ -33,7 +33,7 @@ export type CalibrationResult =
 export type CalibrationState =
   { status: 'idle' } | { status: 'listening'; tapCount: number } | CalibrationResult;
 
-export type LatencyCalibration = ReadonlyStore<CalibrationState> & {
+type LatencyCalibration = ReadonlyStore<CalibrationState> & {
   /** Plays the clicks, after which the state holds a result. Rejects if the output cannot start. */
   start(): Promise<void>;
   /** Call on touch down. */

@@ -20,7 +20,7 @@ export type PadGesture = {
   slideTo?(sample: Sample, clockFrame: number): void;
 };
 
-export type GestureDependencies = {
+type GestureDependencies = {
   liveHits: LiveHits;
   getTimeline(): Timeline;
   getSettings(): TransportSettings;

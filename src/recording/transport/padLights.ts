@@ -8,7 +8,7 @@ import type { PadLightEvent } from './transport';
 /** An older voice joined from its middle or started during a stall, so its pad does not flash. */
 const MAX_FLASH_DELAY_FRAMES = convertMsToFrames(250);
 
-export type PadLights = {
+type PadLights = {
   subscribe(listener: (event: PadLightEvent) => void): () => void;
   /** Emits the changes since the previous call. */
   update(voices: readonly Voice[], clockFrame: number): void;

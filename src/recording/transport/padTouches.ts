@@ -21,7 +21,7 @@ type PadControls = Pick<
   'preparePads' | 'pressPad' | 'slidePad' | 'releasePad' | 'cancelTouches'
 >;
 
-export type PadTouches = {
+type PadTouches = {
   controls: PadControls;
   /** Call on every tick. */
   advance(clockFrame: number): void;
@@ -29,7 +29,7 @@ export type PadTouches = {
   clear(): void;
 };
 
-export type PadTouchDependencies = Pick<
+type PadTouchDependencies = Pick<
   TransportDependencies,
   'engine' | 'getSamples' | 'getSettings' | 'onError'
 > & {

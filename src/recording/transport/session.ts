@@ -54,7 +54,8 @@ export function createSession(
   const settings = getSettings();
   const hasCountIn = startsWithTake && settings.isCountInOn;
   const startsWithFirstTake = startsWithTake && initialSequence.layers.length === 0;
-  const needsPreload = !startsWithFirstTake || hasCountIn || settings.isMetronomeOn;
+  const startsWithClicks = hasCountIn || settings.isMetronomeOn;
+  const needsPreload = !startsWithFirstTake || startsWithClicks;
   let sequence = initialSequence;
   let recorder: TakeRecorder | null = null;
   let isStarted = false;
@@ -102,7 +103,8 @@ export function createSession(
       countInBeat: null,
     };
     const beatIndex = Math.floor(convertFramesToBeats(getFrameInPass(clockFrame), bpm));
-    if (isStarted ? !recorder : !startsWithTake) {
+    const hasTake = isStarted ? recorder !== null : startsWithTake;
+    if (!hasTake) {
       return { ...state, status: 'playing' };
     }
     if (hasCountIn && beatIndex < 0) {
@@ -115,7 +117,8 @@ export function createSession(
   return {
     playback,
     needsPreload,
-    preload: () => Promise.all([preloadClicks(engine), preloadVoices(engine, playback, 0)]),
+    preload: () =>
+      Promise.all([startsWithClicks && preloadClicks(engine), preloadVoices(engine, playback, 0)]),
     start(clockFrame) {
       const leadFrames = needsPreload ? START_DELAY_FRAMES + getCountInFrames() : 0;
       playback.setOrigin(clockFrame + leadFrames);
@@ -155,7 +158,7 @@ export function createSession(
       const loopFrames = playback.getTimeline().lengthFrames || Infinity;
       for (const hit of hits) {
         recorder.addHit(hit);
-        // Quantising can move the repeat earlier, by less than a second look-ahead.
+        // The look-ahead is doubled, because quantising can move the repeat earlier.
         replanFrame = Math.min(replanFrame, hit.startFrame + loopFrames - 2 * LOOK_AHEAD_FRAMES);
       }
       if (clockFrame >= replanFrame) {

@@ -2,7 +2,7 @@ import { locateFrame, type Timeline } from '@/src/audio/engine/timeline';
 import { findNearestStepIndex, getStepFrame } from '@/src/audio/plan/timing';
 import type { Grid } from '@/src/storage/records/sequence';
 
-export type Step = {
+type Step = {
   /** Counts from the start of the pass, and is negative during a count-in. */
   index: number;
   /** The clock frame at which the step sounds. */
