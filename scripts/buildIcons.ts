@@ -39,7 +39,6 @@ function renderMark(widthPx: number): ReturnType<typeof sharp> {
 async function buildIcons(): Promise<void> {
   await mkdir(OUTPUT_DIRECTORY, { recursive: true });
   await renderMark(740).flatten({ background: BACKGROUND }).toFile(`${OUTPUT_DIRECTORY}/icon.png`);
-  await sharp(`${OUTPUT_DIRECTORY}/icon.png`).resize(48).toFile('dev/favicon.png');
   // Android masks these two to a circle.
   await renderMark(480).toFile(`${OUTPUT_DIRECTORY}/adaptive-icon.png`);
   await renderMark(720).toFile(`${OUTPUT_DIRECTORY}/splash-icon.png`);

@@ -1,5 +1,6 @@
 import { useEffect, useState, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { useStore } from 'zustand';
 
 import { runAction } from '@/src/actions/runAction';
@@ -25,6 +26,10 @@ export function CalibrationSheet({ onClosed }: Props): ReactElement {
   const state = useStore(calibration);
   const [latencyOffsetMs, setLatencyOffsetMs] = useSetting('latencyOffsetMs');
   const isListening = state.status === 'listening';
+  // A gesture, as on the pads, so that the measured delay includes the same input path.
+  const tap = Gesture.Tap()
+    .runOnJS(true)
+    .onBegin(() => calibration.addTap());
 
   useEffect(() => {
     const unsubscribe = calibration.subscribe((result) => {
@@ -54,13 +59,16 @@ export function CalibrationSheet({ onClosed }: Props): ReactElement {
         disabled={isListening}
         onPress={startCalibration}
       />
-      <Button
-        label="Tap on each click"
-        variant="tinted"
-        disabled={!isListening}
-        style={styles.tapTarget}
-        onPressIn={calibration.addTap}
-      />
+      <GestureDetector gesture={tap}>
+        <View collapsable={false}>
+          <Button
+            label="Tap on each click"
+            variant="tinted"
+            disabled={!isListening}
+            style={styles.tapTarget}
+          />
+        </View>
+      </GestureDetector>
       <AppText
         accessibilityLiveRegion={isListening ? 'none' : 'polite'}
         variant="subtitle"

@@ -94,6 +94,8 @@ export async function createAppDriver(page: Page) {
     launchApp,
     openTab: (name: string) => getControl('tab', name).click(),
     pressButton: (name: string | RegExp) => getButton(name).click(),
+    /** Taps with a further finger, while others stay down. */
+    tapButton: async (name: string) => fingers.tapPoints([await locatePoint(getButton(name))]),
     pressPads,
     tapPad,
     answerSheet,
