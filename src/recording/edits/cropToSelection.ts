@@ -8,13 +8,10 @@ import { VOICE_FADE_FRAMES, type Voice } from '@/src/audio/plan/voice';
 import type { SampleMap } from '@/src/storage/records/sample';
 import type { Layer, PadEvent, Section, Sequence } from '@/src/storage/records/sequence';
 import type { FrameRange } from '@/src/synth/frameRange';
-import { convertBarsToFrames, convertFramesToMs, convertMsToFrames } from '@/src/synth/musicalTime';
+import { convertBarsToFrames, convertFramesToMs } from '@/src/synth/musicalTime';
 
-import { moveEventsToFrames } from './flattenTiming';
+import { alignEventsToFrames, GRID_TOLERANCE_FRAMES, RAW_TOLERANCE_FRAMES } from './flattenTiming';
 import { moveEvent } from './moveEvent';
-
-/** Events store whole milliseconds, so a start is only this exact. */
-const TOLERANCE_FRAMES = convertMsToFrames(1);
 
 /** An event with the frames of the uncropped sequence in which it sounds. */
 type SoundingEvent = FrameRange & { event: PadEvent };
@@ -58,8 +55,8 @@ function getCroppedTiming(range: FrameRange, bpm: number | undefined): SequenceT
     return { lengthMs };
   }
   const bars = Math.round(frameCount / convertBarsToFrames(1, bpm));
-  // Each edge is rounded to a frame, so whole bars can be one frame off.
-  const isWholeBars = Math.abs(convertBarsToFrames(bars, bpm) - frameCount) <= 1;
+  const isWholeBars =
+    Math.abs(convertBarsToFrames(bars, bpm) - frameCount) <= GRID_TOLERANCE_FRAMES;
   return isWholeBars ? { lengthMs, bpm, bars } : { lengthMs, bpm };
 }
 
@@ -86,11 +83,12 @@ function listSoundingEvents(
   }));
 }
 
-/** False also for a sound that an edge would cut down to a fade, which is heard as a click. */
+/** False also for an earlier sound of which only the closing fade reaches into `range`. */
 function isAudibleInRange({ startFrame, endFrame }: FrameRange, range: FrameRange): boolean {
-  const overlapFrames = Math.min(endFrame, range.endFrame) - Math.max(startFrame, range.startFrame);
-  const isUncut = overlapFrames === endFrame - startFrame;
-  return isUncut || overlapFrames > VOICE_FADE_FRAMES + TOLERANCE_FRAMES;
+  if (startFrame < range.startFrame) {
+    return endFrame > range.startFrame + VOICE_FADE_FRAMES + RAW_TOLERANCE_FRAMES;
+  }
+  return startFrame < range.endFrame - RAW_TOLERANCE_FRAMES;
 }
 
 /** Keeps the layer's raw times and grid, unless the new origin would then move one of its hits. */
@@ -105,15 +103,10 @@ function createCroppedLayer(
     const tMs = sounding.startFrame < range.startFrame ? 0 : sounding.event.tMs - rangeStartMs;
     return moveEvent(cutEvent(sounding, range), clamp(tMs, 0, timing.lengthMs - 1));
   });
-  const croppedLayer = { ...layer, events };
-
   const expectedFrames = keptEvents.map(({ startFrame }) =>
     Math.max(0, startFrame - range.startFrame),
   );
-  const isInTime = listEventStartFrames(croppedLayer, timing).every(
-    (frame, index) => Math.abs(frame - expectedFrames[index]) <= TOLERANCE_FRAMES,
-  );
-  return isInTime ? croppedLayer : moveEventsToFrames(croppedLayer, expectedFrames);
+  return alignEventsToFrames({ ...layer, events }, expectedFrames, timing);
 }
 
 /** Changes the offset and the hold of the event, so that it plays only what is inside `range`. */
@@ -124,14 +117,13 @@ function cutEvent({ event, startFrame, endFrame }: SoundingEvent, range: FrameRa
       ? { ...event, offsetFrames: (event.offsetFrames ?? 0) + skippedFrames }
       : event;
 
-  if (endFrame > range.endFrame) {
-    const heldFrames = range.endFrame - VOICE_FADE_FRAMES - startFrame - skippedFrames;
-    return { ...offsetEvent, releaseMs: event.tMs + convertFramesToMs(heldFrames) };
-  }
-  if (event.releaseMs === null) {
+  if (event.releaseMs === null && endFrame <= range.endFrame) {
     return offsetEvent;
   }
-  return { ...offsetEvent, releaseMs: event.releaseMs - convertFramesToMs(skippedFrames) };
+  const maxHeldFrames = range.endFrame - VOICE_FADE_FRAMES - startFrame - skippedFrames;
+  const maxReleaseMs = event.tMs + convertFramesToMs(Math.max(0, maxHeldFrames));
+  const releaseMs = (event.releaseMs ?? Infinity) - convertFramesToMs(skippedFrames);
+  return { ...offsetEvent, releaseMs: Math.min(releaseMs, maxReleaseMs) };
 }
 
 function cropSections(sections: Section[], selection: Selection, lengthMs: number): Section[] {
