@@ -12,6 +12,7 @@ export default function EditorRoute(): ReactElement {
     <EditorScreen
       sequenceId={sequenceId}
       onClose={closeModal}
+      onBuildDrop={() => router.navigate(`/drop/${sequenceId}`)}
       onOpenExports={() => router.navigate('/exports')}
       onResample={(selection) =>
         router.navigate({

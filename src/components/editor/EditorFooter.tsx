@@ -12,8 +12,6 @@ import { CONTENT_COLUMN, SPACING } from '@/src/theme/tokens';
 import type { EditorPlayback } from './useEditorPlayback';
 import type { TrimForm } from './useTrimForm';
 
-const PLAY_BUTTON_PT = 48;
-
 type Props = {
   sequence: Sequence;
   trimForm: TrimForm;
@@ -31,11 +29,12 @@ export function EditorFooter({
 }: Props): ReactElement {
   const app = useApp();
   const { selection, loopCount } = trimForm;
-  const { isPlaying } = playback;
+  const { isPlaying, isPreviewing } = playback;
+  const isTransportPlaying = isPlaying && !isPreviewing;
   const isEmpty = sequence.layers.length === 0;
 
-  function togglePlayback(): void {
-    if (isPlaying) {
+  function togglePreview(): void {
+    if (isPreviewing) {
       playback.stopPlayback();
     } else if (submitTrimForm()) {
       playback.startPreview();
@@ -52,12 +51,14 @@ export function EditorFooter({
   return (
     <View style={styles.footer}>
       <IconButton
-        label={isPlaying ? 'Stop' : 'Preview'}
-        icon={isPlaying ? 'stop' : 'play'}
-        disabled={isEmpty && !isPlaying}
-        style={styles.playButton}
-        onPress={togglePlayback}
+        label={isPreviewing ? 'Stop' : 'Preview'}
+        icon={isPreviewing ? 'stop' : 'play'}
+        disabled={isEmpty && !isPreviewing}
+        onPress={togglePreview}
       />
+      {isTransportPlaying && (
+        <IconButton label="Stop" icon="stop" onPress={playback.stopPlayback} />
+      )}
       <Clock
         isRunning={isPlaying}
         getTimeMs={playback.getPositionMs}
@@ -66,7 +67,7 @@ export function EditorFooter({
       />
       <Button
         label="Export"
-        icon="export"
+        icon={isTransportPlaying ? undefined : 'export'}
         variant="primary"
         disabled={isEmpty}
         onPress={startExport}
@@ -84,7 +85,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.lg,
     paddingVertical: SPACING.sm,
   },
-  playButton: { width: PLAY_BUTTON_PT, height: PLAY_BUTTON_PT },
   // Smaller than on Pads, so that it fits between the buttons at the largest text size.
-  clock: { flex: 1, fontSize: 28 },
+  clock: { flex: 1, fontSize: 27, textAlign: 'center' },
 });

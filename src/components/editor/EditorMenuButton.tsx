@@ -19,6 +19,12 @@ const EXPORTS_CHOICE = {
 
 const MENU_CHOICES = [
   {
+    value: 'drop',
+    label: 'Build my drop',
+    description: 'An intro, a build and a drop from this loop',
+    icon: 'drop',
+  },
+  {
     value: 'double',
     label: 'Double',
     description: 'Twice as long, with a copy of every hit',
@@ -46,6 +52,8 @@ const MENU_CHOICES = [
 ] as const;
 
 export type EditorLinks = {
+  /** Without it, the menu leaves Build my drop out. */
+  onBuildDrop?(): void;
   onOpenExports(): void;
   onResample(selection: Selection): void;
 };
@@ -61,16 +69,20 @@ export function EditorMenuButton({
   sequence,
   trimForm: { selection, loopCount },
   submitTrimForm,
+  onBuildDrop,
   onOpenExports,
   onResample,
 }: Props): ReactElement {
   const app = useApp();
 
   async function openMenu(): Promise<void> {
-    const choices = sequence.layers.length === 0 ? [EXPORTS_CHOICE] : MENU_CHOICES;
+    const linkedChoices = MENU_CHOICES.filter(({ value }) => value !== 'drop' || onBuildDrop);
+    const choices = sequence.layers.length === 0 ? [EXPORTS_CHOICE] : linkedChoices;
     const choice = await app.dialogs.askChoice({ title: sequence.name, choices });
     if (choice === 'exports') {
       onOpenExports();
+    } else if (choice === 'drop') {
+      onBuildDrop?.();
     } else if (choice === 'double') {
       await doubleSequence(app, sequence.id);
     } else if (choice === 'crop' && submitTrimForm()) {

@@ -13,6 +13,7 @@ import type { TrimForm } from './useTrimForm';
 export type EditorPlayback = {
   /** True during the editor's preview, and while the transport plays this sequence. */
   isPlaying: boolean;
+  isPreviewing: boolean;
   getPositionMs(): number;
   startPreview(): void;
   stopPlayback(): void;
@@ -52,6 +53,7 @@ export function useEditorPlayback(
   const player = isTransportPlaying ? transport : previews;
   return {
     isPlaying: isPreviewing || isTransportPlaying,
+    isPreviewing,
     getPositionMs: player.getPositionMs,
     startPreview: () => togglePreview(source),
     stopPlayback: () => player.stop(),

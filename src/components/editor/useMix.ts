@@ -1,7 +1,9 @@
-import { useCallback, useMemo } from 'react';
+import { delay } from 'es-toolkit';
+import { useCallback, useMemo, useState } from 'react';
 
 import { measureLevels, type MixLevels } from '@/src/audio/mixer/measureLevels';
-import { createMixSource, type MixSource } from '@/src/audio/mixer/mixSource';
+import { measureWaveform } from '@/src/audio/mixer/measureWaveform';
+import { createMixSource } from '@/src/audio/mixer/mixSource';
 import { planSequence } from '@/src/audio/plan/planSequence';
 import type { VoicePlan } from '@/src/audio/plan/voice';
 import { useApp } from '@/src/hooks/useApp';
@@ -9,25 +11,54 @@ import { useSamples } from '@/src/hooks/useLibrary';
 import { useTaskResult, type TaskResult } from '@/src/hooks/useTaskResult';
 import { MAX_LOOP_COUNT } from '@/src/storage/records/exportRecord';
 import type { Sequence } from '@/src/storage/records/sequence';
+import type { FrameRange } from '@/src/synth/frameRange';
+import { throwIfCancelled } from '@/src/utils/errors';
 import type { TaskOptions } from '@/src/utils/job';
+import { createSerialQueue } from '@/src/utils/serialQueue';
 
-export type Mix = { plan: VoicePlan; source: MixSource; levels: TaskResult<MixLevels> };
+/** The lanes queue their waveforms within this time after an edit. */
+const LEVELS_DELAY_MS = 200;
 
-/** Plans `sequence` and measures its levels in the background, with the tails of its repeats. */
+export type MeasurePeaks = (
+  request: { plan: VoicePlan; range: FrameRange; peakCount: number },
+  signal?: AbortSignal,
+) => Promise<number[]>;
+
+export type Mix = {
+  plan: VoicePlan;
+  /** Includes the tails that ring into later repeats. */
+  levels: TaskResult<MixLevels>;
+  /** Measures one waveform at a time, so that many lanes take no more of a frame than one. */
+  measurePeaks: MeasurePeaks;
+};
+
+/** Plans `sequence`, and measures its waveforms and then its levels in the background. */
 export function useMix(sequence: Sequence): Mix {
   const { sampleFiles } = useApp().services;
   const samples = useSamples();
+  const [enqueue] = useState(createSerialQueue);
   const source = useMemo(() => createMixSource(samples, sampleFiles), [samples, sampleFiles]);
   const plan = useMemo(() => planSequence(sequence, samples), [sequence, samples]);
 
+  const measurePeaks = useCallback<MeasurePeaks>(
+    (request, signal) =>
+      enqueue(async () => {
+        throwIfCancelled(signal);
+        return measureWaveform({ ...request, source }, { signal });
+      }),
+    [enqueue, source],
+  );
+
   const measureMixLevels = useCallback(
-    (options: TaskOptions) => {
+    async ({ signal }: TaskOptions) => {
+      await delay(LEVELS_DELAY_MS, { signal });
+      // It waits for the queue without holding it, because it mixes the whole sequence.
+      await enqueue(async () => throwIfCancelled(signal));
       const range = { startFrame: 0, endFrame: plan.lengthFrames };
-      // Progress is not shown, so it is not reported.
-      const { signal } = options;
       return measureLevels({ plan, range, loopCount: MAX_LOOP_COUNT, source }, { signal });
     },
-    [plan, source],
+    [enqueue, plan, source],
   );
-  return { plan, source, levels: useTaskResult(measureMixLevels) };
+
+  return { plan, levels: useTaskResult(measureMixLevels), measurePeaks };
 }

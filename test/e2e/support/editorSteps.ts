@@ -1,6 +1,9 @@
 import { expect } from '@playwright/test';
 import { escapeRegExp } from 'es-toolkit';
 
+import type { Sequence } from '@/src/storage/records/sequence';
+import type { StoredSample } from '@/test/fixtures/storedLibrary';
+
 import type { AppDriver } from './appDriver';
 
 type TrimValues = { startText?: string; endText?: string; loopCount?: number };
@@ -34,7 +37,8 @@ export async function exportFromEditor(app: AppDriver, values: TrimValues = {}) 
 
 export async function chooseEditorCommand(
   app: AppDriver,
-  command: 'Double' | 'Crop to selection' | 'Resample' | 'Share stems' | 'Exports',
+  command:
+    'Build my drop' | 'Double' | 'Crop to selection' | 'Resample' | 'Share stems' | 'Exports',
 ) {
   await app.pressButton('More tools');
   await app.answerSheet(command);
@@ -52,4 +56,18 @@ export async function toggleSteps(app: AppDriver, soundName: string, stepNumbers
   for (const stepNumber of stepNumbers) {
     await getStep(app, soundName, stepNumber).click();
   }
+}
+
+/** Starts the app with `sequence` as the current one, and opens it in the editor. */
+export async function launchEditor(
+  app: AppDriver,
+  sequence: Sequence,
+  samples: StoredSample[] = [],
+) {
+  await app.launchApp({
+    samples,
+    sequences: [sequence],
+    settings: { currentSequenceId: sequence.id },
+  });
+  await openEditor(app);
 }

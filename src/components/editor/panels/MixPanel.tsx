@@ -42,7 +42,7 @@ export function MixPanel({ sequence, levels }: Props): ReactElement {
       </PanelRow>
       <PanelRow>
         <LiveSlider
-          label="Mix volume"
+          label="Volume"
           sequence={sequence}
           value={sequence.volume ?? 1}
           onEdit={(volume) => setMixSetting(app, sequence.id, 'volume', volume)}
@@ -68,9 +68,7 @@ function describeLevels({ value, error, isPending }: TaskResult<MixLevels>): str
     return 'Checking the level…';
   }
   const rangeCount = value.clippedRanges.length;
-  return rangeCount === 0
-    ? 'The mix doesn’t clip'
-    : `The mix clips in ${formatCount(rangeCount, 'place')}`;
+  return rangeCount === 0 ? 'The mix doesn’t clip' : `Clips in ${formatCount(rangeCount, 'place')}`;
 }
 
 const styles = StyleSheet.create({ status: { flex: 1 } });

@@ -9,7 +9,7 @@ import { Stepper } from '@/src/components/primitives/Stepper';
 import { Toggle } from '@/src/components/primitives/Toggle';
 import { MAX_LOOP_COUNT } from '@/src/storage/records/exportRecord';
 import { createStylesHook } from '@/src/theme/createStylesHook';
-import { SPACING } from '@/src/theme/tokens';
+import { MAX_FONT_SCALE, SPACING, TOUCH_TARGET_PT } from '@/src/theme/tokens';
 
 import type { TrimForm } from '../useTrimForm';
 
@@ -72,6 +72,15 @@ export function TrimPanel({ form }: Props): ReactElement {
       )}
       <View style={styles.row}>
         <Toggle label="Loop" isOn={form.isLoopOn} onChange={form.setIsLoopOn} />
+        <View aria-hidden style={styles.stepperLabel}>
+          <AppText
+            variant="subtitle"
+            color="secondaryText"
+            maxFontSizeMultiplier={MAX_FONT_SCALE.fixed}
+            numberOfLines={1}>
+            Times
+          </AppText>
+        </View>
         <Stepper
           label="Repeat count"
           value={form.loopCount}
@@ -86,12 +95,7 @@ export function TrimPanel({ form }: Props): ReactElement {
 }
 
 const useStyles = createStylesHook((colors) => ({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'flex-start',
-    justifyContent: 'space-between',
-    gap: SPACING.sm,
-  },
+  row: { flexDirection: 'row', alignItems: 'flex-start', gap: SPACING.sm },
   timeField: { flex: 1 },
   snapField: { flex: 1, minWidth: SNAP_MIN_WIDTH_PT },
   timeInput: {
@@ -100,6 +104,12 @@ const useStyles = createStylesHook((colors) => ({
     borderColor: colors.control,
     fontVariant: ['tabular-nums'],
     textAlign: 'center',
+  },
+  stepperLabel: {
+    flex: 1,
+    height: TOUCH_TARGET_PT,
+    alignItems: 'flex-end',
+    justifyContent: 'center',
   },
   invalidInput: { borderColor: colors.danger },
 }));

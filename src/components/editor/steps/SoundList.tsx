@@ -117,5 +117,5 @@ const useStyles = createStylesHook((colors) => ({
   list: { flex: 1, backgroundColor: colors.inset },
   row: { paddingHorizontal: ROW_PADDING_PT },
   inlineRow: { flexDirection: 'row' },
-  openRow: { paddingBottom: ROW_PADDING_PT },
+  openRow: { paddingBottom: ROW_PADDING_PT, backgroundColor: colors.surface },
 }));

@@ -1,5 +1,5 @@
 import { union } from 'es-toolkit';
-import { useMemo, useState, type ReactElement } from 'react';
+import { useEffect, useMemo, useState, type ReactElement } from 'react';
 
 import { toggleHit } from '@/src/actions/editSteps';
 import { useApp } from '@/src/hooks/useApp';
@@ -11,6 +11,7 @@ import { listStepSounds, type StepSound } from '@/src/recording/steps/stepSounds
 import { resolveBpm } from '@/src/state/currentSequence';
 import type { Sequence } from '@/src/storage/records/sequence';
 
+import { BarStrip } from './BarStrip';
 import { BarToolbar } from './BarToolbar';
 import { SoundList } from './SoundList';
 import { getVisibleBar, hasHit, type StepCell } from './stepCells';
@@ -50,6 +51,8 @@ export function StepWorkspace({ sequence: storedSequence, focus, playback }: Pro
     ({ event, stepIndex }) => event.sampleId === focus.sampleId && stepIndex === focus.stepIndex,
   );
 
+  useEffect(() => () => app.previews.stop(AUDITION_KEY), [app]);
+
   function auditionSound({ sample, template }: StepSound): void {
     if (!playback.isPlaying && sample.durationMs <= MAX_AUDITION_MS) {
       app.previews.play(AUDITION_KEY, { kind: 'sample', sample, gain: template.velocity });
@@ -84,6 +87,7 @@ export function StepWorkspace({ sequence: storedSequence, focus, playback }: Pro
         barCount={barCount}
         onBarChange={(nextIndex) => moveFocus({ barIndex: nextIndex })}
       />
+      <BarStrip barIndex={barIndex} barCount={barCount} bpm={bpm} playback={playback} />
       <SoundList
         sounds={sounds}
         openSound={openSound}

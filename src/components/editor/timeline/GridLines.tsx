@@ -21,8 +21,8 @@ export const GridLines = memo(function GridLines({ ticks }: Props): ReactElement
   return (
     <View aria-hidden style={StyleSheet.absoluteFill} onLayout={onLayout}>
       <Svg width={width} height={height}>
-        <Path d={buildPath(majorTicks)} stroke={colors.separator} strokeOpacity={0.7} />
-        <Path d={buildPath(minorTicks)} stroke={colors.separator} strokeOpacity={0.3} />
+        <Path d={buildPath(majorTicks)} stroke={colors.separator} strokeOpacity={0.55} />
+        <Path d={buildPath(minorTicks)} stroke={colors.separator} strokeOpacity={0.25} />
       </Svg>
     </View>
   );

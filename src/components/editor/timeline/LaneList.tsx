@@ -1,24 +1,26 @@
-import { clamp } from 'es-toolkit';
 import { memo, useMemo, type ReactElement } from 'react';
-import { FlatList, StyleSheet, View } from 'react-native';
+import { FlatList, View } from 'react-native';
 
-import type { MixSource } from '@/src/audio/mixer/mixSource';
 import { listAudibleLayers } from '@/src/audio/plan/planSequence';
 import { useLayoutSize } from '@/src/hooks/useLayoutSize';
 import type { Sequence } from '@/src/storage/records/sequence';
 import type { FrameRange } from '@/src/synth/frameRange';
 
 import { LayerLane } from './LayerLane';
+import type { MeasurePeaks } from '../useMix';
 
 const MIN_LANE_HEIGHT_PT = 50;
-const MAX_LANE_HEIGHT_PT = 160;
+
+/** The list's share of the height, where the mix has 1. */
+const FLEX_PER_LANE = 0.5;
+const MAX_FLEX = 2;
 
 /** The visible lanes, and half a screen of them above and below. */
 const RENDERED_SCREEN_COUNT = 2;
 
 type Props = {
   sequence: Sequence;
-  source: MixSource;
+  measurePeaks: MeasurePeaks;
   viewport: FrameRange;
   trackWidth: number;
   selectedLayerId: string | null;
@@ -34,17 +36,13 @@ export const LaneList = memo(function LaneList({
 }: Props): ReactElement {
   const { layers, lengthMs, bpm, bars, volume } = sequence;
   const { height, onLayout } = useLayoutSize();
-  const laneHeight = clamp(
-    Math.floor(height / layers.length),
-    MIN_LANE_HEIGHT_PT,
-    MAX_LANE_HEIGHT_PT,
-  );
+  const laneHeight = Math.max(MIN_LANE_HEIGHT_PT, Math.floor(height / layers.length));
   const audibleLayers = new Set(listAudibleLayers(sequence));
   // An edit to one layer leaves this object as it is, so no other lane is planned again.
   const settings = useMemo(() => ({ lengthMs, bpm, bars, volume }), [lengthMs, bpm, bars, volume]);
 
   return (
-    <View style={styles.lanes} onLayout={onLayout}>
+    <View style={{ flex: Math.min(MAX_FLEX, layers.length * FLEX_PER_LANE) }} onLayout={onLayout}>
       {height > 0 && (
         <FlatList
           testID="lanes"
@@ -68,5 +66,3 @@ export const LaneList = memo(function LaneList({
     </View>
   );
 });
-
-const styles = StyleSheet.create({ lanes: { flex: 2 } });

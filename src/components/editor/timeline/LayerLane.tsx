@@ -2,10 +2,10 @@ import { compact } from 'es-toolkit';
 import { memo, useMemo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { MixSource } from '@/src/audio/mixer/mixSource';
 import { planLayers, type PlanSettings } from '@/src/audio/plan/planSequence';
 import { AppText } from '@/src/components/primitives/AppText';
 import { Touchable } from '@/src/components/primitives/Touchable';
+import { useSamples } from '@/src/hooks/useLibrary';
 import { getLayerName } from '@/src/recording/layerName';
 import type { Layer } from '@/src/storage/records/sequence';
 import type { FrameRange } from '@/src/synth/frameRange';
@@ -18,6 +18,7 @@ import { formatPercent } from '@/src/utils/formatters';
 
 import { PlanWaveform } from './PlanWaveform';
 import { TRACK_MARGIN_PT } from './trackLayout';
+import type { MeasurePeaks } from '../useMix';
 
 /** One layer is much quieter than the mix, so its lane is magnified. */
 const MIN_FULL_SCALE = 0.35;
@@ -26,7 +27,7 @@ const SELECTED_TINT_OPACITY = 0.12;
 type Props = {
   layer: Layer;
   settings: PlanSettings;
-  source: MixSource;
+  measurePeaks: MeasurePeaks;
   viewport: FrameRange;
   trackWidth: number;
   height: number;
@@ -46,7 +47,7 @@ export const LayerLane = memo(function LayerLane({
 }: Props): ReactElement {
   const colors = useColors();
   const styles = useStyles();
-  const { samples } = waveformProps.source;
+  const samples = useSamples();
   const plan = useMemo(() => planLayers([layer], settings, samples), [layer, settings, samples]);
   const name = getLayerName(layer);
   const details = listLayerDetails(layer);
@@ -72,7 +73,7 @@ export const LayerLane = memo(function LayerLane({
             Solo
           </AppText>
         )}
-        <AppText variant="caption" color="placeholder">
+        <AppText variant="caption" color="placeholder" style={styles.details}>
           {details.join(' · ')}
         </AppText>
       </View>
@@ -116,6 +117,7 @@ const useStyles = createStylesHook((colors) => ({
   },
   heading: { flexDirection: 'row', gap: 6, paddingLeft: SPACING.xs },
   name: { flexShrink: 1, fontWeight: '600' },
+  details: { flexShrink: 0 },
   soloBadge: {
     paddingHorizontal: SPACING.xs,
     borderRadius: 3,

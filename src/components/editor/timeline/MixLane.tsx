@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import { resolveSelection } from '@/src/audio/plan/selection';
 import type { HandleBinding } from '@/src/components/primitives/DragHandle';
@@ -9,11 +9,14 @@ import { useHaptics } from '@/src/hooks/useHaptics';
 import type { Sequence } from '@/src/storage/records/sequence';
 import type { FrameRange } from '@/src/synth/frameRange';
 import { convertFramesToMs, FALLBACK_BPM } from '@/src/synth/musicalTime';
+import { createStylesHook } from '@/src/theme/createStylesHook';
 import { SPACING, TOUCH_TARGET_PT } from '@/src/theme/tokens';
 import { useColors } from '@/src/theme/useColors';
 
 import { ClipMarks } from './ClipMarks';
+import { GridLines } from './GridLines';
 import { PlanWaveform } from './PlanWaveform';
+import type { RulerTick } from './rulerTicks';
 import { getNudgeMs, moveSelectionEdge, type SnapRules } from './snapping';
 import { TRACK_MARGIN_PT } from './trackLayout';
 import { getSpanFrames } from './zoomMath';
@@ -25,13 +28,22 @@ type Props = {
   sequence: Sequence;
   viewport: FrameRange;
   trackWidth: number;
+  ticks: readonly RulerTick[];
   mix: Mix;
   trimForm: TrimForm;
 };
 
 /** The waveform of the whole mix, with its clip marks and the selection handles. */
-export function MixLane({ sequence, viewport, trackWidth, mix, trimForm }: Props): ReactElement {
+export function MixLane({
+  sequence,
+  viewport,
+  trackWidth,
+  ticks,
+  mix,
+  trimForm,
+}: Props): ReactElement {
   const colors = useColors();
+  const styles = useStyles();
   const playHaptic = useHaptics();
   const { selection, snapUnit } = trimForm;
   const { startFrame, endFrame } = resolveSelection(selection, sequence);
@@ -62,38 +74,38 @@ export function MixLane({ sequence, viewport, trackWidth, mix, trimForm }: Props
   }
 
   return (
-    <View testID="mix-lane" style={styles.lane}>
-      <View style={styles.waveform}>
-        <PlanWaveform
-          plan={mix.plan}
-          source={mix.source}
-          viewport={viewport}
-          trackWidth={trackWidth}
-          color={colors.text}
-          minFullScale={1}
+    <View style={styles.band}>
+      <View testID="mix-lane" style={styles.track}>
+        <GridLines ticks={ticks} />
+        <View style={styles.waveform}>
+          <PlanWaveform
+            plan={mix.plan}
+            measurePeaks={mix.measurePeaks}
+            viewport={viewport}
+            trackWidth={trackWidth}
+            color={colors.placeholder}
+            minFullScale={1}
+          />
+        </View>
+        <RangeHandles
+          start={bindEdge('startMs', 'Start handle', startFrame)}
+          end={bindEdge('endMs', 'End handle', endFrame)}
         />
+        {mix.levels.value && (
+          <ClipMarks
+            ranges={mix.levels.value.clippedRanges}
+            viewport={viewport}
+            trackWidth={trackWidth}
+          />
+        )}
       </View>
-      <RangeHandles
-        start={bindEdge('startMs', 'Start handle', startFrame)}
-        end={bindEdge('endMs', 'End handle', endFrame)}
-      />
-      {mix.levels.value && (
-        <ClipMarks
-          ranges={mix.levels.value.clippedRanges}
-          viewport={viewport}
-          trackWidth={trackWidth}
-        />
-      )}
     </View>
   );
 }
 
-const styles = StyleSheet.create({
-  lane: {
-    flex: 1,
-    minHeight: TOUCH_TARGET_PT,
-    marginHorizontal: TRACK_MARGIN_PT,
-    marginBottom: SPACING.xs,
-  },
+const useStyles = createStylesHook((colors) => ({
+  // The veil outside the selection has the colour of `screen`, so on it the waveform only fades.
+  band: { flex: 1, minHeight: TOUCH_TARGET_PT, backgroundColor: colors.screen },
+  track: { flex: 1, marginHorizontal: TRACK_MARGIN_PT },
   waveform: { flex: 1, paddingVertical: SPACING.sm },
-});
+}));

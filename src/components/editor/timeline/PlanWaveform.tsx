@@ -1,8 +1,6 @@
 import { memo, useCallback, useMemo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { measureWaveform } from '@/src/audio/mixer/measureWaveform';
-import type { MixSource } from '@/src/audio/mixer/mixSource';
 import type { VoicePlan } from '@/src/audio/plan/voice';
 import { AppText } from '@/src/components/primitives/AppText';
 import { Waveform } from '@/src/components/primitives/Waveform';
@@ -15,13 +13,14 @@ import type { TaskOptions } from '@/src/utils/job';
 import { projectPeaks } from './projectPeaks';
 import { addOverscan, getSpanFrames } from './zoomMath';
 import { useDebouncedValue } from '../useDebouncedValue';
+import type { MeasurePeaks } from '../useMix';
 
 /** During a pinch or a slider drag the last peaks are redrawn instead of measured again. */
 const MEASUREMENT_DELAY_MS = 100;
 
 type Props = {
   plan: VoicePlan;
-  source: MixSource;
+  measurePeaks: MeasurePeaks;
   viewport: FrameRange;
   trackWidth: number;
   color: string;
@@ -32,7 +31,7 @@ type Props = {
 /** Draws the visible part of `plan`, which it measures in the background. */
 export const PlanWaveform = memo(function PlanWaveform({
   plan,
-  source,
+  measurePeaks,
   viewport,
   trackWidth,
   color,
@@ -42,18 +41,18 @@ export const PlanWaveform = memo(function PlanWaveform({
   const { startFrame, endFrame } = addOverscan(viewport, plan.lengthFrames);
   const peakCount = Math.round((barCount * (endFrame - startFrame)) / getSpanFrames(viewport));
   const latestRequest = useMemo(
-    () => ({ plan, source, peakCount, range: { startFrame, endFrame } }),
-    [plan, source, peakCount, startFrame, endFrame],
+    () => ({ plan, peakCount, range: { startFrame, endFrame } }),
+    [plan, peakCount, startFrame, endFrame],
   );
   const request = useDebouncedValue(latestRequest, MEASUREMENT_DELAY_MS);
-  const measurePeaks = useCallback(
+  const measureRange = useCallback(
     async ({ signal }: TaskOptions) => ({
       range: request.range,
-      peaks: await measureWaveform(request, { signal }),
+      peaks: await measurePeaks(request, signal),
     }),
-    [request],
+    [measurePeaks, request],
   );
-  const { value: measured = { range: viewport, peaks: [] }, error } = useTaskResult(measurePeaks);
+  const { value: measured = { range: viewport, peaks: [] }, error } = useTaskResult(measureRange);
 
   if (error) {
     return (

@@ -87,10 +87,10 @@ export function Timeline({
               selection={trimForm.selection}
               onSectionPress={trimForm.setSelection}
             />
-            <MixLane {...trackProps} mix={mix} trimForm={trimForm} />
+            <MixLane {...trackProps} ticks={ticks} mix={mix} trimForm={trimForm} />
             <LaneList
               {...trackProps}
-              source={mix.source}
+              measurePeaks={mix.measurePeaks}
               selectedLayerId={selectedLayerId}
               onLayerPress={onLayerPress}
             />

@@ -3,7 +3,6 @@ import { range } from 'es-toolkit';
 import { getViewportFraction } from '@/src/components/shape/viewport';
 import type { FrameRange } from '@/src/synth/frameRange';
 import { BEATS_PER_BAR, convertBeatsToFrames, convertMsToFrames } from '@/src/synth/musicalTime';
-import { formatLength } from '@/src/utils/formatters';
 
 import { getSpanFrames } from './zoomMath';
 
@@ -22,7 +21,7 @@ type RulerScale = {
 const TIME_SCALE: RulerScale = {
   steps: [10, 50, 100, 500, 1000, 2000, 10_000, 30_000, 60_000, 300_000, 600_000],
   convertToFrames: convertMsToFrames,
-  formatLabel: (timeMs) => (timeMs < 60_000 ? `${timeMs / 1000}s` : formatLength(timeMs)),
+  formatLabel: formatTime,
 };
 
 /** Lists the grid lines of a track `width` points wide: beats at `bpm`, or seconds if it is null. */
@@ -52,10 +51,20 @@ export function listRulerTicks(
 
 function createBeatScale(bpm: number): RulerScale {
   return {
-    steps: range(13).map((exponent) => 2 ** exponent),
+    steps: [1, ...range(11).map((exponent) => BEATS_PER_BAR * 2 ** exponent)],
     convertToFrames: (beatCount) => convertBeatsToFrames(beatCount, bpm),
     formatLabel: formatBeat,
   };
+}
+
+/** "1.5s" under a minute, and "1:05.5" from there. */
+function formatTime(timeMs: number): string {
+  const minutes = Math.floor(timeMs / 60_000);
+  const seconds = (timeMs % 60_000) / 1000;
+  if (minutes === 0) {
+    return `${seconds}s`;
+  }
+  return `${minutes}:${seconds < 10 ? '0' : ''}${seconds}`;
 }
 
 /** "3" for the start of the third bar, and "3.2" for its second beat. */
