@@ -3,6 +3,7 @@ import { capitalize, compact, round } from 'es-toolkit';
 import { EFFECT_NAMES } from '@/src/storage/records/shapeRecipe';
 import { BEATS_PER_BAR } from '@/src/synth/musicalTime';
 import { countSampleFrames, type ShapeDraft } from '@/src/synth/shape/recipeRules';
+import { formatBpm } from '@/src/utils/formatBpm';
 import { formatCount } from '@/src/utils/formatters';
 
 /** Names each tool that changes the sound. */
@@ -12,7 +13,7 @@ export function listShapeChanges({ source, recipe }: ShapeDraft): string[] {
     endFrame - startFrame < countSampleFrames(source) && 'Trimmed',
     recipe.isReversed && 'Reversed',
     semitones !== 0 && `Pitch ${formatSignedNumber(semitones)}`,
-    fitBeatCount !== null && `${formatBeatCount(fitBeatCount)} at ${recipe.bpm} BPM`,
+    fitBeatCount !== null && `${formatBeatCount(fitBeatCount)} at ${formatBpm(recipe.bpm)}`,
     recipe.fadeInFraction + recipe.fadeOutFraction > 0 && 'Faded',
     ...EFFECT_NAMES.map((name) => effects[name] && capitalize(effects[name].preset)),
     recipe.isNormalised && 'Normalised',
