@@ -1,7 +1,7 @@
 import { AxeBuilder } from '@axe-core/playwright';
 import { expect, type Page } from '@playwright/test';
 
-const CONTROL_SELECTOR =
+export const CONTROL_SELECTOR =
   'input, [role=button], [role=radio], [role=checkbox], [role=switch], [role=slider], [role=tab]';
 const MIN_TARGET_PT = 43.5;
 
