@@ -33,7 +33,7 @@ export function PillGroup<Value>({
     <View
       accessibilityRole="radiogroup"
       accessibilityLabel={label}
-      style={[styles.row, layout !== 'scroll' && styles.wrapped, style]}>
+      style={[styles.row, layout !== 'scroll' && styles[layout], style]}>
       {options.map((option) => (
         <Button
           key={option.label}
@@ -69,7 +69,9 @@ export function PillGroup<Value>({
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: 6 },
-  wrapped: { flexWrap: 'wrap' },
+  // Seven pills fit across a 360-point screen.
+  fill: { flexWrap: 'wrap', gap: 3 },
+  wrap: { flexWrap: 'wrap' },
   stretched: { flexGrow: 1, paddingHorizontal: SPACING.xs },
   scroller: { flexGrow: 0, flexShrink: 0 },
 });
