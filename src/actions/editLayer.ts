@@ -16,7 +16,7 @@ const SETTING_LABELS = {
   swing: 'Swing',
 } satisfies Partial<Record<keyof Layer, string>>;
 
-export type LayerAddress = { sequenceId: string; layerId: string };
+type LayerAddress = { sequenceId: string; layerId: string };
 
 export function setLayerSetting<Key extends keyof typeof SETTING_LABELS>(
   app: AppRuntime,

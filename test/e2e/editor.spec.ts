@@ -103,6 +103,15 @@ test('a tap on a section selects it, and Crop and Double keep its bars exact', a
   expect(probeAudio((await exportFromEditor(app)).bytes).frameCount).toBe(6 * BAR_FRAMES);
 });
 
+test('the step editor opens on the first bar of the selection', async ({ app }) => {
+  await launchEditor(app, SEQUENCE, [CONSTANT]);
+  await app.pressButton('Select section Drop');
+
+  await app.openTab('Steps');
+
+  await expect(app.getText('Bar 2 of 4')).toBeVisible();
+});
+
 test('Lower to fit removes the clipping that the editor marks', async ({ app, page }) => {
   const loudSequence = buildBarSequence(4, [
     buildHeldLayer('Drums', 0.8),

@@ -29,7 +29,7 @@ export function SequenceEditor({ sequence, onClose, ...links }: Props): ReactEle
   const styles = useStyles();
   const [tool, setTool] = useState<ToolName>(sequence.layers.length === 0 ? 'steps' : 'trim');
   const trimForm = useTrimForm(sequence.lengthMs);
-  const stepFocus = useStepFocus();
+  const stepFocus = useStepFocus(sequence, trimForm.selection);
   const playback = useEditorPlayback(sequence, tool, trimForm);
 
   /** Returns whether the typed values can be used. If not, it shows the field that is wrong. */

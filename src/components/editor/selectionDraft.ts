@@ -43,7 +43,7 @@ export function applyTypedTime(
 }
 
 /** "1.250" for 1,250 ms. */
-export function formatSeconds(timeMs: number): string {
+function formatSeconds(timeMs: number): string {
   return (timeMs / 1000).toFixed(3);
 }
 

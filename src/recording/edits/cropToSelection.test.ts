@@ -125,7 +125,7 @@ test('a crop of quantised bars equals their export between the edge fades', () =
   assert.equal(getMaxDifference(renderInterior(cropped), renderInterior(sequence, MIDDLE_BARS)), 0);
 });
 
-test('any crop plays the voices of the exported selection, to within 2 ms', () => {
+test('random crops play the voices of the exported selection, to within 2 ms', () => {
   const samples = buildSampleMap([
     buildSample({ id: 'short', frameCount: 3000 }),
     buildSample({ id: 'long' }),

@@ -3,7 +3,7 @@ import type { FrameRange } from '@/src/synth/frameRange';
 import { getSpanFrames } from './zoomMath';
 
 /** The peaks of equal parts of `range`. */
-export type MeasuredPeaks = { range: FrameRange; peaks: readonly number[] };
+type MeasuredPeaks = { range: FrameRange; peaks: readonly number[] };
 
 /** Returns a peak for each of `barCount` parts of `viewport`. Unmeasured parts are silent. */
 export function projectPeaks(
