@@ -8,6 +8,8 @@ export default function SequencesRoute(): ReactElement {
     <SequencesScreen
       onOpenPads={() => router.navigate('/')}
       onOpenEditor={(sequenceId) => router.navigate(`/editor/${sequenceId}`)}
+      onBuildDrop={(sequenceId) => router.navigate(`/drop/${sequenceId}`)}
+      onOpenArrange={() => router.navigate('/arrange')}
       onOpenExports={() => router.navigate('/exports')}
       onOpenRecentlyDeleted={() => router.navigate('/recently-deleted')}
       onResample={(sequenceId, selection) =>

@@ -52,8 +52,7 @@ const MENU_CHOICES = [
 ] as const;
 
 export type EditorLinks = {
-  /** Without it, the menu leaves Build my drop out. */
-  onBuildDrop?(): void;
+  onBuildDrop(): void;
   onOpenExports(): void;
   onResample(selection: Selection): void;
 };
@@ -76,13 +75,12 @@ export function EditorMenuButton({
   const app = useApp();
 
   async function openMenu(): Promise<void> {
-    const linkedChoices = MENU_CHOICES.filter(({ value }) => value !== 'drop' || onBuildDrop);
-    const choices = sequence.layers.length === 0 ? [EXPORTS_CHOICE] : linkedChoices;
+    const choices = sequence.layers.length === 0 ? [EXPORTS_CHOICE] : MENU_CHOICES;
     const choice = await app.dialogs.askChoice({ title: sequence.name, choices });
     if (choice === 'exports') {
       onOpenExports();
     } else if (choice === 'drop') {
-      onBuildDrop?.();
+      onBuildDrop();
     } else if (choice === 'double') {
       await doubleSequence(app, sequence.id);
     } else if (choice === 'crop' && submitTrimForm()) {

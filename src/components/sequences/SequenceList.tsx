@@ -8,8 +8,8 @@ import { Separator } from '@/src/components/primitives/Separator';
 import { useActiveSequences, useIsLibraryLoading } from '@/src/hooks/useLibrary';
 import { useSetting } from '@/src/hooks/useSetting';
 import { CONTENT_COLUMN, SPACING } from '@/src/theme/tokens';
-import { normalizeSearchText } from '@/src/utils/text';
 
+import { searchSequences } from './searchSequences';
 import type { SequenceLinks } from './sequenceMenus';
 import { SequenceRow } from './SequenceRow';
 
@@ -20,10 +20,7 @@ export function SequenceList({ links }: Props): ReactElement {
   const isLoading = useIsLibraryLoading();
   const [currentSequenceId] = useSetting('currentSequenceId');
   const [query, setQuery] = useState('');
-  const matches = useMemo(() => {
-    const searchText = normalizeSearchText(query);
-    return sequences.filter(({ name }) => normalizeSearchText(name).includes(searchText));
-  }, [sequences, query]);
+  const matches = useMemo(() => searchSequences(sequences, query), [sequences, query]);
 
   if (isLoading) {
     return <LoadingState label="Loading sequences" />;

@@ -17,6 +17,7 @@ import { showListMenu, type ListLinks, type SequenceLinks } from './sequenceMenu
 type Props = ListLinks & {
   onOpenPads(): void;
   onOpenEditor(sequenceId: string): void;
+  onBuildDrop(sequenceId: string): void;
   onResample(sequenceId: string, selection: Selection): void;
 };
 
@@ -24,6 +25,7 @@ type Props = ListLinks & {
 export function SequencesScreen({
   onOpenPads,
   onOpenEditor,
+  onBuildDrop,
   onResample,
   ...listLinks
 }: Props): ReactElement {
@@ -38,12 +40,13 @@ export function SequencesScreen({
       app.settings.updateSettings({ currentSequenceId });
     return {
       onOpenEditor: isWide ? makeCurrent : onOpenEditor,
+      onBuildDrop,
       onOpenOnPads(sequenceId) {
         makeCurrent(sequenceId);
         onOpenPads();
       },
     };
-  }, [app, isWide, onOpenEditor, onOpenPads]);
+  }, [app, isWide, onBuildDrop, onOpenEditor, onOpenPads]);
 
   async function addSequence(): Promise<void> {
     if ((await startNewSequence(app)).status === 'done') {
@@ -74,6 +77,7 @@ export function SequencesScreen({
         <EditorPane
           sequence={paneSequence}
           onOpenExports={listLinks.onOpenExports}
+          onBuildDrop={() => onBuildDrop(paneSequence.id)}
           onResample={(selection) => onResample(paneSequence.id, selection)}
         />
       )}

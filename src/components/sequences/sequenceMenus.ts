@@ -10,9 +10,14 @@ import type { Sequence } from '@/src/storage/records/sequence';
 export type SequenceLinks = {
   onOpenOnPads(sequenceId: string): void;
   onOpenEditor(sequenceId: string): void;
+  onBuildDrop(sequenceId: string): void;
 };
 
-export type ListLinks = { onOpenExports(): void; onOpenRecentlyDeleted(): void };
+export type ListLinks = {
+  onOpenArrange(): void;
+  onOpenExports(): void;
+  onOpenRecentlyDeleted(): void;
+};
 
 export function showSequenceMenu(
   app: AppRuntime,
@@ -21,6 +26,7 @@ export function showSequenceMenu(
 ): Promise<void> {
   return app.dialogs.showMenu(name, [
     { label: 'Edit and export', icon: 'waveform', onSelect: () => links.onOpenEditor(id) },
+    { label: 'Build my drop', icon: 'drop', onSelect: () => links.onBuildDrop(id) },
     { label: 'Rename', icon: 'edit', onSelect: () => renameSequence(app, id) },
     { label: 'Duplicate', icon: 'duplicate', onSelect: () => duplicateSequence(app, id) },
     { label: 'Double', icon: 'double', onSelect: () => doubleSequence(app, id) },
@@ -36,6 +42,12 @@ export function showSequenceMenu(
 
 export function showListMenu(app: AppRuntime, links: ListLinks): Promise<void> {
   return app.dialogs.showMenu('Sequences', [
+    {
+      label: 'Arrange',
+      description: 'Join sequences into a track',
+      icon: 'arrange',
+      onSelect: links.onOpenArrange,
+    },
     { label: 'Exports', icon: 'file', onSelect: links.onOpenExports },
     { label: 'Open project file', icon: 'import', onSelect: () => openProjectFile(app) },
     { label: 'Recently Deleted', icon: 'delete', onSelect: links.onOpenRecentlyDeleted },
