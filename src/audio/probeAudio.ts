@@ -13,7 +13,7 @@ const MIN_SAMPLE_RATE_HZ = 3000;
 const MAX_SAMPLE_RATE_HZ = 768000;
 const MAX_CHANNEL_COUNT = 32;
 
-export type ProbeResult = Pick<
+type ProbeResult = Pick<
   Sample,
   | 'format'
   | 'sampleRate'

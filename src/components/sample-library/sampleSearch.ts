@@ -17,7 +17,7 @@ type SampleItem = { kind: 'sample'; sample: Sample; packName?: string; searchTex
 
 export type LibraryItem = SampleItem | { kind: 'heading'; title: string };
 
-export type SearchIndex = { title: string; items: SampleItem[] }[];
+type SearchIndex = { title: string; items: SampleItem[] }[];
 
 export type SampleFilter = { query: string; family: SampleFamily | undefined };
 

@@ -1,12 +1,10 @@
-import { expect } from '@playwright/test';
-
 import type { AppDriver } from './appDriver';
 
 /** Opens the Pad Editor through the Edit toggle. */
 export async function openPadEditor(app: AppDriver, padNumber: number) {
   await app.page.getByLabel('Edit pads', { exact: true }).click();
   await app.getPad(padNumber).click();
-  await expect(app.getControl('heading', `Pad ${padNumber}`)).toBeVisible();
+  await app.getControl('heading', `Pad ${padNumber}`).waitFor();
 }
 
 /** Imports a file from the open Pad Editor, and dismisses the result. */
