@@ -50,6 +50,15 @@ test('extracts a streamed entry whose data contains zip signatures', async () =>
   assert.deepEqual(await files.readBytes('out/a.bin'), content);
 });
 
+test('reports progress after each file', async () => {
+  const { unzipper } = await storeArchive(zipSync({ a: strToU8('a'), b: strToU8('b') }));
+  const fractions: number[] = [];
+
+  await unzipper.extractAll('in.zip', 'out', (fraction) => fractions.push(fraction));
+
+  assert.deepEqual(fractions, [0.5, 1]);
+});
+
 test('rejects an entry whose checksum does not match', async () => {
   const zipBytes = zipSync({ 'a.bin': new Uint8Array(1000) }, { level: 0 });
   const { unzipper } = await storeArchive(zipBytes.with(500, 1));

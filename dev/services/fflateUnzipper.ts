@@ -42,12 +42,14 @@ export function createFflateUnzipper(files: FileStore): Unzipper {
 
   return {
     listEntries: (archivePath) => withArchive(archivePath, readZipDirectory),
-    extractAll: (archivePath, outputDirectory) =>
+    extractAll: (archivePath, outputDirectory, onProgress) =>
       withArchive(archivePath, async (archive) => {
         const entries = await readZipDirectory(archive);
         await files.createDirectory(outputDirectory);
-        for (const entry of entries.filter(({ isDirectory }) => !isDirectory)) {
+        const fileEntries = entries.filter(({ isDirectory }) => !isDirectory);
+        for (const [index, entry] of fileEntries.entries()) {
           await extractFile(archive, entry, outputDirectory);
+          onProgress?.((index + 1) / fileEntries.length);
         }
       }),
   };

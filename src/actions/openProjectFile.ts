@@ -44,13 +44,14 @@ async function installProject(
   archivePath: string,
   options: TaskOptions,
 ): Promise<LibraryRecords> {
-  const archive = await extractArchive(app.services, PROJECT_FILE_FORMAT, archivePath);
-  const project = await readProject(archive, createSubtaskOptions(options, 0, 0.5));
+  const { onProgress } = createSubtaskOptions(options, 0, 0.4);
+  const archive = await extractArchive(app.services, PROJECT_FILE_FORMAT, archivePath, onProgress);
+  const project = await readProject(archive, createSubtaskOptions(options, 0.4, 0.6));
 
   return app.catalogue.enqueueLibraryChange(async () => {
     const staging = stageProject(project, listLibraryRecords(app), archive.getExtractedPath);
     const install = await runJob(staging, { signal: options.signal });
-    await commitInstall(app, install, createSubtaskOptions(options, 0.5, 1));
+    await commitInstall(app, install, createSubtaskOptions(options, 0.6, 1));
     return install.newRecords;
   });
 }

@@ -11,5 +11,9 @@ export type Unzipper = {
   /** Reads only the central directory, so it is quick for an archive of any size. */
   listEntries(archivePath: string): Promise<ZipEntry[]>;
   /** Creates `outputDirectory`. A failure may leave partial files in it. */
-  extractAll(archivePath: string, outputDirectory: string): Promise<void>;
+  extractAll(
+    archivePath: string,
+    outputDirectory: string,
+    onProgress?: (fraction: number) => void,
+  ): Promise<void>;
 };

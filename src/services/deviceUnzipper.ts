@@ -1,5 +1,5 @@
 import { Paths } from 'expo-file-system';
-import { listContents, unzip } from 'react-native-zip-archive';
+import { listContents, subscribe, unzip } from 'react-native-zip-archive';
 
 import type { Unzipper } from '@/src/catalogue/unzipper';
 
@@ -9,9 +9,14 @@ export function createDeviceUnzipper(): Unzipper {
       const entries = await listContents(getNativePath(archivePath));
       return entries.map(({ path, size, isDirectory }) => ({ path, byteCount: size, isDirectory }));
     },
-    async extractAll(archivePath, outputDirectory) {
-      // No `signal` is passed: the library would cancel every archive and reject while still writing.
-      await unzip(getNativePath(archivePath), getNativePath(outputDirectory));
+    async extractAll(archivePath, outputDirectory, onProgress) {
+      const subscription = subscribe(({ progress }) => onProgress?.(progress));
+      try {
+        // With a `signal`, the library would cancel every archive and reject while still writing.
+        await unzip(getNativePath(archivePath), getNativePath(outputDirectory));
+      } finally {
+        subscription.remove();
+      }
     },
   };
 }

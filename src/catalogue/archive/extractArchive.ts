@@ -39,6 +39,7 @@ export async function extractArchive<Manifest>(
   services: ArchiveServices,
   format: ArchiveFormat<Manifest>,
   archivePath: string,
+  onProgress?: (fraction: number) => void,
 ): Promise<ExtractedArchive<Manifest>> {
   const { files, unzipper, hashContent } = services;
   const outputDirectory = `${archivePath}.extracted`;
@@ -50,7 +51,7 @@ export async function extractArchive<Manifest>(
     const entries = await unzipper.listEntries(archivePath);
     validateEntries(format, entries);
     await requireFreeSpace(files, sum(entries.map((entry) => entry.byteCount)));
-    await unzipper.extractAll(archivePath, outputDirectory);
+    await unzipper.extractAll(archivePath, outputDirectory, onProgress);
   } catch (error) {
     if (error instanceof UserFacingError) {
       throw error;
