@@ -1,13 +1,12 @@
 import type { Page } from '@playwright/test';
 
-import type { LocalStore } from '@/test/fixtures/localStore';
 import { hashBytes } from '@/test/fixtures/storedLibrary';
 
 import type { AppDriver } from './appDriver';
 import { exportFromEditor, openEditor } from './editorSteps';
 
 /** Sends the catalogue request to `store`, because the web build has a fixed store address. */
-export async function connectStore(page: Page, store: LocalStore) {
+export async function connectStore(page: Page, store: { url: string }) {
   await page.route('**/catalogue', (route) => route.continue({ url: `${store.url}/catalogue` }));
 }
 
