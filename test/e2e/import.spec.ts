@@ -1,7 +1,7 @@
 import { chunk } from 'es-toolkit';
 
 import { encodeWav, WAV_HEADER_BYTES } from '@/src/audio/wav';
-import type { StereoAudio } from '@/src/synth/stereoAudio';
+import { SAMPLE_RATE_HZ, type StereoAudio } from '@/src/synth/stereoAudio';
 import { buildChunk, buildFormatChunk, buildWavFile } from '@/test/fixtures/audioContainers';
 import { ENCODED_TONE_HZ, readEncodedTone } from '@/test/fixtures/audioFiles';
 import { measureToneDb } from '@/test/fixtures/blockSignals';
@@ -20,10 +20,12 @@ const AUDIBLE_DB = -30;
 const INAUDIBLE_DB = -55;
 
 /** Returns the highest level that `frequencyHz` reaches in any whole window of `audio`. */
-function measureLoudestToneDb({ left }: StereoAudio, frequencyHz: number) {
+function measureLoudestToneDb({ left }: StereoAudio, frequencyHz: number, rateHz: number) {
+  // measureToneDb assumes SAMPLE_RATE_HZ.
+  const scaledFrequencyHz = (frequencyHz * SAMPLE_RATE_HZ) / rateHz;
   const windows = chunk([...left], WINDOW_FRAMES).filter(({ length }) => length === WINDOW_FRAMES);
   return Math.max(
-    ...windows.map((values) => measureToneDb(Float32Array.from(values), frequencyHz)),
+    ...windows.map((values) => measureToneDb(Float32Array.from(values), scaledFrequencyHz)),
   );
 }
 
@@ -65,9 +67,10 @@ test('acceptance 4: an OGG pad sounds live but is not recorded @both-rates', asy
   const [{ lengthMs }] = await app.readStoredRecords('sequences');
   const playback = await speakers.captureOutput(lengthMs + 500, () => app.pressButton('Play'));
 
-  expect(measureLoudestToneDb(liveAudio, ENCODED_TONE_HZ)).toBeGreaterThan(AUDIBLE_DB);
-  expect(measureLoudestToneDb(playback, WAV_TONE_HZ)).toBeGreaterThan(AUDIBLE_DB);
-  expect(measureLoudestToneDb(playback, ENCODED_TONE_HZ)).toBeLessThan(INAUDIBLE_DB);
+  const rateHz = speakers.outputRateHz;
+  expect(measureLoudestToneDb(liveAudio, ENCODED_TONE_HZ, rateHz)).toBeGreaterThan(AUDIBLE_DB);
+  expect(measureLoudestToneDb(playback, WAV_TONE_HZ, rateHz)).toBeGreaterThan(AUDIBLE_DB);
+  expect(measureLoudestToneDb(playback, ENCODED_TONE_HZ, rateHz)).toBeLessThan(INAUDIBLE_DB);
 });
 
 test('acceptance 5: a 22,050 Hz mono WAV is play-only because of its rate', async ({
