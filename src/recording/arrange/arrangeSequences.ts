@@ -25,8 +25,8 @@ import {
   type Arrangement,
   type ArrangementEntry,
 } from './arrangement';
-import { mergeLayers } from './mergeLayers';
 import { repeatLayer, type Placement } from './repeatLayer';
+import { joinEntryLayers } from './trackLayers';
 import { changeTempo } from '../edits/changeTempo';
 import { replaceSequenceSamples } from '../tempoMatching';
 
@@ -67,7 +67,7 @@ export function* arrangeSequences(
     updatedAt,
     duckAmount: Math.max(...listDuckAmounts(arrangement)),
     sections: placements.flatMap(listSections),
-    layers: yield* mergeLayers(layersByEntry),
+    layers: yield* joinEntryLayers(layersByEntry),
   };
   const entrySections = arrangement.entries.flatMap((entry, index) =>
     listSections(placements[index]).map((section) => ({ ...section, entry })),

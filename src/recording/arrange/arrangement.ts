@@ -76,7 +76,7 @@ export function listUnmatchedSamples(
 }
 
 /** Includes the repeats. */
-export function getEntryLengthMs(entry: ArrangementEntry, tempoChoice: TempoChoice): number {
+function getEntryLengthMs(entry: ArrangementEntry, tempoChoice: TempoChoice): number {
   const lengthRatio = getSourceBpm(entry) / getEntryBpm(entry, tempoChoice);
   return entry.repeatCount * entry.source.lengthMs * lengthRatio;
 }

@@ -11,7 +11,7 @@ import type { Job } from '@/src/utils/job';
 
 import { selectRoles, type Hit } from './hits';
 import { ROLES } from './soundRoles';
-import { createTrackLayer } from '../arrange/mergeLayers';
+import { createTrackLayer } from '../arrange/trackLayers';
 import { convertStepsToMs } from '../steps/stepGrid';
 
 /** Swing delays a hit by 0 to 0.5 steps, so subtracting this leaves it nearest its own step. */

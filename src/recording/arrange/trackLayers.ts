@@ -6,7 +6,7 @@ import { createUniqueName } from '@/src/utils/text';
 import { getLayerName } from '../layerName';
 
 /** Merges the layers of different entries that have the same name and swing. */
-export function* mergeLayers(layersByEntry: Layer[][]): Job<Layer[]> {
+export function* joinEntryLayers(layersByEntry: Layer[][]): Job<Layer[]> {
   const layers: Layer[] = [];
   for (const parts of groupLayers(layersByEntry)) {
     const events = parts.flatMap((part) => part.events);
