@@ -1,4 +1,5 @@
 import type { Envelope } from '@/src/synth/blocks/envelope';
+import { raiseToPower } from '@/src/synth/blocks/power';
 import { createRandomSource, hashTextToSeed } from '@/src/synth/blocks/random';
 
 import type { DecayOptions } from '../synthesis/amplitude';
@@ -43,7 +44,7 @@ export function createMetalSource(
 ): Source {
   const getRandom = createRandomSource(hashTextToSeed(name));
   const modes = Array.from({ length: modeCount }, (_, modeIndex): Mode => [
-    (highHz / lowHz) ** ((modeIndex + getRandom()) / modeCount),
+    raiseToPower(highHz / lowHz, (modeIndex + getRandom()) / modeCount),
     0.2 + getRandom() ** 2,
     decayMs * (0.5 + 0.7 * getRandom()),
   ]);

@@ -1,4 +1,5 @@
 import { getEnvelopeValue, type Envelope } from '@/src/synth/blocks/envelope';
+import { raiseToPower } from '@/src/synth/blocks/power';
 import { convertCutoffToCoefficient } from '@/src/synth/blocks/smoothing';
 import { SAMPLE_RATE_HZ } from '@/src/synth/stereoAudio';
 
@@ -14,7 +15,7 @@ export function getValueAtFrame(envelope: Envelope, frame: number): number {
 
 /** Returns the gain per frame of an exponential decay that falls by 60 dB in `decayMs`. */
 export function getDecayPerFrame(decayMs: number): number {
-  return 0.001 ** (MS_PER_FRAME / decayMs);
+  return raiseToPower(0.001, MS_PER_FRAME / decayMs);
 }
 
 /** Cubic Hermite interpolation. Returns 0 unless all four neighbours of `position` exist. */

@@ -1,10 +1,12 @@
+import { raiseToPower } from './power';
+
 export const SEMITONES_PER_OCTAVE = 12;
 
 const A4_MIDI_NOTE = 69;
 const A4_FREQUENCY_HZ = 440;
 
 export function convertSemitonesToRatio(semitones: number): number {
-  return 2 ** (semitones / SEMITONES_PER_OCTAVE);
+  return raiseToPower(2, semitones / SEMITONES_PER_OCTAVE);
 }
 
 export function convertMidiNoteToHz(midiNote: number): number {
