@@ -2,7 +2,7 @@ import { attemptAsync } from 'es-toolkit';
 
 import { recoverInterruptedInstalls } from '@/src/catalogue/install/installTransaction';
 import { recoverTakes } from '@/src/recording/take/takeJournal';
-import type { AppRuntime } from '@/src/state/appRuntime';
+import { warmUpOutput, type AppRuntime } from '@/src/state/appRuntime';
 import { getPads, PAD_LAYOUT_ID, setCurrentPack } from '@/src/state/currentPads';
 import { getCurrentSequence } from '@/src/state/currentSequence';
 import { reportError } from '@/src/state/reportError';
@@ -21,6 +21,7 @@ export async function launchApp(app: AppRuntime): Promise<void> {
   await runStep(app, loadCurrentRecords);
   await runStep(app, recoverInterruptedTakes);
   await runStep(app, loadCurrentSamples);
+  warmUpOutput(app);
   app.launch.setState({ phase: 'playable' });
 
   if (!(await runStep(app, loadLibrary))) {

@@ -45,6 +45,11 @@ function connectPlayback({ transport, previews, services }: AppRuntime): void {
   });
 }
 
+/** Starts the output ahead of the first touch, which tries again and reports it if this fails. */
+export function warmUpOutput(app: AppRuntime): void {
+  void Promise.allSettled([app.services.engine.resume()]);
+}
+
 function connectAppState(app: AppRuntime): void {
   const { engine, logError, subscribeToAppState } = app.services;
   subscribeToAppState((state) => {
@@ -52,8 +57,7 @@ function connectAppState(app: AppRuntime): void {
       // Suspending commits the take in progress.
       engine.suspend().catch(logError);
     } else {
-      // During a call the output is denied; the next touch tries again and reports it.
-      void Promise.allSettled([engine.resume()]);
+      warmUpOutput(app);
     }
     // Retries failed saves, which `saveFailure` goes on reporting.
     void Promise.allSettled([flushUnsavedWork(app)]);

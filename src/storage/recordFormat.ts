@@ -1,7 +1,7 @@
 import { attempt } from 'es-toolkit';
 import { z } from 'zod';
 
-export const RECORD_FORMAT_VERSION = 1;
+const RECORD_FORMAT_VERSION = 1;
 
 export type StoredRecord = { id: string; name?: string };
 

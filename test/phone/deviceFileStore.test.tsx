@@ -1,5 +1,3 @@
-import { expect, test } from '@jest/globals';
-
 import { createDeviceFileStore } from '@/src/services/deviceFileStore';
 import { createTemporaryDirectory } from '@/src/storage/fileOperations';
 import { createRecordRepository } from '@/src/storage/recordRepository';

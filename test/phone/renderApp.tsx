@@ -1,4 +1,3 @@
-import { jest } from '@jest/globals';
 import { act, render } from '@testing-library/react-native';
 import { ExpoRoot } from 'expo-router';
 import { globSync } from 'glob';

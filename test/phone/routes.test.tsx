@@ -1,4 +1,3 @@
-import { expect, test } from '@jest/globals';
 import { screen } from '@testing-library/react-native';
 
 import { DEFAULT_PACK } from '@/src/storage/builtInLibrary';
@@ -17,6 +16,7 @@ const EXPECTED_HEADINGS = {
   './(tabs)/store.tsx': 'Store',
   './arrange.tsx': 'Arrange',
   './chop/[sampleId].tsx': /Chop/,
+  './drop/[sequenceId].tsx': 'Build my drop',
   './editor/[sequenceId].tsx': sequence.name,
   './exports.tsx': 'Exports',
   './library/[padIndex].tsx': 'Sample Library',

@@ -8,7 +8,7 @@ import { createStylesHook } from '@/src/theme/createStylesHook';
 import { DragHandle, type HandleBinding } from './DragHandle';
 
 /** The slabs lie outside the range, so the track needs this much margin on each side. */
-export const HANDLE_WIDTH_PT = 16;
+const HANDLE_WIDTH_PT = 16;
 const TOUCH_WIDTH_PT = 72;
 
 type Props = { start: HandleBinding; end: HandleBinding };

@@ -13,6 +13,7 @@ import {
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
+import { GRIDS } from '@/constants/grids';
 import { measureLevels } from '@/src/audio/mixer/measureLevels';
 import { mixToMemory } from '@/src/audio/mixer/streamMix';
 import { decodePcm } from '@/src/audio/pcm';
@@ -20,7 +21,7 @@ import { listVoicesInRange } from '@/src/audio/plan/passes';
 import { BUILT_IN_PACKS, BUILT_IN_SAMPLES } from '@/src/storage/builtInLibrary';
 import { MAX_BPM, MIN_BPM } from '@/src/storage/records/fields';
 import type { PadAssignment } from '@/src/storage/records/pack';
-import { GRIDS, sequenceSchema, type Sequence } from '@/src/storage/records/sequence';
+import { sequenceSchema, type Sequence } from '@/src/storage/records/sequence';
 import { convertBeatsToFrames } from '@/src/synth/musicalTime';
 import { buildEvent } from '@/test/fixtures/records';
 import { measureLevelDb } from '@/test/fixtures/testSignals';

@@ -11,8 +11,6 @@ import {
   timestampSchema,
 } from './fields';
 
-export { GRIDS };
-
 /** `self` chokes the same sample on the same pad; the four groups are shared by all packs. */
 export const CHOKES = ['self', 'A', 'B', 'C', 'D'] as const;
 
