@@ -101,7 +101,7 @@ test('a file that the decoder rejects leaves nothing behind', async ({ app }) =>
   expect(await app.listStoredPaths()).toEqual([]);
 });
 
-test('a recordable file with odd chunks exports its true samples', async ({ app }) => {
+test('the chunks around the PCM of an import do not reach its export', async ({ app }) => {
   const file = buildWavFile(
     buildChunk('JUNK', 'odd'),
     buildFormatChunk({}, [0, 0]),

@@ -4,7 +4,10 @@ import { createAppDriver } from './support/appDriver';
 import { expect, test } from './support/journey';
 import { exportAndHashSequence } from './support/storeSteps';
 
-test('a backup opened on a fresh install exports the same bytes', async ({ app, browser }) => {
+test('an export is identical after its backup is restored to an empty app', async ({
+  app,
+  browser,
+}) => {
   await app.launchApp({ ...PROJECT_LIBRARY, settings: { currentSequenceId: 'sequence-1' } });
   const expectedHash = await exportAndHashSequence(app);
   await app.launchApp();

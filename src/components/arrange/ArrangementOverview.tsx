@@ -17,7 +17,7 @@ type Props = {
   preview: TrackPreview;
 };
 
-/** The picture of the track, or the reason why it cannot be made. */
+/** The overview of the track, or the reason why it cannot be made. */
 export function ArrangementOverview({ arranged, error, preview }: Props): ReactElement {
   const source = useMixSource();
 

@@ -64,7 +64,7 @@ export function DropBuilder({ loop, onClose, onSaved }: Props): ReactElement {
           <EmptyState
             icon="drop"
             title="Building your drop"
-            message="8 bars of intro, 8 of build and 16 of drop."
+            message="An 8-bar intro, an 8-bar build and a 16-bar drop."
           />
         )}
         {error && (

@@ -20,7 +20,7 @@ import { SwipeToDelete } from './SwipeToDelete';
 
 const DELETE_ACTIONS = [{ name: 'delete', label: 'Delete' }];
 
-/** Pads play well below full scale, so a preview at full scale would jump out. */
+/** Pads play well below full scale, so a preview at full scale would be too loud. */
 const PREVIEW_GAIN = 0.5;
 
 type Props = {

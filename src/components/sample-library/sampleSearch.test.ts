@@ -17,14 +17,14 @@ const INDEX = buildSearchIndex(
   new Map([['cellar', buildPack({ name: 'Sub Cellar' })]]),
 );
 
-function search({ query = '', family }: Partial<SampleFilter>) {
+function listMatches({ query = '', family }: Partial<SampleFilter>) {
   return searchSamples(INDEX, { query, family }).map((item) =>
     item.kind === 'heading' ? `# ${item.title}` : item.sample.name,
   );
 }
 
 test('groups by source, with imports newest first and built-in sounds by family', () => {
-  assert.deepEqual(search({}), [
+  assert.deepEqual(listMatches({}), [
     '# Imported',
     'Бас (VIP)',
     'Café Noir',
@@ -39,25 +39,25 @@ test('groups by source, with imports newest first and built-in sounds by family'
 });
 
 test('ignores case and accents', () => {
-  assert.deepEqual(search({ query: 'CAFE nöir' }), ['# Imported', 'Café Noir']);
+  assert.deepEqual(listMatches({ query: 'CAFE nöir' }), ['# Imported', 'Café Noir']);
 });
 
 test('matches words in any order', () => {
-  assert.deepEqual(search({ query: ' wub  big ' }), ['# Built-in', 'Big Wub']);
+  assert.deepEqual(listMatches({ query: ' wub  big ' }), ['# Built-in', 'Big Wub']);
 });
 
 test('treats punctuation as text', () => {
-  assert.deepEqual(search({ query: 'бас (' }), ['# Imported', 'Бас (VIP)']);
+  assert.deepEqual(listMatches({ query: 'бас (' }), ['# Imported', 'Бас (VIP)']);
 });
 
 test('matches the family and the tempo', () => {
-  assert.deepEqual(search({ query: 'wobble 150' }), ['# Made by you', 'Growl']);
+  assert.deepEqual(listMatches({ query: 'wobble 150' }), ['# Made by you', 'Growl']);
 });
 
 test('matches the name of a store pack', () => {
-  assert.deepEqual(search({ query: 'cellar' }), ['# Store packs', 'Drip']);
+  assert.deepEqual(listMatches({ query: 'cellar' }), ['# Store packs', 'Drip']);
 });
 
 test('combines the family filter with the query', () => {
-  assert.deepEqual(search({ query: 'u', family: 'kicks' }), ['# Built-in', 'Thump']);
+  assert.deepEqual(listMatches({ query: 'u', family: 'kicks' }), ['# Built-in', 'Thump']);
 });

@@ -36,13 +36,13 @@ export function SequencesScreen({
   const paneSequence = isWide ? currentSequence : undefined;
 
   const sequenceLinks = useMemo((): SequenceLinks => {
-    const makeCurrent = (currentSequenceId: string): void =>
+    const selectSequence = (currentSequenceId: string): void =>
       app.settings.updateSettings({ currentSequenceId });
     return {
-      onOpenEditor: isWide ? makeCurrent : onOpenEditor,
+      onOpenEditor: isWide ? selectSequence : onOpenEditor,
       onBuildDrop,
       onOpenOnPads(sequenceId) {
-        makeCurrent(sequenceId);
+        selectSequence(sequenceId);
         onOpenPads();
       },
     };

@@ -14,7 +14,7 @@ import { SECTION_LABEL_PT, SectionBlock, type ColoredSection } from './SectionBl
 import { useMixPeaks } from './useMixPeaks';
 import type { TrackPreview } from './useTrackPreview';
 
-const PICTURE_HEIGHT_PT = 96;
+const OVERVIEW_HEIGHT_PT = 96;
 
 type Props = {
   track: Sequence;
@@ -34,7 +34,7 @@ export function TrackOverview({ track, sections, source, preview, children }: Pr
 
   return (
     <View style={styles.frame} onLayout={onLayout}>
-      <View style={styles.picture}>
+      <View style={styles.overview}>
         {sections.map((section) => (
           <SectionBlock
             key={section.startMs}
@@ -55,6 +55,6 @@ export function TrackOverview({ track, sections, source, preview, children }: Pr
 
 const useStyles = createStylesHook((colors) => ({
   frame: { borderRadius: RADIUS.group, backgroundColor: colors.surface, overflow: 'hidden' },
-  picture: { height: PICTURE_HEIGHT_PT },
+  overview: { height: OVERVIEW_HEIGHT_PT },
   waveform: { flex: 1, marginTop: SECTION_LABEL_PT + 6, marginBottom: 6, opacity: 0.7 },
 }));
