@@ -13,17 +13,17 @@ import { BROWSER_OPTIONS, PHONE_OPTIONS } from '@/test/e2e/support/browserOption
 import { connectStore } from '@/test/e2e/support/storeSteps';
 
 const OUTPUT_DIRECTORY = 'docs/images';
-const SETTLE_MS = 2650;
+const CAPTURE_DELAY_MS = 2650;
 const GAP_PX = 32;
 
 type Screen = { path: string; buttonName?: string };
-type Picture = { name: string; colorScheme: 'light' | 'dark'; screens: Screen[] };
+type Montage = { name: string; colorScheme: 'light' | 'dark'; screens: Screen[] };
 
 const SEQUENCES = BUILT_IN_PACKS.flatMap((pack) =>
   pack.demo ? [{ ...createDemoSequence(pack, pack.demo), id: pack.id, name: 'Demo' }] : [],
 );
 
-const PICTURES: Picture[] = [
+const MONTAGES: Montage[] = [
   {
     name: 'overview',
     colorScheme: 'dark',
@@ -41,8 +41,8 @@ const PICTURES: Picture[] = [
   },
 ];
 
-/** Saves the screens of `picture` side by side. */
-async function savePicture(app: AppDriver, { name, colorScheme, screens }: Picture): Promise<void> {
+/** Saves `screens` side by side as one image. */
+async function saveMontage(app: AppDriver, { name, colorScheme, screens }: Montage): Promise<void> {
   const images: Buffer[] = [];
   await app.page.emulateMedia({ colorScheme });
   for (const { path, buttonName } of screens) {
@@ -50,7 +50,7 @@ async function savePicture(app: AppDriver, { name, colorScheme, screens }: Pictu
     if (buttonName) {
       await app.pressButton(buttonName);
     }
-    await app.page.waitForTimeout(SETTLE_MS);
+    await app.page.waitForTimeout(CAPTURE_DELAY_MS);
     images.push(await app.page.screenshot());
   }
   await sharp(images, { join: { across: images.length, shim: GAP_PX, background: '#8E8E93' } })
@@ -78,8 +78,8 @@ async function takeScreenshots(): Promise<void> {
       settings: { currentSequenceId: SEQUENCES[0].id, dismissedHints: [...HINTS] },
     });
     await mkdir(OUTPUT_DIRECTORY, { recursive: true });
-    for (const picture of PICTURES) {
-      await savePicture(app, picture);
+    for (const montage of MONTAGES) {
+      await saveMontage(app, montage);
     }
   } finally {
     await browser.close();

@@ -113,7 +113,7 @@ test('answers 503 before the store is built', async (context) => {
   assert.equal((await fetch(`${emptyStore.url}/catalogue`)).status, 503);
 });
 
-test('serves the catalogue and a zip over HTTPS with TLS_CERT and TLS_KEY', async (context) => {
+test('with TLS_CERT and TLS_KEY, lists a zip that downloads over HTTPS', async (context) => {
   const certificate = await generate([{ name: 'commonName', value: '127.0.0.1' }], {
     keyType: 'ec',
     algorithm: 'sha256',

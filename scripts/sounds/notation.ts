@@ -45,11 +45,7 @@ export function getChordFrequencies(chord: string): number[] {
 
 /** Returns the pitch class of the first note of `chord`. */
 export function getChordRoot(chord: string): NoteName {
-  return getPitchClassName(parseNote(chord.split('+')[0]));
-}
-
-export function getPitchClassName(midiNote: number): NoteName {
-  return NOTE_NAMES[midiNote % SEMITONES_PER_OCTAVE];
+  return NOTE_NAMES[parseNote(chord.split('+')[0]) % SEMITONES_PER_OCTAVE];
 }
 
 /** One character a step: `x` hit, `o` soft hit, `g` ghost note, `-` tie, `.` rest. Spaces are ignored. */

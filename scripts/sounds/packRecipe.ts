@@ -30,26 +30,34 @@ type PadRecipe = {
   gain?: number;
 };
 
-type DemoLayerRecipe = {
-  name: string;
-  grid: Grid;
+const DEFAULT_DEMO_GRIDS = { drums: '1/16', hats: '1/16', music: '1/4' } as const;
+
+/** Rhythm patterns, keyed by pad label. */
+type LayerPatterns = Record<string, string>;
+
+type DemoRecipe = {
+  bars: number;
+  /** Applies to `drums` and `hats`. */
   swing?: number;
-  /** Rhythm patterns, keyed by pad label. */
-  tracks: Record<string, string>;
+  grids?: { drums?: Grid; hats?: Grid; music?: Grid };
+  drums: LayerPatterns;
+  hats: LayerPatterns;
+  /** The remaining layers, keyed by name. */
+  music: Record<string, LayerPatterns>;
 };
 
 export type PackRecipe = {
   name: string;
   key: MusicalKey;
   bpm: number;
-  /** The choke of every wobble and bass. A group makes them one monophonic instrument. */
-  bassChoke: Choke;
+  /** The choke of every wobble and bass. Defaults to group A, which makes them monophonic. */
+  bassChoke?: Choke;
   pads: PadRecipe[];
-  demo: { bars: number; layers: DemoLayerRecipe[] };
+  demo: DemoRecipe;
 };
 
 export function createPack(recipe: PackRecipe, samples: readonly Sample[]): Pack {
-  const { name, key, bpm, bassChoke, demo } = recipe;
+  const { name, key, bpm, bassChoke = 'A', demo } = recipe;
   const id = kebabCase(name);
   const pads = recipe.pads.map(({ sound, label = sound, gain }, padIndex): PadAssignment => {
     const sample = samples.find((candidate) => candidate.name === sound);
@@ -67,18 +75,6 @@ export function createPack(recipe: PackRecipe, samples: readonly Sample[]): Pack
       choke: getChoke(sample.family, bassChoke),
     };
   });
-  const layers = demo.layers.map(({ tracks, ...layer }, index): Layer => {
-    const timing = { ...layer, bpm, bars: demo.bars };
-    const events = Object.entries(tracks).flatMap(([label, pattern]) =>
-      createEvents(pads, label, pattern, timing),
-    );
-    return {
-      ...layer,
-      id: `${id}-${kebabCase(layer.name)}`,
-      index,
-      events: sortBy(events, ['tMs']),
-    };
-  });
 
   return packSchema.parse({
     id,
@@ -89,7 +85,7 @@ export function createPack(recipe: PackRecipe, samples: readonly Sample[]): Pack
     updatedAt: RECORD_TIMESTAMP,
     key,
     bpm,
-    demo: { bpm, bars: demo.bars, layers },
+    demo: { bpm, bars: demo.bars, layers: createDemoLayers(id, recipe, pads) },
     credit: 'Wubsmith',
   } satisfies Pack);
 }
@@ -104,6 +100,28 @@ function getChoke(family: SampleFamily, bassChoke: Choke): Choke | undefined {
     return bassChoke;
   }
   return family === 'loops' ? 'self' : undefined;
+}
+
+function createDemoLayers(
+  packId: string,
+  { bpm, demo }: PackRecipe,
+  pads: PadAssignment[],
+): Layer[] {
+  const { bars, swing, drums, hats, music } = demo;
+  const grids = { ...DEFAULT_DEMO_GRIDS, ...demo.grids };
+  const layers = [
+    { name: 'Drums', grid: grids.drums, swing, patterns: drums },
+    { name: 'Hats', grid: grids.hats, swing, patterns: hats },
+    ...Object.entries(music).map(([name, patterns]) => ({ name, grid: grids.music, patterns })),
+  ];
+
+  return layers.map(({ patterns, ...layer }, index) => {
+    const events = Object.entries(patterns).flatMap(([label, pattern]) =>
+      createEvents(pads, label, pattern, { ...layer, bpm, bars }),
+    );
+    const id = `${packId}-${kebabCase(layer.name)}`;
+    return { ...layer, id, index, events: sortBy(events, ['tMs']) };
+  });
 }
 
 function createEvents(

@@ -19,14 +19,14 @@ import { SNARE_RECIPES } from './recipes/snares';
 import { VOICE_RECIPES } from './recipes/voices';
 import { WOBBLE_RECIPES } from './recipes/wobbles';
 import { renderSounds, type RenderedSound } from './renderSounds';
-import { createBassSounds } from './soundRecipe';
 
 const SOUND_RECIPES = [
   ...KICK_RECIPES,
   ...SNARE_RECIPES,
   ...HAT_RECIPES,
   ...PERCUSSION_RECIPES,
-  ...createBassSounds({ wobbles: WOBBLE_RECIPES, basses: BASS_RECIPES }),
+  ...WOBBLE_RECIPES,
+  ...BASS_RECIPES,
   ...VOICE_RECIPES,
   ...DRUM_LOOP_RECIPES,
   ...MUSIC_LOOP_RECIPES,

@@ -2,7 +2,6 @@ import type { BassRecipe } from '@/src/storage/records/bassRecipe';
 import type { NoteName } from '@/src/storage/records/musicalKey';
 import type { SampleFamily } from '@/src/storage/records/sample';
 
-import { getPitchClassName } from './notation';
 import type { Patch } from './synthesis/patch';
 
 type SoundMetadata = {
@@ -20,20 +19,3 @@ export type PatchSoundRecipe = SoundMetadata & {
 };
 
 export type SoundRecipe = PatchSoundRecipe | (SoundMetadata & { bass: BassRecipe });
-
-type NamedBassRecipes = readonly { name: string; recipe: BassRecipe }[];
-
-export function createBassSounds(recipes: {
-  wobbles: NamedBassRecipes;
-  basses: NamedBassRecipes;
-}): SoundRecipe[] {
-  return (['wobbles', 'basses'] as const).flatMap((family) =>
-    recipes[family].map(({ name, recipe }) => ({
-      name,
-      family,
-      key: getPitchClassName(recipe.midiNote),
-      bpm: family === 'wobbles' ? recipe.bpm : undefined,
-      bass: recipe,
-    })),
-  );
-}

@@ -115,9 +115,9 @@ for (const [description, source, message] of INVALID_PACKS) {
   });
 }
 
-for (const { title, drawCover } of RECIPE_PACKS) {
-  test(`renders the cover of ${title} as a picture, not a flat colour`, async () => {
-    const source = buildPackSource(pack, { 'cover.svg': drawCover(title) });
+for (const { packRecipe, drawCover } of RECIPE_PACKS) {
+  test(`renders the cover of ${packRecipe.name} with more than a flat colour`, async () => {
+    const source = buildPackSource(pack, { 'cover.svg': drawCover(packRecipe.name) });
 
     const { coverBytes } = await compilePack(source);
 

@@ -12,7 +12,7 @@ export const publishedVersionSchema = z.object({
 
 export type PublishedVersion = z.infer<typeof publishedVersionSchema>;
 
-/** Phones and caches keep a published version for good, so its files must never change. */
+/** Phones and caches keep a published version indefinitely, so its files must never change. */
 export function requireNewVersionForChanges(
   published: PublishedVersion | undefined,
   candidate: PublishedVersion,

@@ -1,7 +1,6 @@
-import { pick } from 'es-toolkit';
+import { kebabCase, pick } from 'es-toolkit';
 import path from 'node:path';
 
-import { renderStorePack } from '@/scripts/sounds/renderStorePack';
 import { STORE_PACK_FORMAT } from '@/src/catalogue/packManifest';
 import { sampleFamilySchema } from '@/src/storage/records/sample';
 
@@ -11,7 +10,7 @@ import {
   type PackFiles,
   type PackSource,
 } from './packSource';
-import { RECIPE_PACKS, type RecipePack } from './recipePacks';
+import { RECIPE_PACKS, renderRecipePack, type RecipePack } from './recipePacks';
 import type { SourceManifest } from './sourceManifest';
 
 const COLLABORATOR = 'Wubsmith';
@@ -31,21 +30,21 @@ export function listRecipeSources(): PackSource[] {
     INPUT_DIRECTORIES.map((directory) => path.join(__dirname, '../..', directory)),
   );
   return RECIPE_PACKS.map((recipePack) => ({
-    storeId: recipePack.storeId,
+    storeId: kebabCase(recipePack.packRecipe.name),
     fingerprint: computeSha256(
-      JSON.stringify([inputFingerprint, recipePack, COLLABORATOR, LICENCE]),
+      JSON.stringify([inputFingerprint, recipePack.version, COLLABORATOR, LICENCE]),
     ),
     loadFiles: () => renderPackFiles(recipePack),
   }));
 }
 
-function renderPackFiles({ storeId, title, version, drawCover }: RecipePack): PackFiles {
-  const { pack, sounds } = renderStorePack(storeId);
+function renderPackFiles(recipePack: RecipePack): PackFiles {
+  const { pack, sounds } = renderRecipePack(recipePack);
   const manifest: Partial<SourceManifest> = {
     formatVersion: 1,
-    id: storeId,
-    version,
-    title,
+    id: pack.id,
+    version: recipePack.version,
+    title: pack.name,
     collaborator: COLLABORATOR,
     licence: LICENCE,
     cover: COVER_FILE_NAME,
@@ -58,7 +57,7 @@ function renderPackFiles({ storeId, title, version, drawCover }: RecipePack): Pa
   };
   return new Map<string, Uint8Array>([
     [STORE_PACK_FORMAT.manifestPath, Buffer.from(JSON.stringify(manifest))],
-    [COVER_FILE_NAME, Buffer.from(drawCover(title))],
+    [COVER_FILE_NAME, Buffer.from(recipePack.drawCover(pack.name))],
     ...sounds.map(({ sample, wavBytes }) => [`${sample.id}.wav`, wavBytes] as const),
   ]);
 }

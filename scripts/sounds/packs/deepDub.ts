@@ -4,7 +4,6 @@ export const DEEP_DUB_PACK: PackRecipe = {
   name: 'Deep Dub',
   key: { root: 'D', scale: 'minor' },
   bpm: 140,
-  bassChoke: 'A',
   pads: [
     { sound: 'Cellar Beat', label: 'Beat', gain: 0.3 },
     { sound: 'Cellar Skank', label: 'Skank' },
@@ -25,53 +24,32 @@ export const DEEP_DUB_PACK: PackRecipe = {
   ],
   demo: {
     bars: 8,
-    layers: [
-      {
-        name: 'Drums',
-        grid: '1/16',
-        swing: 0.3,
-        tracks: {
-          Kick: 'x............... x..o..........o.',
-          Snare: '........x....... ........x....... ........x....... ........x....g..',
-        },
+    swing: 0.3,
+    drums: {
+      Kick: 'x............... x..o..........o.',
+      Snare: '........x....... ........x....... ........x....... ........x....g..',
+    },
+    hats: {
+      Hat: '..x..ox...x..gxo ..x..ox...xg.o..',
+      'Open Hat': '................ ..............o.',
+    },
+    music: {
+      Bass: {
+        'Low Tide': 'x--- .... x--- .... .... .... x--- ....',
+        'Cellar Wub': '.... x--- .... .... .... x--- .... ....',
+        'Fog Bank': '.... .... .... .... x--- .... .... ....',
+        Mumbler: '.... .... .... x-.. .... .... .... ....',
+        Bubbler: '.... .... .... ..x- .... .... .... ....',
+        Sub: '.... .... .... .... .... .... .... x--.',
       },
-      {
-        name: 'Hats',
-        grid: '1/16',
-        swing: 0.3,
-        tracks: {
-          Hat: '..x..ox...x..gxo ..x..ox...xg.o..',
-          'Open Hat': '................ ..............o.',
-        },
+      Chords: {
+        Chord: '.x.. ...o .x.. .... .... .... .... ....',
+        Skank: '.... .... .... .... x--- ---- ---- ....',
       },
-      {
-        name: 'Bass',
-        grid: '1/4',
-        tracks: {
-          'Low Tide': 'x--- .... x--- .... .... .... x--- ....',
-          'Cellar Wub': '.... x--- .... .... .... x--- .... ....',
-          'Fog Bank': '.... .... .... .... x--- .... .... ....',
-          Mumbler: '.... .... .... x-.. .... .... .... ....',
-          Bubbler: '.... .... .... ..x- .... .... .... ....',
-          Sub: '.... .... .... .... .... .... .... x--.',
-        },
+      'Voice and FX': {
+        Siren: '.... .... .... .o.. .... .... .... ....',
+        Pressure: '.... .... .... .... .... .... .... .x..',
       },
-      {
-        name: 'Chords',
-        grid: '1/4',
-        tracks: {
-          Chord: '.x.. ...o .x.. .... .... .... .... ....',
-          Skank: '.... .... .... .... x--- ---- ---- ....',
-        },
-      },
-      {
-        name: 'Voice and FX',
-        grid: '1/4',
-        tracks: {
-          Siren: '.... .... .... .o.. .... .... .... ....',
-          Pressure: '.... .... .... .... .... .... .... .x..',
-        },
-      },
-    ],
+    },
   },
 };

@@ -4,7 +4,6 @@ export const HIP_HOP_PACK: PackRecipe = {
   name: 'Hip-Hop Crates',
   key: { root: 'A', scale: 'minor' },
   bpm: 90,
-  bassChoke: 'A',
   pads: [
     { sound: 'Crate Break', label: 'Break' },
     { sound: 'Lounge Chords', label: 'Chords', gain: 0.17 },
@@ -25,52 +24,32 @@ export const HIP_HOP_PACK: PackRecipe = {
   ],
   demo: {
     bars: 4,
-    layers: [
-      {
-        name: 'Drums',
-        grid: '1/16',
-        swing: 0.32,
-        tracks: {
-          Kick: 'x......o..x..... x.o....ox.x..o..',
-          Snare: '....x.......x..g ....x....g..x...',
-        },
+    swing: 0.32,
+    grids: { music: '1/8' },
+    drums: {
+      Kick: 'x......o..x..... x.o....ox.x..o..',
+      Snare: '....x.......x..g ....x....g..x...',
+    },
+    hats: {
+      Hat: 'o.x.o.xgo.x.o.x. o.x.o.xgo.x.o...',
+      'Open Hat': '................ ..............o.',
+    },
+    music: {
+      Bass: {
+        '808 A': 'x....x.. ........ x....... ........',
+        '808 F': '........ x.......',
+        '808 E': '........ ....x...',
+        Lowrider: '........ ........ ....x--- ........',
       },
-      {
-        name: 'Hats',
-        grid: '1/16',
-        swing: 0.32,
-        tracks: {
-          Hat: 'o.x.o.xgo.x.o.x. o.x.o.xgo.x.o...',
-          'Open Hat': '................ ..............o.',
-        },
+      Keys: {
+        Chords: 'x------- --------',
+        Horns: 'o....... ........ o..o.... ........',
       },
-      {
-        name: 'Bass',
-        grid: '1/8',
-        tracks: {
-          '808 A': 'x....x.. ........ x....... ........',
-          '808 F': '........ x.......',
-          '808 E': '........ ....x...',
-          Lowrider: '........ ........ ....x--- ........',
-        },
+      'Voice and FX': {
+        Yeah: '...o.... ........ ........ ........',
+        Scratch: '........ ......o. ........ ........',
+        Groove: '........ ........ ........ .....o..',
       },
-      {
-        name: 'Keys',
-        grid: '1/8',
-        tracks: {
-          Chords: 'x------- --------',
-          Horns: 'o....... ........ o..o.... ........',
-        },
-      },
-      {
-        name: 'Voice and FX',
-        grid: '1/8',
-        tracks: {
-          Yeah: '...o.... ........ ........ ........',
-          Scratch: '........ ......o. ........ ........',
-          Groove: '........ ........ ........ .....o..',
-        },
-      },
-    ],
+    },
   },
 };

@@ -4,7 +4,6 @@ export const MELODIC_DUBSTEP_PACK: PackRecipe = {
   name: 'Melodic Skies',
   key: { root: 'G', scale: 'minor' },
   bpm: 150,
-  bassChoke: 'A',
   pads: [
     { sound: 'Arena Beat', label: 'Beat' },
     { sound: 'Aurora Chords', label: 'Chords' },
@@ -25,43 +24,27 @@ export const MELODIC_DUBSTEP_PACK: PackRecipe = {
   ],
   demo: {
     bars: 8,
-    layers: [
-      {
-        name: 'Drums',
-        grid: '1/16',
-        tracks: {
-          Kick: 'x.....o......... x..o..x.........',
-          Snare: '........x....... ........x....... ........x....... ........x.....go',
-        },
+    drums: {
+      Kick: 'x.....o......... x..o..x.........',
+      Snare: '........x....... ........x....... ........x....... ........x.....go',
+    },
+    hats: {
+      Hat: '..xg..x...xg..xo',
+      'Open Hat': '....o.......o...',
+    },
+    music: {
+      Bass: {
+        Skyline: 'x--- .... .... .... x-.. .... .... ....',
+        Daybreak: '.... x--- .... .... .... x--- .... ....',
+        Updraft: '.... .... x--- .... .... .... x--- ....',
+        Starfall: '.... .... .... x--- .... .... .... ....',
+        Lionheart: '.... .... .... .... ..x- .... .... ....',
       },
-      {
-        name: 'Hats',
-        grid: '1/16',
-        tracks: {
-          Hat: '..xg..x...xg..xo',
-          'Open Hat': '....o.......o...',
-        },
+      Chords: { Chords: 'o--- ---- ---- ----' },
+      Voices: {
+        'Sky Chop': '.x.. .o.. .... .... .x.. .o.. .... ....',
+        'Hold On': '.... .... .... .... .... .... .... x...',
       },
-      {
-        name: 'Bass',
-        grid: '1/4',
-        tracks: {
-          Skyline: 'x--- .... .... .... x-.. .... .... ....',
-          Daybreak: '.... x--- .... .... .... x--- .... ....',
-          Updraft: '.... .... x--- .... .... .... x--- ....',
-          Starfall: '.... .... .... x--- .... .... .... ....',
-          Lionheart: '.... .... .... .... ..x- .... .... ....',
-        },
-      },
-      { name: 'Chords', grid: '1/4', tracks: { Chords: 'o--- ---- ---- ----' } },
-      {
-        name: 'Voices',
-        grid: '1/4',
-        tracks: {
-          'Sky Chop': '.x.. .o.. .... .... .x.. .o.. .... ....',
-          'Hold On': '.... .... .... .... .... .... .... x...',
-        },
-      },
-    ],
+    },
   },
 };

@@ -4,7 +4,6 @@ export const RIDDIM_PACK: PackRecipe = {
   name: 'Riddim Yard',
   key: { root: 'E', scale: 'phrygian' },
   bpm: 150,
-  bassChoke: 'A',
   pads: [
     { sound: 'Stomp Beat', label: 'Beat', gain: 0.19 },
     { sound: 'Crypt Bells', label: 'Bells', gain: 0.19 },
@@ -25,39 +24,28 @@ export const RIDDIM_PACK: PackRecipe = {
   ],
   demo: {
     bars: 8,
-    layers: [
-      {
-        name: 'Drums',
-        grid: '1/8T',
-        tracks: {
-          Kick: 'x.....o..... x.....o..... x.....o..... x.....o....o',
-          Snare: '......x.....',
-          Clap: '......g..... ......g..... ......g..... ......g..oo.',
-        },
+    grids: { drums: '1/8T', hats: '1/8T' },
+    drums: {
+      Kick: 'x.....o..... x.....o..... x.....o..... x.....o....o',
+      Snare: '......x.....',
+      Clap: '......g..... ......g..... ......g..... ......g..oo.',
+    },
+    hats: { Hat: '..ox.o..ox.o ..ox.o..oxoo' },
+    music: {
+      Bass: {
+        Stomper: '.x-- x-.. x--- .... .x-- .... x-.. ....',
+        'Swamp Hop': '.... ..x- .... .... .... x-.. .... ....',
+        'Tin Teeth': '.... .... .... x-.. .... .... .... x...',
+        'Ray Gun': '.... .... .... .... .... ..x- .... ....',
+        Goblin: '.... .... .... ..x- .... .... ..x- ....',
+        Hornet: '.... .... .... .... .... .... .... .x..',
+        Stab: 'x... .... .... .... x... .... .... ....',
       },
-      { name: 'Hats', grid: '1/8T', tracks: { Hat: '..ox.o..ox.o ..ox.o..oxoo' } },
-      {
-        name: 'Bass',
-        grid: '1/4',
-        tracks: {
-          Stomper: '.x-- x-.. x--- .... .x-- .... x-.. ....',
-          'Swamp Hop': '.... ..x- .... .... .... x-.. .... ....',
-          'Tin Teeth': '.... .... .... x-.. .... .... .... x...',
-          'Ray Gun': '.... .... .... .... .... ..x- .... ....',
-          Goblin: '.... .... .... ..x- .... .... ..x- ....',
-          Hornet: '.... .... .... .... .... .... .... .x..',
-          Stab: 'x... .... .... .... x... .... .... ....',
-        },
+      Bells: { Bells: '.... .... .... .... x--- ---- ---- --..' },
+      'Voice and FX': {
+        'Air Horn': 'o... .... .... .... .... .... .... ....',
+        'Bow Down': '.... .... .... .... .... .... .... ..x.',
       },
-      { name: 'Bells', grid: '1/4', tracks: { Bells: '.... .... .... .... x--- ---- ---- --..' } },
-      {
-        name: 'Voice and FX',
-        grid: '1/4',
-        tracks: {
-          'Air Horn': 'o... .... .... .... .... .... .... ....',
-          'Bow Down': '.... .... .... .... .... .... .... ..x.',
-        },
-      },
-    ],
+    },
   },
 };

@@ -4,7 +4,6 @@ export const TRIP_HOP_PACK: PackRecipe = {
   name: 'Trip-Hop Noir',
   key: { root: 'C', scale: 'minor' },
   bpm: 84,
-  bassChoke: 'A',
   pads: [
     { sound: 'Attic Break', label: 'Break' },
     { sound: 'Noir Strings', label: 'Strings', gain: 0.2 },
@@ -25,52 +24,32 @@ export const TRIP_HOP_PACK: PackRecipe = {
   ],
   demo: {
     bars: 4,
-    layers: [
-      {
-        name: 'Drums',
-        grid: '1/16',
-        swing: 0.24,
-        tracks: {
-          Kick: 'x.o.......x..... x.o.....x.o.....',
-          Snare: '....x.......x...',
-          Brush: '.......o.g.....g',
-        },
+    swing: 0.24,
+    grids: { music: '1/8' },
+    drums: {
+      Kick: 'x.o.......x..... x.o.....x.o.....',
+      Snare: '....x.......x...',
+      Brush: '.......o.g.....g',
+    },
+    hats: {
+      Hat: 'o.x.o.x.o.x.o.xg',
+      Ride: '................ ................ ..o...o...o...o. ..o...o...o...o.',
+    },
+    music: {
+      Bass: {
+        'Bass C': 'x....x.. ........ x....... ........',
+        'Bass G#': '........ x.......',
+        'Bass G': '........ ....x...',
+        'Slow Smoke': '........ ........ ....x--- ........',
       },
-      {
-        name: 'Hats',
-        grid: '1/16',
-        swing: 0.24,
-        tracks: {
-          Hat: 'o.x.o.x.o.x.o.xg',
-          Ride: '................ ................ ..o...o...o...o. ..o...o...o...o.',
-        },
+      Strings: {
+        Strings: 'x------- --------',
+        Guitar: '...o.... ........ ........ ........',
       },
-      {
-        name: 'Bass',
-        grid: '1/8',
-        tracks: {
-          'Bass C': 'x....x.. ........ x....... ........',
-          'Bass G#': '........ x.......',
-          'Bass G': '........ ....x...',
-          'Slow Smoke': '........ ........ ....x--- ........',
-        },
+      Voices: {
+        Ooh: '........ ........ .o...... ........',
+        'After Dark': '........ ........ ........ .....o..',
       },
-      {
-        name: 'Strings',
-        grid: '1/8',
-        tracks: {
-          Strings: 'x------- --------',
-          Guitar: '...o.... ........ ........ ........',
-        },
-      },
-      {
-        name: 'Voices',
-        grid: '1/8',
-        tracks: {
-          Ooh: '........ ........ .o...... ........',
-          'After Dark': '........ ........ ........ .....o..',
-        },
-      },
-    ],
+    },
   },
 };

@@ -5,7 +5,7 @@ import { createMetalSource, createNoiseBurst, createRamp, type MetalPlate } from
 import type { Effect, PatchLayer } from '../synthesis/patch';
 
 type RiserOptions = {
-  /** Must contain "Riser": the drop builder finds risers by id. */
+  /** Must contain "Riser": the drop builder finds risers by name. */
   name: string;
   bpm: number;
   bars: number;
@@ -17,7 +17,7 @@ type RiserOptions = {
 };
 
 type ImpactOptions = {
-  /** Must contain "Impact": the drop builder finds impacts by id. */
+  /** Must contain "Impact": the drop builder finds impacts by name. */
   name: string;
   durationMs: number;
   boomHz: number;

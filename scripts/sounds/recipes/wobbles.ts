@@ -1,6 +1,7 @@
-import { defineBasses, type NamedBassRecipe } from './defineBasses';
+import { createWobbles } from '../patches/bass';
+import type { SoundRecipe } from '../soundRecipe';
 
-const DUBSTEP_WOBBLES = defineBasses(140, [
+const DUBSTEP_WOBBLES = createWobbles(140, [
   ['Big Wub', 'classic', 'F1', ['1/8', '1/8', '1/8', '1/8']],
   ['Grizzly', 'growl', 'F1', ['1/4', '1/4', '1/8', '1/8']],
   ['Yoi Yoi', 'yoi', 'F1', ['1/4T', '1/4T', '1/4T', '1/4T']],
@@ -13,7 +14,7 @@ const DUBSTEP_WOBBLES = defineBasses(140, [
   ['Undertow', 'reese', 'D#1', ['1/4', 'hold', '1/4', '1/4']],
 ]);
 
-const DEEP_DUB_WOBBLES = defineBasses(140, [
+const DEEP_DUB_WOBBLES = createWobbles(140, [
   ['Low Tide', 'hollow', 'D1', ['1/4', '1/4', '1/4', '1/4']],
   [
     'Cellar Wub',
@@ -33,7 +34,7 @@ const DEEP_DUB_WOBBLES = defineBasses(140, [
   ['Bubbler', 'hollow', 'A1', ['1/8T', '1/8T', '1/16', '1/8'], { growl: 0.25 }],
 ]);
 
-const RIDDIM_WOBBLES = defineBasses(150, [
+const RIDDIM_WOBBLES = createWobbles(150, [
   ['Stomper', 'riddim', 'E1', ['1/4', '1/4', '1/4', '1/4']],
   ['Swamp Hop', 'riddim', 'E1', ['1/4T', '1/4T', '1/4T', '1/4T'], { vowel: 0.8, growl: 0.7 }],
   ['Tin Teeth', 'metallic', 'E1', ['1/8T', '1/8T', '1/4', '1/8T']],
@@ -42,7 +43,7 @@ const RIDDIM_WOBBLES = defineBasses(150, [
   ['Hornet', 'screech', 'G1', ['1/8T', '1/16T'], { growl: 0.7 }],
 ]);
 
-const MELODIC_WOBBLES = defineBasses(150, [
+const MELODIC_WOBBLES = createWobbles(150, [
   ['Skyline', 'chord', 'G1', ['1/4', '1/4', '1/8', '1/8']],
   ['Daybreak', 'chord', 'D#1', ['1/4', 'hold', '1/8T', '1/8T'], { vowel: 0.5 }],
   ['Updraft', 'chord', 'A#1', ['1/8', '1/8', '1/4T', '1/4T'], { vowel: 1 }],
@@ -51,15 +52,15 @@ const MELODIC_WOBBLES = defineBasses(150, [
   ['Comet Tail', 'neuro', 'G1', ['1/8', '1/4', '1/8', '1/4']],
 ]);
 
-const HIP_HOP_WOBBLES = defineBasses(90, [
+const HIP_HOP_WOBBLES = createWobbles(90, [
   ['Lowrider', 'classic', 'A1', ['1/8', '1/4'], { vowel: 0.1, growl: 0.1, drive: 0.15, sub: 0.65 }],
 ]);
 
-const TRIP_HOP_WOBBLES = defineBasses(84, [
+const TRIP_HOP_WOBBLES = createWobbles(84, [
   ['Slow Smoke', 'hollow', 'C2', ['1/4', '1/8'], { growl: 0.2, drive: 0.25 }],
 ]);
 
-export const WOBBLE_RECIPES: NamedBassRecipe[] = [
+export const WOBBLE_RECIPES: SoundRecipe[] = [
   ...DUBSTEP_WOBBLES,
   ...DEEP_DUB_WOBBLES,
   ...RIDDIM_WOBBLES,

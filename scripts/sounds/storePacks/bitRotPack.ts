@@ -4,7 +4,6 @@ export const BIT_ROT_PACK: PackRecipe = {
   name: 'Bit Rot',
   key: { root: 'E', scale: 'minor' },
   bpm: 108,
-  bassChoke: 'A',
   pads: [
     { sound: 'Bit Rot Beat', label: 'Beat' },
     { sound: 'Cartridge Funk', label: 'Chiptune' },
@@ -25,40 +24,27 @@ export const BIT_ROT_PACK: PackRecipe = {
   ],
   demo: {
     bars: 4,
-    layers: [
-      {
-        name: 'Drums',
-        grid: '1/16',
-        swing: 0.36,
-        tracks: {
-          Kick: 'x......ox.x..... x..o....x.o.....',
-          Snare: '....x.......x... ....x.......x..g',
-        },
+    swing: 0.36,
+    drums: {
+      Kick: 'x......ox.x..... x..o....x.o.....',
+      Snare: '....x.......x... ....x.......x..g',
+    },
+    hats: {
+      Hat: '..xgo.xo',
+      'Open Hat': '..............o.',
+    },
+    music: {
+      Bass: {
+        Slap: 'x... .... x... ....',
+        Sector: '.x-. .... .... ....',
+        Chatbot: '.... x-.. .... ....',
+        'Dial Up': '.... ..x. .... x-..',
+        'Core Dump': '.... .... .x-- ....',
+        'Pixel Zap': '...x .... .... ....',
+        Rubber: '.... ...x .... ....',
       },
-      {
-        name: 'Hats',
-        grid: '1/16',
-        swing: 0.36,
-        tracks: {
-          Hat: '..xgo.xo',
-          'Open Hat': '..............o.',
-        },
-      },
-      {
-        name: 'Bass',
-        grid: '1/4',
-        tracks: {
-          Slap: 'x... .... x... ....',
-          Sector: '.x-. .... .... ....',
-          Chatbot: '.... x-.. .... ....',
-          'Dial Up': '.... ..x. .... x-..',
-          'Core Dump': '.... .... .x-- ....',
-          'Pixel Zap': '...x .... .... ....',
-          Rubber: '.... ...x .... ....',
-        },
-      },
-      { name: 'Chiptune', grid: '1/4', tracks: { Chiptune: 'o--- ---- ---- --..' } },
-      { name: 'Voice', grid: '1/4', tracks: { Error: '.... .... .... ..x.' } },
-    ],
+      Chiptune: { Chiptune: 'o--- ---- ---- --..' },
+      Voice: { Error: '.... .... .... ..x.' },
+    },
   },
 };

@@ -1,3 +1,4 @@
+import { createBasses, createWobbles } from '../patches/bass';
 import { createCymbal } from '../patches/cymbal';
 import { createGate, createRoom } from '../patches/effectPresets';
 import { createKeys } from '../patches/instrument';
@@ -10,11 +11,27 @@ import { createToneEffect } from '../patches/soundEffects';
 import { CHIP_LEAD, DUB_STAB } from '../patches/synthInstruments';
 import { createRiser } from '../patches/transitions';
 import { createSpokenVoice } from '../patches/voice';
-import { STORE_BASS_RECIPES } from '../recipes/storeBasses';
-import { createBassSounds, type SoundRecipe } from '../soundRecipe';
+import type { SoundRecipe } from '../soundRecipe';
 
 export const BIT_ROT_SOUNDS: SoundRecipe[] = [
-  ...createBassSounds(STORE_BASS_RECIPES['bit-rot']),
+  ...createWobbles(108, [
+    ['Bad Sector', 'neuro', 'E1', ['1/8', '1/8T', '1/4', '1/16']],
+    ['Chatbot', 'talking', 'E1', ['1/8', '1/8', '1/8T', '1/4'], { vowel: 0.7, growl: 0.5 }],
+    ['Dial Up', 'yoi', 'E1', ['1/8T', '1/8T', '1/8', '1/16T'], { vowel: 0.9 }],
+    ['Core Dump', 'growl', 'E1', ['1/4', '1/8', '1/4T', '1/4T'], { vowel: 0.65 }],
+    ['Pixel Zap', 'laser', 'G1', ['1/16', '1/8', '1/16T', '1/32'], { growl: 0.5 }],
+    ['Rubber Disk', 'classic', 'D1', ['1/16', '1/4', '1/8T', '1/4'], { vowel: 0.6, growl: 0.6 }],
+  ]),
+  ...createBasses(108, [
+    [
+      'Kernel Sub',
+      'sub',
+      'E1',
+      ['1/4', 'hold', 'hold', 'hold'],
+      { vowel: 0.5, growl: 0.4, drive: 0.6 },
+    ],
+    ['Slap Byte', 'pluck', 'E1', ['1/4'], { vowel: 0.9, growl: 0.9, drive: 0.9, sub: 0.5 }],
+  ]),
   createKick({
     name: 'Boot Kick',
     note: 'E1',

@@ -1,3 +1,4 @@
+import { createBasses, createWobbles } from '../patches/bass';
 import { createCymbal } from '../patches/cymbal';
 import { createDrive, createHall } from '../patches/effectPresets';
 import { createKeys } from '../patches/instrument';
@@ -9,11 +10,21 @@ import { PIANO } from '../patches/struckInstruments';
 import { BRASS, FM_BELL } from '../patches/synthInstruments';
 import { createImpact, createRiser } from '../patches/transitions';
 import { createSpokenVoice } from '../patches/voice';
-import { STORE_BASS_RECIPES } from '../recipes/storeBasses';
-import { createBassSounds, type SoundRecipe } from '../soundRecipe';
+import type { SoundRecipe } from '../soundRecipe';
 
 export const COLD_CROWN_SOUNDS: SoundRecipe[] = [
-  ...createBassSounds(STORE_BASS_RECIPES['cold-crown']),
+  ...createWobbles(150, [
+    ['Frostbite', 'screech', 'D#1', ['1/4T', '1/4T', '1/4', '1/8'], { growl: 0.25 }],
+    ['Ice Pick', 'laser', 'D#1', ['1/8', '1/4', '1/8T', '1/8T'], { growl: 0.1 }],
+    ['Tyrant', 'growl', 'D#1', ['1/4', 'hold', '1/8T', '1/4'], { vowel: 0.3, drive: 0.75 }],
+    ['Chainmail', 'metallic', 'F#1', ['1/4', '1/4', '1/8', '1/16'], { vowel: 1 }],
+  ]),
+  ...createBasses(150, [
+    ['Throne 808', '808', 'D#1', ['1/4', 'hold', 'hold', 'hold'], { drive: 0.7 }],
+    ['Sceptre 808', '808', 'B1', ['1/4', 'hold', 'hold'], { vowel: 0.5, drive: 0.6 }],
+    ['Warlord 808', '808', 'F#1', ['1/4', 'hold', 'hold'], { growl: 0.55, drive: 0.9, sub: 0.76 }],
+    ['Ermine 808', '808', 'A#1', ['1/4', 'hold', 'hold'], { growl: 0.1, drive: 0.3, sub: 0.9 }],
+  ]),
   createKick({
     name: 'Gavel Kick',
     note: 'D#1',

@@ -4,7 +4,6 @@ export const CORTEX_PACK: PackRecipe = {
   name: 'Cortex',
   key: { root: 'F', scale: 'minor' },
   bpm: 175,
-  bassChoke: 'A',
   pads: [
     { sound: 'Cortex Break', label: 'Break', gain: 0.28 },
     { sound: 'Brainwave Arp', label: 'Arp' },
@@ -25,38 +24,26 @@ export const CORTEX_PACK: PackRecipe = {
   ],
   demo: {
     bars: 8,
-    layers: [
-      {
-        name: 'Drums',
-        grid: '1/16',
-        tracks: {
-          Kick: 'x.........x..... x.........x..... x.........x..... x.o...x...x.....',
-          Snare: '....x...',
-          Ghost: '.......x.o.....o .......x.o....xo',
-        },
+    drums: {
+      Kick: 'x.........x..... x.........x..... x.........x..... x.o...x...x.....',
+      Snare: '....x...',
+      Ghost: '.......x.o.....o .......x.o....xo',
+    },
+    hats: { Hat: '..xgo.xg' },
+    music: {
+      Bass: {
+        Synapse: 'x--- .... x-.. .... x--- .... .... ....',
+        Reese: '.... x-.. .... .... .... .... x--- ....',
+        Brainstem: '.... .... ..x- .... .... x-.. .... ....',
+        Twitch: '.... ..x- .... .... .... .... .... x-..',
+        Talker: '.... .... .... x-.. .... ..x- .... ....',
+        Nerve: '.... .... .... ..x- .... .... .... ....',
       },
-      { name: 'Hats', grid: '1/16', tracks: { Hat: '..xgo.xg' } },
-      {
-        name: 'Bass',
-        grid: '1/4',
-        tracks: {
-          Synapse: 'x--- .... x-.. .... x--- .... .... ....',
-          Reese: '.... x-.. .... .... .... .... x--- ....',
-          Brainstem: '.... .... ..x- .... .... x-.. .... ....',
-          Twitch: '.... ..x- .... .... .... .... .... x-..',
-          Talker: '.... .... .... x-.. .... ..x- .... ....',
-          Nerve: '.... .... .... ..x- .... .... .... ....',
-        },
+      Arp: { Arp: '.... .... .... .... o--- ---- ---- --..' },
+      'Voice and FX': {
+        Impact: 'o... .... .... .... .... .... .... ....',
+        Locked: '.... .... .... .... .... .... .... ..x.',
       },
-      { name: 'Arp', grid: '1/4', tracks: { Arp: '.... .... .... .... o--- ---- ---- --..' } },
-      {
-        name: 'Voice and FX',
-        grid: '1/4',
-        tracks: {
-          Impact: 'o... .... .... .... .... .... .... ....',
-          Locked: '.... .... .... .... .... .... .... ..x.',
-        },
-      },
-    ],
+    },
   },
 };

@@ -1,3 +1,4 @@
+import { createBasses, createWobbles } from '../patches/bass';
 import { createCymbal } from '../patches/cymbal';
 import {
   createDrive,
@@ -14,11 +15,21 @@ import { createSnare } from '../patches/snare';
 import { HOOVER, SAW_PLUCK } from '../patches/synthInstruments';
 import { createImpact, createRiser } from '../patches/transitions';
 import { createSpokenVoice } from '../patches/voice';
-import { STORE_BASS_RECIPES } from '../recipes/storeBasses';
-import { createBassSounds, type SoundRecipe } from '../soundRecipe';
+import type { SoundRecipe } from '../soundRecipe';
 
 export const CORTEX_SOUNDS: SoundRecipe[] = [
-  ...createBassSounds(STORE_BASS_RECIPES.cortex),
+  ...createWobbles(175, [
+    ['Synapse', 'neuro', 'F1', ['1/4', 'hold', '1/4', '1/8']],
+    ['Grey Matter', 'reese', 'F1', ['1/4', 'hold', 'hold', '1/4'], { growl: 0.5, drive: 0.8 }],
+    ['Brainstem', 'growl', 'F1', ['1/4T', '1/4T', '1/4', 'hold'], { vowel: 0.8 }],
+    ['Twitch', 'neuro', 'F1', ['1/8', '1/8', '1/16', '1/16'], { vowel: 0.3, growl: 0.85 }],
+    ['Inner Voice', 'talking', 'G#1', ['1/4', '1/8', '1/4', 'hold'], { growl: 0.7, drive: 0.7 }],
+    ['Nerve Ending', 'metallic', 'D#1', ['1/8', '1/4', '1/8T', '1/4'], { growl: 0.3 }],
+  ]),
+  ...createBasses(175, [
+    ['Theta Sub', 'drone', 'F1', ['1/4', 'hold', 'hold', 'hold'], { sub: 0.78 }],
+    ['Reflex Stab', 'stab', 'F1', ['1/4'], { vowel: 0.85, growl: 0.7 }],
+  ]),
   createKick({
     name: 'Pulse Kick',
     note: 'F1',

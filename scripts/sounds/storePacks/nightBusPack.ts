@@ -4,7 +4,6 @@ export const NIGHT_BUS_PACK: PackRecipe = {
   name: 'Night Bus',
   key: { root: 'G', scale: 'minor' },
   bpm: 135,
-  bassChoke: 'A',
   pads: [
     { sound: 'Two-Step Beat', label: 'Beat' },
     { sound: 'Streetlight Chords', label: 'Chords' },
@@ -25,46 +24,29 @@ export const NIGHT_BUS_PACK: PackRecipe = {
   ],
   demo: {
     bars: 8,
-    layers: [
-      {
-        name: 'Drums',
-        grid: '1/16',
-        swing: 0.5,
-        tracks: {
-          Kick: 'x.........x..... x......o..x.....',
-          Snare: '....x.......x... ....x.......x..g',
-        },
+    swing: 0.5,
+    drums: {
+      Kick: 'x.........x..... x......o..x.....',
+      Snare: '....x.......x... ....x.......x..g',
+    },
+    hats: {
+      Hat: '...x.g.oox.o.g.x',
+      'Open Hat': '..o.',
+    },
+    music: {
+      Bass: {
+        'Top Deck': 'x--- .... x--. .... x--- .... x-.. ....',
+        'Ring Road': '.... x-.. .... .... .... .... ..x- ....',
+        'Last Stop': '.... .... .... .... .... x-.. .... ....',
+        Underpass: '.... .... .... x-.. .... .... .... x-..',
+        Bump: '.... ..x- .... ..x- .... ..x- .... ....',
+        Donk: '.... .... ...x .... .... .... .... ....',
       },
-      {
-        name: 'Hats',
-        grid: '1/16',
-        swing: 0.5,
-        tracks: {
-          Hat: '...x.g.oox.o.g.x',
-          'Open Hat': '..o.',
-        },
+      Chords: { Chords: 'o--- ----' },
+      Voices: {
+        'Oh Yeah': '.... .... ..x. .... ..x. .... ..x. ....',
+        Aboard: '.... .... .... .... .... .... .... ..x.',
       },
-      {
-        name: 'Bass',
-        grid: '1/4',
-        tracks: {
-          'Top Deck': 'x--- .... x--. .... x--- .... x-.. ....',
-          'Ring Road': '.... x-.. .... .... .... .... ..x- ....',
-          'Last Stop': '.... .... .... .... .... x-.. .... ....',
-          Underpass: '.... .... .... x-.. .... .... .... x-..',
-          Bump: '.... ..x- .... ..x- .... ..x- .... ....',
-          Donk: '.... .... ...x .... .... .... .... ....',
-        },
-      },
-      { name: 'Chords', grid: '1/4', tracks: { Chords: 'o--- ----' } },
-      {
-        name: 'Voices',
-        grid: '1/4',
-        tracks: {
-          'Oh Yeah': '.... .... ..x. .... ..x. .... ..x. ....',
-          Aboard: '.... .... .... .... .... .... .... ..x.',
-        },
-      },
-    ],
+    },
   },
 };

@@ -1,3 +1,4 @@
+import { createBasses, createWobbles } from '../patches/bass';
 import { createCymbal } from '../patches/cymbal';
 import { createDubEcho, createHall, createRoom, STEREO_CHORUS } from '../patches/effectPresets';
 import { createKeys } from '../patches/instrument';
@@ -8,11 +9,21 @@ import { createSnare } from '../patches/snare';
 import { ELECTRIC_PIANO, ORGAN } from '../patches/synthInstruments';
 import { createRiser } from '../patches/transitions';
 import { createSpokenVoice, createSungVoice } from '../patches/voice';
-import { STORE_BASS_RECIPES } from '../recipes/storeBasses';
-import { createBassSounds, type SoundRecipe } from '../soundRecipe';
+import type { SoundRecipe } from '../soundRecipe';
 
 export const NIGHT_BUS_SOUNDS: SoundRecipe[] = [
-  ...createBassSounds(STORE_BASS_RECIPES['night-bus']),
+  ...createWobbles(135, [
+    ['Top Deck', 'hollow', 'G1', ['1/4', '1/8', '1/4', '1/8'], { growl: 0.6, drive: 0.75 }],
+    ['Ring Road', 'classic', 'G1', ['1/8', '1/8', '1/4T', '1/4T'], { vowel: 0.1, growl: 0.15 }],
+    ['Last Stop', 'reese', 'G1', ['1/4', 'hold', '1/4', '1/8'], { growl: 0.1 }],
+    ['Oi Driver', 'yoi', 'G1', ['1/8', '1/4', '1/8', '1/16'], { vowel: 0.4 }],
+    ['Underpass', 'hollow', 'A#1', ['1/4', 'hold', '1/8T', '1/8T'], { vowel: 0.5 }],
+    ['Speed Bump', 'riddim', 'F1', ['1/8', '1/8', '1/8', '1/8'], { growl: 0.15, drive: 0.35 }],
+  ]),
+  ...createBasses(135, [
+    ['Depot Sub', 'sub', 'G1', ['1/4', 'hold', 'hold', 'hold']],
+    ['Bell Donk', 'donk', 'G1', ['1/4']],
+  ]),
   createKick({
     name: 'Kerb Kick',
     note: 'G1',

@@ -4,7 +4,6 @@ export const SCRAPYARD_PACK: PackRecipe = {
   name: 'Scrapyard',
   key: { root: 'F#', scale: 'minor' },
   bpm: 150,
-  bassChoke: 'A',
   pads: [
     { sound: 'Scrapyard Beat', label: 'Beat' },
     { sound: 'Siege Horns', label: 'Horns' },
@@ -25,39 +24,27 @@ export const SCRAPYARD_PACK: PackRecipe = {
   ],
   demo: {
     bars: 8,
-    layers: [
-      {
-        name: 'Drums',
-        grid: '1/16',
-        tracks: {
-          Kick: 'x.....o......... x..o..x.........',
-          Snare: '........x.......',
-          Hubcap: '................ ..............oo',
-        },
+    drums: {
+      Kick: 'x.....o......... x..o..x.........',
+      Snare: '........x.......',
+      Hubcap: '................ ..............oo',
+    },
+    hats: { Hat: '..o.x.o...o.x.og' },
+    music: {
+      Bass: {
+        Stab: 'x... .... x... .... x... .... .... ....',
+        Crusher: '.x-- .... .x.. .... .x-- .... x-.. ....',
+        'Nail Gun': '.... x-.. .... .... .... ..x- .... x...',
+        Bandsaw: '.... .... ..x- .... .... .... ..x- ....',
+        Hammer: '.... .... .... x-.. .... x-.. .... ....',
+        'Yard Dog': '.... ..x- .... .... .... .... .... ....',
+        Welder: '.... .... .... ..x- .... .... .... .x..',
       },
-      { name: 'Hats', grid: '1/16', tracks: { Hat: '..o.x.o...o.x.og' } },
-      {
-        name: 'Bass',
-        grid: '1/4',
-        tracks: {
-          Stab: 'x... .... x... .... x... .... .... ....',
-          Crusher: '.x-- .... .x.. .... .x-- .... x-.. ....',
-          'Nail Gun': '.... x-.. .... .... .... ..x- .... x...',
-          Bandsaw: '.... .... ..x- .... .... .... ..x- ....',
-          Hammer: '.... .... .... x-.. .... x-.. .... ....',
-          'Yard Dog': '.... ..x- .... .... .... .... .... ....',
-          Welder: '.... .... .... ..x- .... .... .... .x..',
-        },
+      Horns: { Horns: '.... .... .... .... o--- ---- ---- --..' },
+      'Voice and FX': {
+        Impact: 'o... .... .... .... .... .... .... ....',
+        'Break It': '.... .... .... .... .... .... .... ..x.',
       },
-      { name: 'Horns', grid: '1/4', tracks: { Horns: '.... .... .... .... o--- ---- ---- --..' } },
-      {
-        name: 'Voice and FX',
-        grid: '1/4',
-        tracks: {
-          Impact: 'o... .... .... .... .... .... .... ....',
-          'Break It': '.... .... .... .... .... .... .... ..x.',
-        },
-      },
-    ],
+    },
   },
 };

@@ -1,3 +1,4 @@
+import { createBasses, createWobbles } from '../patches/bass';
 import { createCymbal } from '../patches/cymbal';
 import { createDrive, createGate, createHall, createRoom } from '../patches/effectPresets';
 import { createKeys } from '../patches/instrument';
@@ -9,11 +10,27 @@ import { createToneEffect } from '../patches/soundEffects';
 import { BRASS, CHIP_LEAD } from '../patches/synthInstruments';
 import { createImpact, createRiser } from '../patches/transitions';
 import { createSpokenVoice } from '../patches/voice';
-import { STORE_BASS_RECIPES } from '../recipes/storeBasses';
-import { createBassSounds, type SoundRecipe } from '../soundRecipe';
+import type { SoundRecipe } from '../soundRecipe';
 
 export const SCRAPYARD_SOUNDS: SoundRecipe[] = [
-  ...createBassSounds(STORE_BASS_RECIPES.scrapyard),
+  ...createWobbles(150, [
+    ['Car Crusher', 'growl', 'F#1', ['1/4', '1/4', '1/4T', '1/4T'], { growl: 0.95, drive: 0.85 }],
+    ['Nail Gun', 'metallic', 'F#1', ['1/16', '1/16', '1/16', '1/16T'], { growl: 0.85, drive: 0.9 }],
+    ['Bandsaw', 'screech', 'F#1', ['1/4', 'hold', '1/8', '1/8'], { growl: 0.8, drive: 0.85 }],
+    ['Jackhammer', 'riddim', 'F#1', ['1/8T', '1/8T', '1/8T', '1/4'], { growl: 0.9, drive: 0.9 }],
+    ['Yard Dog', 'talking', 'A1', ['1/8', '1/4', '1/8', '1/4'], { growl: 0.95, drive: 0.85 }],
+    ['Arc Welder', 'laser', 'E1', ['1/8', '1/8', '1/16', '1/16'], { growl: 0.85, drive: 0.8 }],
+  ]),
+  ...createBasses(150, [
+    [
+      'Diesel Sub',
+      'sub',
+      'F#1',
+      ['1/4', 'hold', 'hold', 'hold'],
+      { growl: 0.6, drive: 0.9, sub: 0.84 },
+    ],
+    ['Wrecker', 'stab', 'F#1', ['1/4'], { growl: 0.95, drive: 0.95 }],
+  ]),
   createKick({
     name: 'Crusher Kick',
     note: 'F#1',

@@ -4,7 +4,6 @@ export const TRENCH_PACK: PackRecipe = {
   name: 'Trench',
   key: { root: 'C#', scale: 'minor' },
   bpm: 140,
-  bassChoke: 'A',
   pads: [
     { sound: 'Trench Beat', label: 'Beat', gain: 0.21 },
     { sound: 'Midnight Zone', label: 'Midnight' },
@@ -25,53 +24,32 @@ export const TRENCH_PACK: PackRecipe = {
   ],
   demo: {
     bars: 8,
-    layers: [
-      {
-        name: 'Drums',
-        grid: '1/16',
-        swing: 0.26,
-        tracks: {
-          Kick: 'x............... x.........o.....',
-          Snare: '........x.......',
-        },
+    swing: 0.26,
+    drums: {
+      Kick: 'x............... x.........o.....',
+      Snare: '........x.......',
+    },
+    hats: {
+      Hat: '..xg.gx...xg.ox.',
+      'Open Hat': '................ ............o...',
+    },
+    music: {
+      Bass: {
+        '808': 'x... .... x... .... .... .... x... ....',
+        Ballast: '..x- .... .... .... .... x-.. ..x- ....',
+        Leviathan: '.... x--- .... .... .... .... .... x-..',
+        Current: '.... .... .... .... x--- .... .... ....',
+        Propeller: '.... .... ..x- .... .... ..x- .... ....',
+        Angler: '.... .... .... x--- .... .... .... ....',
       },
-      {
-        name: 'Hats',
-        grid: '1/16',
-        swing: 0.26,
-        tracks: {
-          Hat: '..xg.gx...xg.ox.',
-          'Open Hat': '................ ............o...',
-        },
+      Melody: {
+        Sonar: '.x.. .... .o.. .... .... .... .... ....',
+        Midnight: '.... .... .... .... o--- ---- ---- ----',
       },
-      {
-        name: 'Bass',
-        grid: '1/4',
-        tracks: {
-          '808': 'x... .... x... .... .... .... x... ....',
-          Ballast: '..x- .... .... .... .... x-.. ..x- ....',
-          Leviathan: '.... x--- .... .... .... .... .... x-..',
-          Current: '.... .... .... .... x--- .... .... ....',
-          Propeller: '.... .... ..x- .... .... ..x- .... ....',
-          Angler: '.... .... .... x--- .... .... .... ....',
-        },
+      'Voice and FX': {
+        Impact: 'o... .... .... .... .... .... .... ....',
+        Deeper: '.... .... .... .... .... .... .... ..x.',
       },
-      {
-        name: 'Melody',
-        grid: '1/4',
-        tracks: {
-          Sonar: '.x.. .... .o.. .... .... .... .... ....',
-          Midnight: '.... .... .... .... o--- ---- ---- ----',
-        },
-      },
-      {
-        name: 'Voice and FX',
-        grid: '1/4',
-        tracks: {
-          Impact: 'o... .... .... .... .... .... .... ....',
-          Deeper: '.... .... .... .... .... .... .... ..x.',
-        },
-      },
-    ],
+    },
   },
 };

@@ -1,3 +1,4 @@
+import { createBasses, createWobbles } from '../patches/bass';
 import { createCymbal } from '../patches/cymbal';
 import { createDubEcho, createHall, createRoom } from '../patches/effectPresets';
 import { createKeys } from '../patches/instrument';
@@ -9,11 +10,27 @@ import { KALIMBA, VIBRAPHONE } from '../patches/struckInstruments';
 import { STRINGS } from '../patches/synthInstruments';
 import { createImpact } from '../patches/transitions';
 import { createSpokenVoice } from '../patches/voice';
-import { STORE_BASS_RECIPES } from '../recipes/storeBasses';
-import { createBassSounds, type SoundRecipe } from '../soundRecipe';
+import type { SoundRecipe } from '../soundRecipe';
 
 export const TRENCH_SOUNDS: SoundRecipe[] = [
-  ...createBassSounds(STORE_BASS_RECIPES.trench),
+  ...createWobbles(140, [
+    ['Ballast', 'hollow', 'C#2', ['1/8', '1/8', '1/8', '1/8'], { growl: 0.4 }],
+    [
+      'Leviathan',
+      'growl',
+      'C#1',
+      ['1/4', 'hold', '1/4', '1/4'],
+      { vowel: 0.2, drive: 0.35, sub: 0.62 },
+    ],
+    ['Cold Current', 'reese', 'C#1', ['1/4', 'hold', 'hold', 'hold'], { sub: 0.62 }],
+    ['Propeller', 'classic', 'C#1', ['1/8T', '1/8T', '1/8T', '1/8T'], { vowel: 0, sub: 0.62 }],
+    ['Anglerfish', 'yoi', 'E1', ['1/4', '1/4', '1/8', '1/4'], { drive: 0.3, sub: 0.65 }],
+    ['Hull Creak', 'neuro', 'G#1', ['1/4T', '1/4T', '1/4', 'hold'], { drive: 0.3, sub: 0.62 }],
+  ]),
+  ...createBasses(140, [
+    ['Seabed Sub', 'sub', 'C#1', ['1/4', 'hold', 'hold', 'hold'], { drive: 0.6, sub: 0.9 }],
+    ['Depth Charge', '808', 'C#2', ['1/4', 'hold'], { vowel: 0, growl: 0.6 }],
+  ]),
   createKick({
     name: 'Ballast Kick',
     note: 'C#1',

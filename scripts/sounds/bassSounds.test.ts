@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { describe, test } from 'node:test';
 
+import { RECIPE_PACKS } from '@/scripts/store/recipePacks';
 import { isWobbleCharacter } from '@/src/synth/bass/characters';
 import { listPulses } from '@/src/synth/bass/pulses';
 import { renderBass } from '@/src/synth/bass/renderBass';
@@ -8,16 +9,15 @@ import { convertFramesToBeats } from '@/src/synth/musicalTime';
 import { runJobSync } from '@/src/utils/job';
 import { findWobbleFrames, measurePitchErrorCents } from '@/test/fixtures/bassMeasurements';
 
-import { BASS_RECIPES } from './basses';
-import { STORE_BASS_RECIPES } from './storeBasses';
-import { WOBBLE_RECIPES } from './wobbles';
+import { BASS_RECIPES } from './recipes/basses';
+import { WOBBLE_RECIPES } from './recipes/wobbles';
 
-const storeRecipes = Object.values(STORE_BASS_RECIPES).flatMap(({ wobbles, basses }) => [
-  ...wobbles,
-  ...basses,
-]);
+const storeSounds = RECIPE_PACKS.flatMap(({ soundRecipes }) => soundRecipes);
+const bassSounds = [...WOBBLE_RECIPES, ...BASS_RECIPES, ...storeSounds].filter(
+  (sound) => 'bass' in sound,
+);
 
-for (const { name, recipe } of [...WOBBLE_RECIPES, ...BASS_RECIPES, ...storeRecipes]) {
+for (const { name, bass: recipe } of bassSounds) {
   describe(name, () => {
     const audio = runJobSync(renderBass(recipe));
 
