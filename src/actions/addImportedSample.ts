@@ -8,7 +8,7 @@ import { BYTES_PER_MB } from '@/src/catalogue/archive/archiveLimits';
 import type { AppRuntime } from '@/src/state/appRuntime';
 import { getPads } from '@/src/state/currentPads';
 import { deleteIfExists } from '@/src/storage/fileOperations';
-import { getSampleAudioPath } from '@/src/storage/paths';
+import { getParentDirectory, getSampleAudioPath } from '@/src/storage/paths';
 import { MAX_NAME_LENGTH } from '@/src/storage/records/fields';
 import type { Sample } from '@/src/storage/records/sample';
 import { createId } from '@/src/utils/createId';
@@ -142,6 +142,6 @@ async function moveAudioFile(
   file: PickedFile,
   { filePath }: Sample,
 ): Promise<void> {
-  await app.services.files.createDirectory(filePath.slice(0, filePath.lastIndexOf('/')));
+  await app.services.files.createDirectory(getParentDirectory(filePath));
   await app.services.files.movePath(file.path, filePath);
 }

@@ -31,13 +31,14 @@ export function createSequence(app: AppRuntime, content: Partial<Sequence> = {})
   return sequence;
 }
 
-/** Returns the current sequence, after creating one if there is none. */
-export function ensureCurrentSequence(app: AppRuntime): Sequence {
-  const current = getCurrentSequence(app);
-  if (current) {
-    return current;
-  }
-  const sequence = createSequence(app);
+/** Like `createSequence`, and makes the new sequence the current one. */
+export function createCurrentSequence(app: AppRuntime, content?: Partial<Sequence>): Sequence {
+  const sequence = createSequence(app, content);
   app.settings.updateSettings({ currentSequenceId: sequence.id });
   return sequence;
+}
+
+/** Returns the current sequence, after creating one if there is none. */
+export function ensureCurrentSequence(app: AppRuntime): Sequence {
+  return getCurrentSequence(app) ?? createCurrentSequence(app);
 }

@@ -1,9 +1,11 @@
 import type { Selection } from '@/src/audio/plan/selection';
 import { cropToSelection } from '@/src/recording/edits/cropToSelection';
 import type { AppRuntime } from '@/src/state/appRuntime';
+import { getExistingSequence } from '@/src/state/currentSequence';
+import { commitRunningTake } from '@/src/state/runningTake';
 import { editSequence } from '@/src/state/sequenceHistory';
-import type { Sequence } from '@/src/storage/records/sequence';
 import { UserFacingError } from '@/src/utils/errors';
+import { runJob } from '@/src/utils/job';
 
 import { runAction, type ActionResult } from './runAction';
 
@@ -12,8 +14,12 @@ export function cropSequence(
   sequenceId: string,
   selection: Selection,
 ): Promise<ActionResult> {
-  function applyCrop(sequence: Sequence): Sequence {
-    const cropped = cropToSelection(sequence, selection, app.samples.getState().records);
+  return runAction(app, async () => {
+    commitRunningTake(app);
+    const sequence = getExistingSequence(app, sequenceId);
+    const cropped = await app.tasks.runTask('Cropping', (options) =>
+      runJob(cropToSelection(sequence, selection, app.samples.getState().records), options),
+    );
     if (cropped === sequence) {
       throw new UserFacingError('Select a part first', {
         detail: 'Drag the yellow handles round the part that you want to keep.',
@@ -24,10 +30,6 @@ export function cropSequence(
         detail: 'Select a part with sound in it.',
       });
     }
-    return cropped;
-  }
-
-  return runAction(app, async () =>
-    editSequence(app, sequenceId, { label: 'Crop', apply: applyCrop }),
-  );
+    editSequence(app, sequenceId, { label: 'Crop', apply: () => cropped });
+  });
 }

@@ -1,10 +1,11 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
-import { getPads } from '@/src/state/currentPads';
+import { clearLayers } from '@/src/recording/edits/clearLayers';
+import { getPads, updatePad } from '@/src/state/currentPads';
 import { CONFIRMED } from '@/src/state/dialogStore';
 import { collectUsedSampleIds } from '@/src/state/sampleUsage';
-import { undoEdit } from '@/src/state/sequenceHistory';
+import { editSequence, undoEdit } from '@/src/state/sequenceHistory';
 import { BUILT_IN_SAMPLES, DEFAULT_PACK } from '@/src/storage/builtInLibrary';
 import {
   buildEvent,
@@ -23,7 +24,7 @@ import {
 import { buildSine } from '@/test/fixtures/testSignals';
 
 import { deleteSample } from './deleteSample';
-import { findSampleReferences, finishSampleDeletions } from './removeSample';
+import { findSampleReferences } from './removeSample';
 
 const STORED = buildStoredSample(buildSine(440, { frameCount: 441 }));
 const SAMPLE_ID = STORED.sample.id;
@@ -126,16 +127,47 @@ test('counts the hits of a take in progress', async () => {
   assert.equal((await runDeletion(app)).items?.at(-1), '“Live” will lose 1 hit');
 });
 
+test('keeps the Undo of a Clear, without the hits of the deleted sample', async () => {
+  const app = await launchWithSample({ sequences: [SEQUENCE] });
+  editSequence(app, SEQUENCE.id, { label: 'Clear', apply: clearLayers });
+  await runDeletion(app);
+
+  undoEdit(app, SEQUENCE.id);
+
+  assert.deepEqual(app.sequences.getRecord(SEQUENCE.id)?.layers.at(0)?.events, [OTHER_EVENT]);
+});
+
+test('frees the storage of an unused sample while another save is failing', async () => {
+  const app = await launchWithSample();
+  app.services.files.injectFault('diskFull');
+  updatePad(app, 0, { label: 'Unsaved' });
+
+  assert.equal((await runDeletion(app)).status, 'done');
+  assert.deepEqual(app.services.files.listFilePaths(), []);
+});
+
+test('leaves no reference in a file that a failed save left outdated', async () => {
+  const app = await launchWithSample({ pads: [buildPad()] });
+  app.services.files.injectFault('diskFull');
+  updatePad(app, 0, { sampleId: OTHER_ID });
+
+  await runDeletion(app);
+
+  assert.equal(getPads(await relaunchTestApp(app))[0].sampleId, null);
+});
+
 for (const faultKind of ['kill', 'diskFull'] as const) {
   test(`deletes everything or nothing after a ${faultKind} fault at any step`, async () => {
-    let status = 'failed';
-    for (let mutationCount = 0; status === 'failed'; mutationCount += 1) {
+    let isFaultReached = true;
+    for (let mutationCount = 0; isFaultReached; mutationCount += 1) {
       const app = await launchWithSample(USED_EVERYWHERE);
-      app.services.files.injectFault(faultKind, mutationCount);
-      ({ status } = await runDeletion(app));
+      const { files } = app.services;
+      const faultIndex = files.status.mutationCount + mutationCount;
+      files.injectFault(faultKind, mutationCount);
+      await runDeletion(app);
+      isFaultReached = files.status.mutationCount > faultIndex;
 
       const relaunched = await relaunchTestApp(app);
-      await finishSampleDeletions(relaunched);
 
       const { pads, sequences } = findSampleReferences(relaunched, SAMPLE_ID);
       const hasAudio = await relaunched.services.files.exists(STORED.sample.filePath);

@@ -35,8 +35,6 @@ export function deleteSample(app: AppRuntime, sample: Sample): Promise<ActionRes
       return CANCELLED;
     }
 
-    // The Undo of a toast could put the deleted sample back on a pad.
-    app.toasts.dismissToast();
     return removeSample(app, sample.id);
   });
 }
@@ -55,7 +53,7 @@ function confirmDeletion(app: AppRuntime, { id, name }: Sample): Promise<boolean
   });
 }
 
-function countHits({ layers }: Sequence, sampleId: string): number {
+function countSampleHits({ layers }: Sequence, sampleId: string): number {
   return sumBy(
     layers,
     ({ events }) => events.filter((event) => event.sampleId === sampleId).length,
@@ -68,5 +66,5 @@ function describePadLoss(pad: PadAssignment, sampleId: string): string {
 
 function describeHitLoss(sequence: Sequence, sampleId: string): string {
   const location = sequence.deletedAt === undefined ? '' : ' in Recently Deleted';
-  return `“${sequence.name}”${location} will lose ${formatCount(countHits(sequence, sampleId), 'hit')}`;
+  return `“${sequence.name}”${location} will lose ${formatCount(countSampleHits(sequence, sampleId), 'hit')}`;
 }

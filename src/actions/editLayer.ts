@@ -2,6 +2,7 @@ import { changeLayer } from '@/src/recording/edits/changeLayer';
 import { removeLayer } from '@/src/recording/edits/removeLayer';
 import { getLayerName } from '@/src/recording/layerName';
 import type { AppRuntime } from '@/src/state/appRuntime';
+import { commitRunningTake } from '@/src/state/runningTake';
 import { editSequence } from '@/src/state/sequenceHistory';
 import type { Layer } from '@/src/storage/records/sequence';
 
@@ -51,6 +52,7 @@ export function renameLayer(
 
 /** Asks no question, because Undo restores the layer. */
 export function deleteSequenceLayer(app: AppRuntime, sequenceId: string, layer: Layer): void {
+  commitRunningTake(app);
   editSequence(app, sequenceId, {
     label: 'Delete layer',
     apply: (sequence) => removeLayer(sequence, layer.id),

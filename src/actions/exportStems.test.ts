@@ -30,6 +30,10 @@ const SEQUENCE = buildSequence({
     buildLayer({ index: 3, name: 'Bass 1/8', events: [{ ...bassHit, tMs: 500 }] }),
   ],
 });
+const CLIPPING_SEQUENCE = buildSequence({
+  lengthMs: 1000,
+  layers: [buildLayer({ name: 'Kicks', events: Array(3).fill(buildEvent({ sampleId: 'kick' })) })],
+});
 const SETTINGS = { startMs: 0, endMs: 1000, loopCount: 2 };
 
 function launchWithSequence(sequence = SEQUENCE) {
@@ -43,6 +47,16 @@ async function exportAndUnzip() {
   const app = await launchWithSequence();
   await exportStems(app, SEQUENCE.id, SETTINGS);
   return unzipSync(app.services.calls.sharedFiles[0].bytes);
+}
+
+async function exportClippingStem(answer: string) {
+  const app = await launchWithSequence(CLIPPING_SEQUENCE);
+  const [, dialog] = await Promise.all([
+    exportStems(app, CLIPPING_SEQUENCE.id, SETTINGS),
+    answerDialog(app, answer),
+  ]);
+  const [stem] = Object.values(unzipSync(app.services.calls.sharedFiles[0].bytes));
+  return { app, dialog, peak: measurePeak(decodeWav(stem)) };
 }
 
 test('the zip has a numbered file for each audible layer', async () => {
@@ -78,8 +92,24 @@ test('a sequence whose layers are all muted is refused', async () => {
 
 test('Cancel leaves no file', async () => {
   const app = await launchWithSequence();
-  app.tasks.subscribe(({ tasks }) => tasks[0]?.controller.abort());
+  app.tasks.subscribe(({ tasks }) =>
+    tasks.find(({ title }) => title === 'Exporting stems')?.controller.abort(),
+  );
 
   assert.equal((await exportStems(app, SEQUENCE.id, SETTINGS)).status, 'cancelled');
   assert.deepEqual(await app.services.files.listDirectory(TEMPORARY_DIRECTORY), []);
+});
+
+test('a stem that clips by itself is named before it is written', async () => {
+  const { dialog, peak } = await exportClippingStem('keep');
+
+  assert.match(dialog.message ?? '', /01 Kicks\.wav/);
+  assert.ok(peak > 0.999);
+});
+
+test('Lower to fit lowers the stems and leaves the sequence unchanged', async () => {
+  const { app, peak } = await exportClippingStem('lower');
+
+  assert.ok(peak > 0.95 && peak < 0.99, `peak ${peak}`);
+  assert.deepEqual(app.sequences.listRecords(), [CLIPPING_SEQUENCE]);
 });

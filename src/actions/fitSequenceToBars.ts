@@ -3,8 +3,10 @@ import { detectPlayedTempo } from '@/src/recording/tempo/detectPlayedTempo';
 import type { AppRuntime } from '@/src/state/appRuntime';
 import { getCurrentPack } from '@/src/state/currentPads';
 import { resolveBpm } from '@/src/state/currentSequence';
+import { commitRunningTake } from '@/src/state/runningTake';
 import { editSequence } from '@/src/state/sequenceHistory';
 import type { Sequence } from '@/src/storage/records/sequence';
+import { formatBpm } from '@/src/utils/formatBpm';
 import { formatCount } from '@/src/utils/formatters';
 
 import { CANCELLED, runAction, type ActionResult } from './runAction';
@@ -15,6 +17,7 @@ export function canFitToBars(sequence: Sequence): boolean {
 
 export function fitSequenceToBars(app: AppRuntime, sequence: Sequence): Promise<ActionResult> {
   return runAction(app, async () => {
+    commitRunningTake(app);
     const bpm = await chooseTempo(app, sequence);
     if (bpm === null) {
       return CANCELLED;
@@ -36,12 +39,16 @@ async function chooseTempo(app: AppRuntime, sequence: Sequence): Promise<number 
 
   const describeLength = (bpm: number): string => formatCount(fitToBars(sequence, bpm).bars, 'bar');
   const choice = await app.dialogs.askChoice({
-    title: `You played at about ${playedBpm} BPM`,
+    title: `You played at about ${formatBpm(playedBpm)}`,
     choices: [
-      { value: 'played', label: `Use ${playedBpm} BPM`, description: describeLength(playedBpm) },
+      {
+        value: 'played',
+        label: `Use ${formatBpm(playedBpm)}`,
+        description: describeLength(playedBpm),
+      },
       {
         value: 'current',
-        label: `Keep ${currentBpm} BPM`,
+        label: `Keep ${formatBpm(currentBpm)}`,
         description: describeLength(currentBpm),
       },
     ],

@@ -102,3 +102,14 @@ test('a library that cannot be listed blocks the actions that depend on it', asy
 
   await assert.rejects(app.launch.waitForLibrary(), { message: 'Your library couldn’t be read' });
 });
+
+test('loading the library makes one file call for each record', async (context) => {
+  const sequences = range(20).map((index) => buildSequence({ id: `sequence-${index}` }));
+  const services = createFakeServices((await launchTestApp({ sequences })).services.device);
+  const spies = ['exists', 'readText'].map((name) => context.mock.method(services.files, name));
+
+  await launchWithServices(services);
+
+  const paths = spies.flatMap(({ mock }) => mock.calls.map((call) => call.arguments[0]));
+  assert.equal(paths.filter((path) => path.startsWith('sequences/')).length, sequences.length);
+});

@@ -6,6 +6,7 @@ import {
 import type { AppRuntime } from '@/src/state/appRuntime';
 import { getPads } from '@/src/state/currentPads';
 import { getCurrentBpm, getCurrentSequence } from '@/src/state/currentSequence';
+import { commitRunningTake } from '@/src/state/runningTake';
 import { editSequence } from '@/src/state/sequenceHistory';
 import { formatBpm } from '@/src/utils/formatBpm';
 import { formatCount } from '@/src/utils/formatters';
@@ -17,6 +18,7 @@ import { runAction, type ActionResult } from './runAction';
 /** Swaps every off-tempo sample of the pads and the current sequence for one at its tempo. */
 export function matchTempo(app: AppRuntime): Promise<ActionResult> {
   return runAction(app, async () => {
+    commitRunningTake(app);
     const bpm = getCurrentBpm(app);
     const sequence = getCurrentSequence(app);
     const usage = { pads: getPads(app), layers: sequence?.layers ?? [] };

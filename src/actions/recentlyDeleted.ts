@@ -75,5 +75,5 @@ export function purgeExpiredSequences(app: AppRuntime): Promise<void> {
 async function purgeSequences(app: AppRuntime, sequences: readonly Sequence[]): Promise<void> {
   const sequenceIds = sequences.map(({ id }) => id);
   await app.sequences.deleteRecords(sequenceIds);
-  app.history.forgetHistories(({ sequence }) => sequenceIds.includes(sequence.id));
+  app.history.deleteHistories(sequenceIds);
 }

@@ -1,7 +1,9 @@
-import { removeSampleEvents } from '@/src/recording/edits/removeSampleEvents';
+import { attemptAsync } from 'es-toolkit';
+
+import { createSampleEventRemover } from '@/src/recording/edits/removeSampleEvents';
 import type { AppRuntime } from '@/src/state/appRuntime';
 import { getPads, updatePads } from '@/src/state/currentPads';
-import { flushUnsavedWork, purgeSamples } from '@/src/state/sampleUsage';
+import { collectUsedSampleIds, flushUnsavedWork, purgeSamples } from '@/src/state/sampleUsage';
 import { deleteIfExists, listIfExists } from '@/src/storage/fileOperations';
 import type { PadAssignment } from '@/src/storage/records/pack';
 import type { Sequence } from '@/src/storage/records/sequence';
@@ -26,11 +28,8 @@ export function findSampleReferences(app: AppRuntime, sampleId: string): SampleR
 
 /** Removes the sample with its pads and hits. If that is interrupted, the next launch finishes it. */
 export async function removeSample(app: AppRuntime, sampleId: string): Promise<void> {
-  // An earlier failed save must reject here, before the marker makes the deletion final.
-  await flushUnsavedWork(app);
-  const { pads, sequences } = findSampleReferences(app, sampleId);
   // An unused sample needs no marker, so it can be deleted from a full disk.
-  if (pads.length > 0 || sequences.length > 0) {
+  if (collectUsedSampleIds(app).has(sampleId)) {
     await app.services.files.createDirectory(getMarkerPath(sampleId));
   }
   await finishDeletion(app, sampleId);
@@ -55,16 +54,26 @@ async function finishDeletion(app: AppRuntime, sampleId: string): Promise<void> 
     app,
     pads.map((pad) => removeFromPad(pad, sampleId)),
   );
-  for (const sequence of sequences) {
-    // Not an undoable edit: Undo would restore hits that have no sample.
-    app.sequences.updateRecord(removeSampleEvents(sequence, sampleId));
+  // Not an undoable edit: Undo would restore hits that have no sample.
+  const removeEvents = createSampleEventRemover(sampleId);
+  sequences.map(removeEvents).forEach(app.sequences.updateRecord);
+  app.history.replaceSnapshots((snapshot) => ({
+    sequence: removeEvents(snapshot.sequence),
+    pads: snapshot.pads.map((pad) => removeFromPad(pad, sampleId)),
+  }));
+
+  // `saveFailure` reports a failure, and the marker then stays for the next launch.
+  const [saveError] = await attemptAsync(() => flushUnsavedWork(app));
+  if (!saveError) {
+    await deleteIfExists(app.services.files, getMarkerPath(sampleId));
   }
-  await flushUnsavedWork(app);
-  await deleteIfExists(app.services.files, getMarkerPath(sampleId));
 }
 
 function removeFromPad(pad: PadAssignment, sampleId: string): PadAssignment {
-  return pad.sampleId === sampleId ? createEmptyPad(pad) : { ...pad, slideSampleIds: undefined };
+  if (pad.sampleId === sampleId) {
+    return createEmptyPad(pad);
+  }
+  return pad.slideSampleIds?.includes(sampleId) ? { ...pad, slideSampleIds: undefined } : pad;
 }
 
 function getMarkerPath(sampleId: string): string {

@@ -1,8 +1,10 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
-import { updatePad } from '@/src/state/currentPads';
+import { clearLayers } from '@/src/recording/edits/clearLayers';
+import { getPads, updatePad } from '@/src/state/currentPads';
 import { CONFIRMED } from '@/src/state/dialogStore';
+import { editSequence, undoEdit } from '@/src/state/sequenceHistory';
 import { assertAtomicChange, snapshotLibrary } from '@/test/fixtures/librarySnapshot';
 import { buildPack, buildSequence } from '@/test/fixtures/records';
 import {
@@ -15,6 +17,7 @@ import {
 } from '@/test/fixtures/storeApp';
 import { answerDialog, relaunchTestApp, type TestApp } from '@/test/fixtures/testApp';
 
+import { clearPad } from './clearPad';
 import { removeStorePack } from './removeStorePack';
 
 function removeWithAnswer(app: TestApp, answer: string | null = CONFIRMED) {
@@ -106,4 +109,38 @@ test('reuses a kept sample when the pack is installed again', async () => {
 
 test('a removal is all or nothing under a kill at each step', async () => {
   await assertAtomicChange('kill', launchWithStorePack, removeWithAnswer);
+});
+
+test('keeps a sample that Undo can bring back', async () => {
+  const app = await launchWithStorePack();
+  await saveSequenceUsing(app, 'Tone 220');
+  editSequence(app, 'sequence-1', { label: 'Clear', apply: clearLayers });
+
+  await removeWithAnswer(app);
+
+  assert.equal(undoEdit(app, 'sequence-1'), 'Clear');
+  assert.deepEqual(snapshotLibrary(app).samples, ['Tone 220']);
+});
+
+test('while a save is failing, keeps only the samples that the outdated file uses', async () => {
+  const app = await launchWithStorePack();
+  await assignToPad(app, 'Tone 220');
+  await app.padLayouts.flushUpdates();
+  app.services.files.injectFault('diskFull');
+  clearPad(app, 0);
+
+  await removeWithAnswer(app);
+
+  assert.deepEqual(snapshotLibrary(app).samples, ['Tone 220']);
+});
+
+test('the Undo of a toast does not put a deleted sample back on a pad', async () => {
+  const app = await launchWithStorePack();
+  await assignToPad(app, 'Tone 220');
+  clearPad(app, 0);
+  await removeWithAnswer(app);
+
+  app.toasts.getState().toast?.action?.onPress();
+
+  assert.equal(getPads(app)[0].sampleId, null);
 });

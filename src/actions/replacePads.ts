@@ -1,6 +1,7 @@
 import type { AppStores } from '@/src/state/appStores';
 import { getPads, isSamePad, updatePads } from '@/src/state/currentPads';
 import type { PadAssignment } from '@/src/storage/records/pack';
+import { collectPadSampleIds } from '@/src/storage/sampleReferences';
 
 /** Changes `pads`, and shows `message` with an Undo that spares any pad edited in the meantime. */
 export function replacePads(app: AppStores, pads: readonly PadAssignment[], message: string): void {
@@ -10,10 +11,15 @@ export function replacePads(app: AppStores, pads: readonly PadAssignment[], mess
     label: 'Undo',
     onPress() {
       const unchangedPads = pads.filter((pad) => isSamePad(pad, getPads(app)[pad.padIndex]));
-      updatePads(
-        app,
-        unchangedPads.map(({ padIndex }) => previousPads[padIndex]),
-      );
+      const restoredPads = unchangedPads
+        .map(({ padIndex }) => previousPads[padIndex])
+        .filter((pad) => hasAllSamples(app, pad));
+      updatePads(app, restoredPads);
     },
   });
+}
+
+/** A deletion or a store update can remove a sample while the toast is showing. */
+function hasAllSamples(app: AppStores, pad: PadAssignment): boolean {
+  return [...collectPadSampleIds([pad])].every((sampleId) => app.samples.getRecord(sampleId));
 }

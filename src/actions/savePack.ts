@@ -4,6 +4,7 @@ import type { AppRuntime } from '@/src/state/appRuntime';
 import { getCurrentPack, getPads, setCurrentPack } from '@/src/state/currentPads';
 import { MAX_NAME_LENGTH } from '@/src/storage/records/fields';
 import type { Pack } from '@/src/storage/records/pack';
+import { appendSuffix } from '@/src/utils/appendSuffix';
 import { createId } from '@/src/utils/createId';
 import { createUniqueName } from '@/src/utils/text';
 
@@ -11,13 +12,18 @@ import { CANCELLED, runAction, type ActionResult } from './runAction';
 
 const DEFAULT_PACK_NAME = 'My Pack';
 
+type PackIdentity = Pick<Pack, 'id' | 'name'>;
+
 /** Asks for a name and saves the pads under it. `original` is a pack that cannot be overwritten. */
 export function saveAsNewPack(app: AppRuntime, original?: Pack): Promise<ActionResult> {
   return runAction(app, async () => {
+    const baseName = original
+      ? appendSuffix(original.name, ' copy', MAX_NAME_LENGTH)
+      : DEFAULT_PACK_NAME;
     const name = await app.dialogs.askName({
       title: original ? 'Save a copy' : 'Save as new pack',
       message: original && `“${original.name}” stays as it is.`,
-      initialName: createPackName(app, original ? `${original.name} copy` : DEFAULT_PACK_NAME),
+      initialName: createPackName(app, baseName),
       confirmLabel: 'Save',
     });
     if (name === null) {
@@ -57,13 +63,10 @@ export function createPackName(app: AppRuntime, baseName: string): string {
   return createUniqueName(baseName, takenNames, MAX_NAME_LENGTH);
 }
 
-/** The key and the tempo describe the sounds, so they follow the pads into the saved pack. */
-async function writeUserPack(
-  app: AppRuntime,
-  { id, name }: Pick<Pack, 'id' | 'name'>,
-): Promise<void> {
+/** Returns the current pads as a pack. The key and the tempo describe the sounds, so they follow. */
+export function createPackFromPads(app: AppRuntime, { id, name }: PackIdentity): Pack {
   const sourcePack = getCurrentPack(app);
-  const pack: Pack = {
+  return {
     ...omitBy({ key: sourcePack?.key, bpm: sourcePack?.bpm }, isUndefined),
     id,
     name,
@@ -72,7 +75,11 @@ async function writeUserPack(
     pads: getPads(app),
     updatedAt: new Date().toISOString(),
   };
+}
+
+async function writeUserPack(app: AppRuntime, identity: PackIdentity): Promise<void> {
+  const pack = createPackFromPads(app, identity);
   await app.packs.saveRecords([pack]);
   setCurrentPack(app, pack);
-  app.toasts.showToast(`Saved “${name}”`);
+  app.toasts.showToast(`Saved “${pack.name}”`);
 }

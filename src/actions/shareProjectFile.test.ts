@@ -6,10 +6,12 @@ import { BYTES_PER_MB } from '@/src/catalogue/archive/archiveLimits';
 import { getFileName } from '@/src/storage/paths';
 import { snapshotLibrary } from '@/test/fixtures/librarySnapshot';
 import {
+  createBackup,
   getLastSharedFile,
   pickAndOpenProject,
   PROJECT_LIBRARY,
 } from '@/test/fixtures/projectFiles';
+import { buildPad } from '@/test/fixtures/records';
 import { answerDialog, launchTestApp, type TestApp } from '@/test/fixtures/testApp';
 
 import { shareLibraryBackup, sharePackFile, shareSequenceFile } from './shareProjectFile';
@@ -124,4 +126,15 @@ test('leaves nothing and shows no error when the user cancels', async () => {
   app.tasks.subscribe(({ tasks }) => tasks.at(0)?.controller.abort());
 
   await assertBackupFails(app, undefined);
+});
+
+test('a backup holds unsaved pad edits as a pack', async () => {
+  const pad = buildPad({ label: 'Edited' });
+  const sender = await launchTestApp({ samples: PROJECT_LIBRARY.samples, pads: [pad] });
+  const receiver = await launchTestApp();
+
+  await pickAndOpenProject(receiver, await createBackup(sender));
+
+  const pack = receiver.packs.listRecords().find(({ name }) => name === 'Unsaved pads');
+  assert.equal(pack?.pads[0].label, 'Edited');
 });

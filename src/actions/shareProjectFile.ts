@@ -6,14 +6,21 @@ import {
 } from '@/src/catalogue/install/libraryRecords';
 import { writeProjectFile } from '@/src/catalogue/project/writeProjectFile';
 import type { AppRuntime } from '@/src/state/appRuntime';
+import { getCurrentPack, getPads, hasUnsavedPadEdits } from '@/src/state/currentPads';
+import { commitRunningTake } from '@/src/state/runningTake';
 import type { Sample } from '@/src/storage/records/sample';
 import { createSharedFileName } from '@/src/storage/sharedFileName';
+import { createId } from '@/src/utils/createId';
 
 import { CANCELLED, runAction, type ActionResult } from './runAction';
+import { createPackFromPads } from './savePack';
 import { shareTemporaryZip } from './shareTemporaryZip';
+
+const UNSAVED_PADS_NAME = 'Unsaved pads';
 
 export function shareSequenceFile(app: AppRuntime, sequenceId: string): Promise<ActionResult> {
   return runAction(app, async () => {
+    commitRunningTake(app);
     const sequence = app.sequences.getRecord(sequenceId);
     return sequence ? shareRecords(app, sequence.name, { sequences: [sequence] }) : CANCELLED;
   });
@@ -28,13 +35,18 @@ export function sharePackFile(app: AppRuntime, packId: string): Promise<ActionRe
 
 /** Leaves out exports, Recently Deleted, and the built-in content that nothing else uses. */
 export function shareLibraryBackup(app: AppRuntime): Promise<ActionResult> {
-  return runAction(app, () =>
-    shareRecords(app, 'Library', {
+  return runAction(app, () => {
+    commitRunningTake(app);
+    const savedPacks = app.packs.listRecords().filter(({ origin }) => origin !== 'builtin');
+    const unsavedPacks = hasUnsavedPadEdits(getPads(app), getCurrentPack(app))
+      ? [createPackFromPads(app, { id: createId(), name: UNSAVED_PADS_NAME })]
+      : [];
+    return shareRecords(app, 'Library', {
       samples: app.samples.listRecords().filter(({ source }) => source !== 'builtin'),
-      packs: app.packs.listRecords().filter(({ origin }) => origin !== 'builtin'),
+      packs: [...savedPacks, ...unsavedPacks],
       sequences: app.sequences.listRecords().filter(({ deletedAt }) => !deletedAt),
-    }),
-  );
+    });
+  });
 }
 
 async function shareRecords(

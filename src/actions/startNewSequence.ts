@@ -1,10 +1,11 @@
 import type { AppRuntime } from '@/src/state/appRuntime';
+import type { Sequence } from '@/src/storage/records/sequence';
 
-import { createSequence, createSequenceName } from './createSequence';
+import { createCurrentSequence, createSequenceName } from './createSequence';
 import { CANCELLED, runAction, type ActionResult } from './runAction';
 
 /** Asks for a name, and makes a new empty sequence the current one. */
-export function startNewSequence(app: AppRuntime): Promise<ActionResult> {
+export function startNewSequence(app: AppRuntime): Promise<ActionResult<Sequence>> {
   return runAction(app, async () => {
     const name = await app.dialogs.askName({
       title: 'New sequence',
@@ -14,6 +15,6 @@ export function startNewSequence(app: AppRuntime): Promise<ActionResult> {
     if (name === null) {
       return CANCELLED;
     }
-    return app.settings.updateSettings({ currentSequenceId: createSequence(app, { name }).id });
+    return createCurrentSequence(app, { name });
   });
 }

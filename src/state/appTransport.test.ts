@@ -1,19 +1,10 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
-import { ensureCurrentSequence } from '@/src/actions/createSequence';
-import { launchTestApp, relaunchTestApp } from '@/test/fixtures/testApp';
+import { launchTestApp, relaunchTestApp, startTake } from '@/test/fixtures/testApp';
 
 import { getCurrentSequence } from './currentSequence';
 import { undoEdit } from './sequenceHistory';
-
-async function startTake(app, padIndex = 12) {
-  app.transport.record(ensureCurrentSequence(app));
-  await app.services.engine.advanceClock(200);
-  app.transport.pressPad(0, padIndex);
-  app.transport.releasePad(0);
-  await app.services.engine.advanceClock(400);
-}
 
 async function launchIntoTake() {
   const app = await launchTestApp();

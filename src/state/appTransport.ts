@@ -1,5 +1,3 @@
-import { attemptAsync } from 'es-toolkit';
-
 import { MAX_TAKE_MINUTES } from '@/src/recording/take/takeRecorder';
 import { createTransport } from '@/src/recording/transport/createTransport';
 import type { Transport, TransportSettings } from '@/src/recording/transport/transport';
@@ -68,9 +66,9 @@ function getTransportSettings(app: AppStores): TransportSettings {
   };
 }
 
-/** Resolves with whether the take reached the disk. */
+/** Resolves once the take is on disk, even after a retry, so that its journal never outlives it. */
 async function saveTake(app: AppStores, sequenceWithTake: Sequence): Promise<boolean> {
   editSequence(app, sequenceWithTake.id, { label: 'Take', apply: () => sequenceWithTake });
-  const [error] = await attemptAsync(app.sequences.flushUpdates);
-  return error === null;
+  await app.sequences.waitUntilSaved();
+  return true;
 }

@@ -1,3 +1,4 @@
+import { uniq } from 'es-toolkit';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { DamagedRecord, StoredRecord } from '@/src/storage/recordFormat';
@@ -15,6 +16,8 @@ export type CollectionState<Item> = {
 export type CollectionStore<Item> = StoreApi<CollectionState<Item>> & {
   getRecord(id: string | null): Item | undefined;
   listRecords(): Item[];
+  /** Like `listRecords`, plus each version on disk that an unsaved update has yet to replace. */
+  listAllVersions(): Item[];
   /** Reads the given records, or all of them, unless they were read before. */
   loadRecords(ids?: Iterable<string>): Promise<void>;
   /** Writes to disk and then to memory. On failure it restores both and rejects. */
@@ -23,6 +26,8 @@ export type CollectionStore<Item> = StoreApi<CollectionState<Item>> & {
   updateRecord(record: Item): void;
   /** Resolves when every `updateRecord` call so far is on disk, and rejects otherwise. */
   flushUpdates(): Promise<void>;
+  /** Like `flushUpdates`, but after a failure it waits for a later save to succeed. */
+  waitUntilSaved(): Promise<void>;
   /** Deletes from disk and then from memory. */
   deleteRecords(ids: readonly string[]): Promise<void>;
 };
@@ -38,6 +43,8 @@ export function createCollectionStore<Item extends StoredRecord>(
   }));
   const enqueue = createSerialQueue();
   const unsavedRecords = new Map<string, Item>();
+  const recordsOnDisk = new Map<string, Item>();
+  const saveListeners: (() => void)[] = [];
 
   function getRecord(id: string | null): Item | undefined {
     return id === null ? undefined : store.getState().records.get(id);
@@ -56,12 +63,15 @@ export function createCollectionStore<Item extends StoredRecord>(
   }
 
   async function loadRecords(ids?: Iterable<string>): Promise<void> {
-    const newIds = [...(ids ?? (await repository.listIds()))].filter((id) => !isLoaded(id));
-    if (newIds.length === 0) {
+    const { records, damaged } = await (ids
+      ? repository.readRecords([...ids].filter((id) => !isLoaded(id)))
+      : repository.readAllRecords(isLoaded));
+    const newRecords = records.filter((record) => !isLoaded(record.id));
+    if (newRecords.length + damaged.length === 0) {
       return;
     }
-    const { records, damaged } = await repository.readRecords(newIds);
-    changeRecords(records.filter((record) => !isLoaded(record.id)));
+    newRecords.forEach((record) => recordsOnDisk.set(record.id, record));
+    changeRecords(newRecords);
     store.setState((state) => ({ damaged: [...state.damaged, ...damaged] }));
   }
 
@@ -80,6 +90,7 @@ export function createCollectionStore<Item extends StoredRecord>(
       throw error;
     }
     savedIds.forEach((id) => unsavedRecords.delete(id));
+    records.forEach((record) => recordsOnDisk.set(record.id, record));
     changeRecords(records);
   }
 
@@ -87,6 +98,7 @@ export function createCollectionStore<Item extends StoredRecord>(
     try {
       for (const [id, record] of [...unsavedRecords]) {
         await repository.saveRecord(record);
+        recordsOnDisk.set(id, record);
         if (unsavedRecords.get(id) === record) {
           unsavedRecords.delete(id);
         }
@@ -97,6 +109,7 @@ export function createCollectionStore<Item extends StoredRecord>(
     }
     if (store.getState().saveFailure) {
       store.setState({ saveFailure: null });
+      saveListeners.splice(0).forEach((listener) => listener());
     }
   }
 
@@ -106,17 +119,21 @@ export function createCollectionStore<Item extends StoredRecord>(
       for (const id of ids) {
         await repository.deleteRecord(id);
         unsavedRecords.delete(id);
+        recordsOnDisk.delete(id);
         deletedIds.push(id);
       }
     } finally {
       changeRecords([], deletedIds);
     }
+    // The deletion may have freed the storage that a failed save needs, or removed its record.
+    await writeUnsavedRecords();
   }
 
   return {
     ...store,
     getRecord,
     listRecords: () => [...store.getState().records.values()],
+    listAllVersions: () => uniq([...store.getState().records.values(), ...recordsOnDisk.values()]),
     loadRecords,
     saveRecords: (records) => enqueue(() => saveRecords(records)),
     deleteRecords: (ids) => enqueue(() => deleteRecords(ids)),
@@ -130,6 +147,12 @@ export function createCollectionStore<Item extends StoredRecord>(
       const { saveFailure } = store.getState();
       if (saveFailure) {
         throw saveFailure.error;
+      }
+    },
+    async waitUntilSaved() {
+      await enqueue(writeUnsavedRecords);
+      if (store.getState().saveFailure) {
+        await new Promise<void>((resolve) => saveListeners.push(resolve));
       }
     },
   };

@@ -1,4 +1,4 @@
-import { omitBy } from 'es-toolkit';
+import { mapValues, omit } from 'es-toolkit';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { PadAssignment } from '@/src/storage/records/pack';
@@ -32,8 +32,10 @@ export type HistoryStore = StoreApi<HistoryState> & {
   /** Moves the newest entry from `past` to `future` and returns it. */
   stepBackward(sequenceId: string): HistoryEntry | undefined;
   stepForward(sequenceId: string): HistoryEntry | undefined;
-  /** Forgets the whole history of each sequence that has a matching snapshot. */
-  forgetHistories(isMatch: (snapshot: Snapshot) => boolean): void;
+  /** Lists every state that Undo or Redo can restore. */
+  listSnapshots(): Snapshot[];
+  replaceSnapshots(getReplacement: (snapshot: Snapshot) => Snapshot): void;
+  deleteHistories(sequenceIds: readonly string[]): void;
 };
 
 export function createHistoryStore(): HistoryStore {
@@ -69,13 +71,24 @@ export function createHistoryStore(): HistoryStore {
       }
       return entry;
     },
-    forgetHistories(isMatch) {
-      const remaining = omitBy(store.getState(), (_, sequenceId) => {
-        const { past, future } = getHistory(sequenceId);
-        return [...past, ...future].some(({ before, after }) => isMatch(before) || isMatch(after));
+    listSnapshots: () =>
+      Object.keys(store.getState())
+        .map(getHistory)
+        .flatMap(({ past, future }) => [...past, ...future])
+        .flatMap(({ before, after }) => [before, after]),
+    replaceSnapshots(getReplacement) {
+      const replaceEntry = (entry: HistoryEntry): HistoryEntry => ({
+        ...entry,
+        before: getReplacement(entry.before),
+        after: getReplacement(entry.after),
       });
-      store.setState(remaining, true);
+      const histories = mapValues(store.getState(), (_, sequenceId) => {
+        const { past, future } = getHistory(sequenceId);
+        return { past: past.map(replaceEntry), future: future.map(replaceEntry) };
+      });
+      store.setState(histories);
     },
+    deleteHistories: (sequenceIds) => store.setState(omit(store.getState(), sequenceIds), true),
   };
 }
 

@@ -1,21 +1,24 @@
+import { collectReferencedSampleIds } from '@/src/catalogue/install/libraryRecords';
 import { deleteIfExists } from '@/src/storage/fileOperations';
 import type { Sample } from '@/src/storage/records/sample';
-import {
-  collectLayerSampleIds,
-  collectPackSampleIds,
-  collectPadSampleIds,
-} from '@/src/storage/sampleReferences';
+import { collectPadSampleIds } from '@/src/storage/sampleReferences';
 
 import type { AppStores } from './appStores';
-import { getPads } from './currentPads';
 
-/** The samples that any pack, sequence or pad refers to. The library must be loaded. */
+/**
+ * The samples that any pack, sequence or pad refers to: in memory, in a file that a failed save
+ * left outdated, or in the undo history. The library must be loaded.
+ */
 export function collectUsedSampleIds(app: AppStores): Set<string> {
-  const layers = app.sequences.listRecords().flatMap((sequence) => sequence.layers);
+  const snapshots = app.history.listSnapshots();
+  const sequences = [
+    ...app.sequences.listAllVersions(),
+    ...snapshots.map(({ sequence }) => sequence),
+  ];
+  const pads = [...app.padLayouts.listAllVersions(), ...snapshots].flatMap(({ pads }) => pads);
   return new Set([
-    ...app.packs.listRecords().flatMap((pack) => [...collectPackSampleIds(pack)]),
-    ...collectLayerSampleIds(layers),
-    ...collectPadSampleIds(getPads(app)),
+    ...collectReferencedSampleIds({ packs: app.packs.listRecords(), sequences }),
+    ...collectPadSampleIds(pads),
   ]);
 }
 
@@ -24,20 +27,9 @@ export async function flushUnsavedWork(app: AppStores): Promise<void> {
   await Promise.all([app.sequences.flushUpdates(), app.padLayouts.flushUpdates()]);
 }
 
-/**
- * Deletes the records and audio of samples that nothing in memory uses any more. Stop the transport
- * before deciding that, since a take in progress is not yet part of its sequence.
- */
+/** Deletes the records and the audio of `samples`, and leaves any reference to them. */
 export async function purgeSamples(app: AppStores, samples: readonly Sample[]): Promise<void> {
   const sampleIds = samples.map((sample) => sample.id);
-
-  // References leave the disk before their samples do, so a kill leaves none dangling.
-  await flushUnsavedWork(app);
-  app.history.forgetHistories(({ sequence, pads }) => {
-    const usedIds = [...collectLayerSampleIds(sequence.layers), ...collectPadSampleIds(pads)];
-    return usedIds.some((sampleId) => sampleIds.includes(sampleId));
-  });
-
   for (const sampleId of sampleIds) {
     await app.services.engine.removeSample(sampleId);
   }

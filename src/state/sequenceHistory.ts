@@ -5,6 +5,7 @@ import type { AppStores } from './appStores';
 import { getPads, isSamePad, updatePads } from './currentPads';
 import { getExistingSequence } from './currentSequence';
 import type { Snapshot } from './historyStore';
+import { commitRunningTake, type StoresWithTransport } from './runningTake';
 
 export type SequenceEdit = {
   /** Shown to the user, as in "Undone: Clear". */
@@ -32,8 +33,9 @@ export function editSequence(app: AppStores, sequenceId: string, edit: SequenceE
   switchSnapshot(app, before, after);
 }
 
-/** Returns the label of the edit that was undone, if there was one. */
-export function undoEdit(app: AppStores, sequenceId: string): string | undefined {
+/** Returns the label of the edit that was undone, if there was one. A running take is the newest. */
+export function undoEdit(app: StoresWithTransport, sequenceId: string): string | undefined {
+  commitRunningTake(app);
   const entry = app.history.stepBackward(sequenceId);
   if (entry) {
     switchSnapshot(app, entry.after, entry.before);
@@ -42,7 +44,8 @@ export function undoEdit(app: AppStores, sequenceId: string): string | undefined
 }
 
 /** Returns the label of the edit that was redone, if there was one. */
-export function redoEdit(app: AppStores, sequenceId: string): string | undefined {
+export function redoEdit(app: StoresWithTransport, sequenceId: string): string | undefined {
+  commitRunningTake(app);
   const entry = app.history.stepForward(sequenceId);
   if (entry) {
     switchSnapshot(app, entry.before, entry.after);

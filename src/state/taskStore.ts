@@ -1,11 +1,15 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
+import { CancelledError } from '@/src/utils/errors';
 import type { TaskOptions } from '@/src/utils/job';
 
 export type RunningTask = { title: string; percent: number; controller: AbortController };
 
 export type TaskStore = StoreApi<{ tasks: readonly RunningTask[] }> & {
-  /** Blocks the screen with `title`, a progress bar and Cancel until `task` settles. */
+  /**
+   * Blocks the screen with `title`, a progress bar and Cancel until `task` settles. While a task
+   * with that title runs, as after a double tap, it rejects with `CancelledError`.
+   */
   runTask<Result>(
     title: string,
     task: (options: Required<TaskOptions>) => Promise<Result>,
@@ -26,6 +30,9 @@ export function createTaskStore(): TaskStore {
   return {
     ...store,
     async runTask(title, task) {
+      if (store.getState().tasks.some((running) => running.title === title)) {
+        throw new CancelledError();
+      }
       const controller = new AbortController();
       store.setState(({ tasks }) => ({ tasks: [...tasks, { title, percent: 0, controller }] }));
       try {

@@ -17,6 +17,10 @@ export function getExportDirectory(exportId: string): string {
   return `${EXPORTS_DIRECTORY}/${exportId}`;
 }
 
+export function getParentDirectory(path: string): string {
+  return path.slice(0, path.lastIndexOf('/'));
+}
+
 export function getFileName(path: string): string {
   return path.slice(path.lastIndexOf('/') + 1);
 }

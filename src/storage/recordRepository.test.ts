@@ -16,9 +16,8 @@ function openRepository(files) {
   return createRecordRepository(files, 'sequences', sequenceSchema);
 }
 
-async function readAfterRelaunch(files) {
-  const repository = openRepository(createMemoryFileStore(files.disk));
-  return repository.readRecords(await repository.listIds());
+function readAfterRelaunch(files) {
+  return openRepository(createMemoryFileStore(files.disk)).readAllRecords();
 }
 
 async function createFilesWith(sequence) {

@@ -1,7 +1,8 @@
-import { attemptAsync, uniq } from 'es-toolkit';
+import { attemptAsync, chunk, uniq } from 'es-toolkit';
 import type { z } from 'zod';
 
 import { createId } from '@/src/utils/createId';
+import { createCheckpoint } from '@/src/utils/job';
 import { createSerialQueue } from '@/src/utils/serialQueue';
 
 import { deleteIfExists, listIfExists } from './fileOperations';
@@ -15,6 +16,11 @@ import {
   type StoredRecord,
 } from './recordFormat';
 
+const PENDING_SUFFIX = '.pending.json';
+
+/** A phone reads files off the JS thread, so several reads can wait at once. */
+const CONCURRENT_READ_COUNT = 16;
+
 export type RecordBatch<Item> = { records: Item[]; damaged: DamagedRecord[] };
 
 /** One JSON file per record. Operations run in the order of the calls. */
@@ -22,6 +28,8 @@ export type RecordRepository<Item extends StoredRecord> = {
   listIds(): Promise<string[]>;
   /** Skips the ids that have no file. */
   readRecords(ids: readonly string[]): Promise<RecordBatch<Item>>;
+  /** Lists the directory once, and then makes one file call for each record. */
+  readAllRecords(shouldSkip?: (id: string) => boolean): Promise<RecordBatch<Item>>;
   /** After a failure or a kill at any step, a read returns the old or the new record whole. */
   saveRecord(record: Item): Promise<void>;
   /** Accepts an id that has no file. */
@@ -36,7 +44,7 @@ export function createRecordRepository<Item extends StoredRecord>(
   const enqueue = createSerialQueue();
   const damagedIds = new Set<string>();
   const getRecordPath = (id: string): string => `${directory}/${id}.json`;
-  const getPendingPath = (id: string): string => `${directory}/${id}.pending.json`;
+  const getPendingPath = (id: string): string => `${directory}/${id}${PENDING_SUFFIX}`;
 
   async function parseFile(id: string, path: string): Promise<ParsedRecord<Item>> {
     // iOS rejects a file that is not UTF-8, which makes it a damaged record like any other.
@@ -61,6 +69,31 @@ export function createRecordRepository<Item extends StoredRecord>(
   async function readRecord(id: string): Promise<ParsedRecord<Item> | null> {
     await recoverPendingSave(id);
     return (await files.exists(getRecordPath(id))) ? parseFile(id, getRecordPath(id)) : null;
+  }
+
+  async function readBatch(
+    ids: readonly string[],
+    readOne: typeof readRecord,
+  ): Promise<RecordBatch<Item>> {
+    const passCheckpoint = createCheckpoint();
+    const batch: RecordBatch<Item> = { records: [], damaged: [] };
+    for (const chunkIds of chunk(ids, CONCURRENT_READ_COUNT)) {
+      await passCheckpoint(0);
+      for (const parsed of await enqueue(() => Promise.all(chunkIds.map(readOne)))) {
+        if (parsed?.status === 'valid') {
+          batch.records.push(parsed.record);
+        } else if (parsed) {
+          damagedIds.add(parsed.damage.id);
+          batch.damaged.push(parsed.damage);
+        }
+      }
+    }
+    return batch;
+  }
+
+  async function listRecordFileNames(): Promise<string[]> {
+    const names = (await listIfExists(files, directory)).map((entry) => entry.name);
+    return names.filter((name) => name.endsWith('.json'));
   }
 
   async function saveRecord(record: Item): Promise<void> {
@@ -89,22 +122,15 @@ export function createRecordRepository<Item extends StoredRecord>(
   }
 
   return {
-    async listIds() {
-      const names = (await listIfExists(files, directory)).map((entry) => entry.name);
-      return uniq(names.filter((name) => name.endsWith('.json')).map(getEntryId));
-    },
-    async readRecords(ids) {
-      const batch: RecordBatch<Item> = { records: [], damaged: [] };
-      for (const id of ids) {
-        const parsed = await enqueue(() => readRecord(id));
-        if (parsed?.status === 'valid') {
-          batch.records.push(parsed.record);
-        } else if (parsed) {
-          damagedIds.add(id);
-          batch.damaged.push(parsed.damage);
-        }
-      }
-      return batch;
+    listIds: async () => uniq((await listRecordFileNames()).map(getEntryId)),
+    readRecords: (ids) => readBatch(ids, readRecord),
+    async readAllRecords(shouldSkip) {
+      const names = await listRecordFileNames();
+      const ids = uniq(names.map(getEntryId)).filter((id) => !shouldSkip?.(id));
+      const pendingIds = names.filter((name) => name.endsWith(PENDING_SUFFIX)).map(getEntryId);
+      return readBatch(ids, (id) =>
+        pendingIds.includes(id) ? readRecord(id) : parseFile(id, getRecordPath(id)),
+      );
     },
     saveRecord: (record) => enqueue(() => saveRecord(record)),
     deleteRecord: (id) => enqueue(() => deleteRecord(id)),

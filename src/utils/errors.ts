@@ -15,12 +15,12 @@ export class UserFacingError extends Error {
   }
 }
 
-/** Thrown by a task whose `AbortSignal` was aborted. It is never shown to the user. */
+/** Thrown by a task that was aborted, or that repeats a running one. It is never shown to the user. */
 export class CancelledError extends Error {
   override readonly name = 'CancelledError';
 
   constructor() {
-    super('The task was cancelled through its AbortSignal');
+    super('The task was cancelled');
   }
 }
 

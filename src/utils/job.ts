@@ -65,3 +65,16 @@ export function* scaleProgress<Result>(
   }
   return step.value;
 }
+
+/** Maps `items`, one for each step. */
+export function* mapInSteps<Item, Result>(
+  items: readonly Item[],
+  mapItem: (item: Item) => Result,
+): Job<Result[]> {
+  const results: Result[] = [];
+  for (const item of items) {
+    results.push(mapItem(item));
+    yield results.length / items.length;
+  }
+  return results;
+}

@@ -25,6 +25,14 @@ test('normalizeSearchText ignores case and accents', () => {
   assert.equal(normalizeSearchText(' Crème  BRÛLÉE '), 'creme brulee');
 });
 
+test('normalizeSearchText folds the letters that have no decomposition', () => {
+  assert.equal(normalizeSearchText('Łódź Øre Straße ışık'), 'lodz ore strasse isik');
+});
+
+test('normalizeSearchText keeps a Greek prefix that ends in sigma a prefix', () => {
+  assert.ok(normalizeSearchText('Μπάσο').startsWith(normalizeSearchText('ΜΠΑΣ')));
+});
+
 test('createUniqueName takes the first free ordinal', () => {
   assert.equal(createUniqueName('Beat', ['Beat', 'Beat 2', 'Beat 4'], 40), 'Beat 3');
 });

@@ -1,3 +1,5 @@
+import { deburr } from 'es-toolkit';
+
 /** Counts code points, so that a surrogate pair is one character. */
 export function countCharacters(text: string): number {
   return Array.from(text).length;
@@ -16,12 +18,9 @@ export function cleanName(text: string, maxLength: number): string {
 
 /** Removes case, accents and extra white space, for comparing a query with a name. */
 export function normalizeSearchText(text: string): string {
-  return text
-    .normalize('NFKD')
-    .replace(/[\u0300-\u036f]/g, '')
-    .replace(/\s+/g, ' ')
-    .trim()
-    .toLowerCase();
+  // `deburr` loops over characters, which is slow on Hermes, so ASCII text bypasses it.
+  const unaccented = text.normalize('NFKD').replace(/[\u0080-\uffff]+/g, deburr);
+  return unaccented.toLowerCase().replaceAll('ς', 'σ').replace(/\s+/g, ' ').trim();
 }
 
 /** Returns `baseName`, or the first of "baseName 2", "baseName 3"… that is not in `takenNames`. */

@@ -3,6 +3,7 @@ import { z } from 'zod';
 
 import { deleteIfExists } from '@/src/storage/fileOperations';
 import type { FileStore } from '@/src/storage/fileStore';
+import { getParentDirectory } from '@/src/storage/paths';
 import { createRecordRepository, type RecordRepository } from '@/src/storage/recordRepository';
 import { idSchema } from '@/src/storage/records/fields';
 import { packSchema, type Pack } from '@/src/storage/records/pack';
@@ -98,7 +99,7 @@ export async function commitInstall(
 /** Rolls back the installs that a kill interrupted. Call it before the library is loaded. */
 export async function recoverInterruptedInstalls(target: InstallTarget): Promise<void> {
   const journals = createJournalRepository(target.services.files);
-  const { records } = await journals.readRecords(await journals.listIds());
+  const { records } = await journals.readAllRecords();
   for (const journal of records) {
     await resolveJournal(target, journal);
   }
@@ -120,7 +121,7 @@ async function moveAudioIfMissing(
   { extractedPath, filePath }: AudioMove,
 ): Promise<void> {
   if (!(await files.exists(filePath))) {
-    await files.createDirectory(filePath.slice(0, filePath.lastIndexOf('/')));
+    await files.createDirectory(getParentDirectory(filePath));
     await files.movePath(extractedPath, filePath);
   }
 }

@@ -1,3 +1,5 @@
+import { uniq } from 'es-toolkit';
+
 import type { Pack } from '@/src/storage/records/pack';
 import type { Sample } from '@/src/storage/records/sample';
 import type { Sequence } from '@/src/storage/records/sequence';
@@ -11,6 +13,7 @@ export function collectReferencedSampleIds({
 }: Omit<LibraryRecords, 'samples'>): Set<string> {
   return new Set([
     ...packs.flatMap((pack) => [...collectPackSampleIds(pack)]),
-    ...collectLayerSampleIds(sequences.flatMap((sequence) => sequence.layers)),
+    // Versions of one sequence share most of their layers.
+    ...collectLayerSampleIds(uniq(sequences.flatMap((sequence) => sequence.layers))),
   ]);
 }

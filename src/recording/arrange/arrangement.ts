@@ -5,14 +5,12 @@ import type { SampleMap } from '@/src/storage/records/sample';
 import type { Sequence } from '@/src/storage/records/sequence';
 import { FALLBACK_BPM } from '@/src/synth/musicalTime';
 import { UserFacingError } from '@/src/utils/errors';
-import { formatCount } from '@/src/utils/formatters';
 
-import { MAX_TAKE_MINUTES } from '../take/takeRecorder';
+import { countHits, describeSizeLimit, exceedsSizeLimit } from '../sequenceSize';
 import { listOffTempoSamples, type Replacements, type RhythmicSample } from '../tempoMatching';
 
 export const MAX_ENTRY_COUNT = 64;
 export const MAX_REPEAT_COUNT = 32;
-const MAX_HIT_COUNT = 100_000;
 
 export type ArrangementEntry = {
   id: string;
@@ -91,14 +89,13 @@ export function requireWithinLimits(arrangement: Arrangement): void {
   const { entries } = arrangement;
   const tempoChoice = resolveTempoChoice(arrangement);
   const lengthMs = sumBy(entries, (entry) => getEntryLengthMs(entry, tempoChoice));
-  if (lengthMs > MAX_TAKE_MINUTES * 60_000 || sumBy(entries, countEntryHits) > MAX_HIT_COUNT) {
-    const hitLimit = formatCount(MAX_HIT_COUNT, 'hit');
+  if (exceedsSizeLimit({ lengthMs, hitCount: sumBy(entries, countEntryHits) })) {
     throw new UserFacingError('This track is too big', {
-      detail: `A track goes up to ${MAX_TAKE_MINUTES} minutes and ${hitLimit}. Remove a section or some repeats.`,
+      detail: `A track goes up to ${describeSizeLimit()}. Remove a section or some repeats.`,
     });
   }
 }
 
 function countEntryHits({ source, repeatCount }: ArrangementEntry): number {
-  return repeatCount * sumBy(listAudibleLayers(source), ({ events }) => events.length);
+  return repeatCount * countHits(listAudibleLayers(source));
 }

@@ -1,4 +1,4 @@
-import { keyBy, memoize, range, sumBy } from 'es-toolkit';
+import { keyBy, memoize, range } from 'es-toolkit';
 
 import { requireAllSamples } from '@/src/audio/mixer/mixRequest';
 import { listVoiceIds } from '@/src/audio/plan/layerVoices';
@@ -10,6 +10,7 @@ import { BEATS_PER_BAR, convertFramesToBeats } from '@/src/synth/musicalTime';
 import { UserFacingError } from '@/src/utils/errors';
 import { formatCount } from '@/src/utils/formatters';
 
+import { countHits } from '../sequenceSize';
 import { EARLY_TOLERANCE_BEATS, shiftHits, sliceHits, type Hit } from './hits';
 import { getSampleRole } from './soundRoles';
 import { DROP, PHRASE_BEATS } from './trackForm';
@@ -23,7 +24,7 @@ export type BarLoop = Sequence & { bpm: number; bars: number };
 /** Throws `UserFacingError` with the next step unless `sequence` is whole bars within the limits. */
 export function requireBarLoop(sequence: Sequence): BarLoop {
   const { bpm, bars } = sequence;
-  const hitCount = sumBy(listAudibleLayers(sequence), ({ events }) => events.length);
+  const hitCount = countHits(listAudibleLayers(sequence));
   if (hitCount === 0) {
     throw createSilentLoopError();
   }

@@ -31,3 +31,14 @@ test('a hit on the last millisecond stays inside the loop', () => {
 
   assert.equal(faster.layers[0].events[0].tMs, faster.lengthMs - 1);
 });
+
+test('a section that scales to under 1 ms is dropped, so that the record stays valid', () => {
+  const sections = [
+    { name: 'Intro', startMs: 0, endMs: 1 },
+    { name: 'Drop', startMs: 1, endMs: 2000 },
+  ];
+
+  const faster = changeTempo(buildLoop({}, { bpm: 60, sections }), 200);
+
+  assert.deepEqual(faster.sections, [{ name: 'Drop', startMs: 0, endMs: 600 }]);
+});

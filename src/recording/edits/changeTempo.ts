@@ -18,11 +18,13 @@ export function changeTempo(sequence: Sequence, bpm: number): Sequence {
     tMs: Math.min(scaleTime(event.tMs), lengthMs - 1),
     releaseMs: event.releaseMs === null ? null : scaleTime(event.releaseMs),
   });
-  const sections = sequence.sections?.map((section) => ({
-    ...section,
-    startMs: scaleTime(section.startMs),
-    endMs: section.endMs === sequence.lengthMs ? lengthMs : scaleTime(section.endMs),
-  }));
+  const sections = sequence.sections
+    ?.map((section) => ({
+      ...section,
+      startMs: scaleTime(section.startMs),
+      endMs: section.endMs === sequence.lengthMs ? lengthMs : scaleTime(section.endMs),
+    }))
+    .filter(({ startMs, endMs }) => endMs > startMs);
 
   return {
     ...sequence,

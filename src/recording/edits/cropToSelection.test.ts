@@ -9,6 +9,7 @@ import { resolveSelection } from '@/src/audio/plan/selection';
 import { VOICE_FADE_FRAMES, type Voice } from '@/src/audio/plan/voice';
 import type { Layer, PadEvent, Sequence } from '@/src/storage/records/sequence';
 import { convertFramesToMs, convertMsToFrames } from '@/src/synth/musicalTime';
+import { runJobSync } from '@/src/utils/job';
 import {
   buildBarSequence,
   buildEventsAt,
@@ -26,8 +27,12 @@ import { cropToSelection } from './cropToSelection';
 const MIDDLE_BARS = { startMs: 1714, endMs: 5143 };
 const FREE_SELECTION = { startMs: 1000, endMs: 3000 };
 
+function runCrop(...args: Parameters<typeof cropToSelection>) {
+  return runJobSync(cropToSelection(...args));
+}
+
 function cropLayers(layers: Partial<Layer>[], selection = FREE_SELECTION) {
-  return cropToSelection(buildBarSequence(4, layers), selection, DEFAULT_SAMPLES);
+  return runCrop(buildBarSequence(4, layers), selection, DEFAULT_SAMPLES);
 }
 
 function cropEvents(...events: Partial<PadEvent>[]) {
@@ -101,7 +106,7 @@ test('sections are cut to the selection', () => {
   ];
   const sequence = { ...buildBarSequence(4, [{}]), sections };
 
-  assert.deepEqual(cropToSelection(sequence, FREE_SELECTION, DEFAULT_SAMPLES).sections, [
+  assert.deepEqual(runCrop(sequence, FREE_SELECTION, DEFAULT_SAMPLES).sections, [
     { name: 'Build', startMs: 0, endMs: 1500 },
     { name: 'Drop', startMs: 1500, endMs: 2000 },
   ]);
@@ -120,7 +125,7 @@ test('a crop of quantised bars equals their export between the edge fades', () =
       -fadeValueCount,
     );
 
-  const cropped = cropToSelection(sequence, MIDDLE_BARS, kit.samples);
+  const cropped = runCrop(sequence, MIDDLE_BARS, kit.samples);
 
   assert.equal(getMaxDifference(renderInterior(cropped), renderInterior(sequence, MIDDLE_BARS)), 0);
 });
@@ -155,7 +160,7 @@ test('random crops play the voices of the exported selection, to within 2 ms', (
       const range = resolveSelection(selection, sequence);
       const expected = cutPlan(planSequence(sequence, samples), range, samples).voices;
 
-      const actual = planSequence(cropToSelection(sequence, selection, samples), samples).voices;
+      const actual = planSequence(runCrop(sequence, selection, samples), samples).voices;
 
       assert.deepEqual(
         [listUnmatched(expected, actual), listUnmatched(actual, expected)],

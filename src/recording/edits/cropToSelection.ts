@@ -1,4 +1,4 @@
-import { clamp, keyBy, omit } from 'es-toolkit';
+import { clamp, groupBy, keyBy, omit } from 'es-toolkit';
 
 import { listEventStartFrames, listVoiceIds } from '@/src/audio/plan/layerVoices';
 import { listAudibleLayers, planLayers, planSequence } from '@/src/audio/plan/planSequence';
@@ -9,6 +9,7 @@ import type { SampleMap } from '@/src/storage/records/sample';
 import type { Layer, PadEvent, Section, Sequence } from '@/src/storage/records/sequence';
 import type { FrameRange } from '@/src/synth/frameRange';
 import { convertBarsToFrames, convertFramesToMs } from '@/src/synth/musicalTime';
+import { mapInSteps, type Job } from '@/src/utils/job';
 
 import { alignEventsToFrames, GRID_TOLERANCE_FRAMES, RAW_TOLERANCE_FRAMES } from './flattenTiming';
 import { moveEvent } from './moveEvent';
@@ -20,24 +21,23 @@ type SoundingEvent = FrameRange & { event: PadEvent };
  * Keeps what an export of `selection` plays: a sound begun earlier continues from its middle, and
  * one that outlasts the selection is released at its end. Muted layers are cropped too.
  */
-export function cropToSelection(
+export function* cropToSelection(
   sequence: Sequence,
   selection: Selection,
   samples: SampleMap,
-): Sequence {
+): Job<Sequence> {
   if (selection.startMs === 0 && selection.endMs === sequence.lengthMs) {
     return sequence;
   }
   const range = resolveSelection(selection, sequence);
   const timing = getCroppedTiming(range, sequence.bpm);
-  const voicesById = keyBy(planAllLayers(sequence, samples), ({ id }) => id);
-  const layers = sequence.layers
-    .map((layer) => {
-      const soundingEvents = listSoundingEvents(layer, sequence, voicesById);
-      const keptEvents = soundingEvents.filter((sounding) => isAudibleInRange(sounding, range));
-      return createCroppedLayer(layer, keptEvents, range, timing);
-    })
-    .filter(({ events }) => events.length > 0);
+  const voicesByLayerId = groupBy(planAllLayers(sequence, samples), ({ layerId }) => layerId);
+  const croppedLayers = yield* mapInSteps(sequence.layers, (layer) => {
+    const soundingEvents = listSoundingEvents(layer, sequence, voicesByLayerId[layer.id] ?? []);
+    const keptEvents = soundingEvents.filter((sounding) => isAudibleInRange(sounding, range));
+    return createCroppedLayer(layer, keptEvents, range, timing);
+  });
+  const layers = croppedLayers.filter(({ events }) => events.length > 0);
   const sections = cropSections(sequence.sections ?? [], selection, timing.lengthMs);
 
   return {
@@ -72,8 +72,9 @@ function planAllLayers(sequence: Sequence, samples: SampleMap): Voice[] {
 function listSoundingEvents(
   layer: Layer,
   timing: SequenceTiming,
-  voicesById: Partial<Record<string, Voice>>,
+  voices: Voice[],
 ): SoundingEvent[] {
+  const voicesById: Partial<Record<string, Voice>> = keyBy(voices, ({ id }) => id);
   const voiceIds = listVoiceIds(layer);
   return listEventStartFrames(layer, timing).map((startFrame, index) => ({
     event: layer.events[index],

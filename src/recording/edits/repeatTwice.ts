@@ -1,12 +1,13 @@
 import { getSequenceLengthFrames } from '@/src/audio/plan/timing';
 import type { Layer, Section, Sequence } from '@/src/storage/records/sequence';
 import { convertFramesToMs } from '@/src/synth/musicalTime';
+import { mapInSteps, type Job } from '@/src/utils/job';
 
 import { flattenTiming } from './flattenTiming';
 import { moveEvent } from './moveEvent';
 
 /** Doubles the length, and copies the hits and the sections into the new half. */
-export function repeatTwice(sequence: Sequence): Sequence {
+export function* repeatTwice(sequence: Sequence): Job<Sequence> {
   const { bars, sections, lengthMs: halfLengthMs } = sequence;
   const doubled = { ...sequence, ...(bars && { bars: 2 * bars }), lengthMs: 2 * halfLengthMs };
   const lengthMs = convertFramesToMs(getSequenceLengthFrames(doubled));
@@ -30,6 +31,6 @@ export function repeatTwice(sequence: Sequence): Sequence {
     ...doubled,
     ...(sections && { sections: [...sections, ...sections.map(copySection)] }),
     lengthMs,
-    layers: sequence.layers.map(repeatLayer),
+    layers: yield* mapInSteps(sequence.layers, repeatLayer),
   };
 }
