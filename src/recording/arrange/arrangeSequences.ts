@@ -28,6 +28,7 @@ import {
 import { repeatLayer, type Placement } from './repeatLayer';
 import { joinEntryLayers } from './trackLayers';
 import { changeTempo } from '../edits/changeTempo';
+import { keepChokeOrder, type MovedLayer } from '../edits/keepChokeOrder';
 import { replaceSequenceSamples } from '../tempoMatching';
 
 export type ArrangedTrack = {
@@ -122,14 +123,14 @@ function* repeatAudibleLayers(
   const sourceLayers = listAudibleLayers(placement.source).filter(
     ({ events }) => events.length > 0,
   );
-  const layers: Layer[] = [];
+  const movedLayers: MovedLayer[] = [];
   for (const [index, layer] of sourceLayers.entries()) {
     const job = repeatLayer(layer, placement, timing, samples);
-    layers.push(
+    movedLayers.push(
       yield* scaleProgress(job, index / sourceLayers.length, (index + 1) / sourceLayers.length),
     );
   }
-  return layers;
+  return yield* scaleProgress(keepChokeOrder(movedLayers, timing), 1, 1);
 }
 
 /** An entry is one section named after its source, unless the source has sections of its own. */

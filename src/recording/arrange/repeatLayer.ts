@@ -7,7 +7,8 @@ import type { FrameRange } from '@/src/synth/frameRange';
 import { convertFramesToMs, convertMsToFrames } from '@/src/synth/musicalTime';
 import type { Job } from '@/src/utils/job';
 
-import { alignEventsToFrames } from '../edits/flattenTiming';
+import { alignEventsToFrames } from '../edits/alignEvents';
+import type { MovedLayer } from '../edits/keepChokeOrder';
 import { moveEvent } from '../edits/moveEvent';
 
 /** The longest that a one-shot may ring into the next section. */
@@ -22,7 +23,7 @@ export function* repeatLayer(
   { source, passes }: Placement,
   trackTiming: SequenceTiming,
   samples: SampleMap,
-): Job<Layer> {
+): Job<MovedLayer> {
   const volume = (layer.volume ?? 1) * (source.volume ?? 1);
   const sourceFrames = listEventStartFrames(layer, source);
   // Each event carries its grid, because a pass that is off the track's grid loses it.
@@ -34,6 +35,7 @@ export function* repeatLayer(
   const { id, index, name, swing } = layer;
   const { endFrame } = passes[passes.length - 1];
   const events: PadEvent[] = [];
+  const expectedFrames: number[] = [];
 
   for (const [passIndex, { startFrame }] of passes.entries()) {
     const startMs = convertFramesToMs(startFrame);
@@ -48,10 +50,11 @@ export function* repeatLayer(
     );
     pass.events.forEach((event, eventIndex) => {
       events.push(releaseAtSectionEnd(event, endFrame - frames[eventIndex], samples));
+      expectedFrames.push(frames[eventIndex]);
     });
     yield (passIndex + 1) / passes.length;
   }
-  return { id, index, name, swing, events };
+  return { layer: { id, index, name, swing, events }, expectedFrames };
 }
 
 /** Moves a hit that is stored at the loop's end, but quantised to its start, to where it sounds. */

@@ -9,9 +9,10 @@ import type { SampleMap } from '@/src/storage/records/sample';
 import type { Layer, PadEvent, Section, Sequence } from '@/src/storage/records/sequence';
 import type { FrameRange } from '@/src/synth/frameRange';
 import { convertBarsToFrames, convertFramesToMs } from '@/src/synth/musicalTime';
-import { mapInSteps, type Job } from '@/src/utils/job';
+import { mapInSteps, scaleProgress, type Job } from '@/src/utils/job';
 
-import { alignEventsToFrames, GRID_TOLERANCE_FRAMES, RAW_TOLERANCE_FRAMES } from './flattenTiming';
+import { alignEventsToFrames, GRID_TOLERANCE_FRAMES, RAW_TOLERANCE_FRAMES } from './alignEvents';
+import { keepChokeOrder, type MovedLayer } from './keepChokeOrder';
 import { moveEvent } from './moveEvent';
 
 /** An event with the frames of the uncropped sequence in which it sounds. */
@@ -32,11 +33,13 @@ export function* cropToSelection(
   const range = resolveSelection(selection, sequence);
   const timing = getCroppedTiming(range, sequence.bpm);
   const voicesByLayerId = groupBy(planAllLayers(sequence, samples), ({ layerId }) => layerId);
-  const croppedLayers = yield* mapInSteps(sequence.layers, (layer) => {
+  const cropJob = mapInSteps(sequence.layers, (layer) => {
     const soundingEvents = listSoundingEvents(layer, sequence, voicesByLayerId[layer.id] ?? []);
     const keptEvents = soundingEvents.filter((sounding) => isAudibleInRange(sounding, range));
     return createCroppedLayer(layer, keptEvents, range, timing);
   });
+  const movedLayers = yield* scaleProgress(cropJob, 0, 0.8);
+  const croppedLayers = yield* scaleProgress(keepChokeOrder(movedLayers, timing), 0.8, 1);
   const layers = croppedLayers.filter(({ events }) => events.length > 0);
   const sections = cropSections(sequence.sections ?? [], selection, timing.lengthMs);
 
@@ -98,7 +101,7 @@ function createCroppedLayer(
   keptEvents: SoundingEvent[],
   range: FrameRange,
   timing: SequenceTiming,
-): Layer {
+): MovedLayer {
   const rangeStartMs = convertFramesToMs(range.startFrame);
   const events = keptEvents.map((sounding) => {
     const tMs = sounding.startFrame < range.startFrame ? 0 : sounding.event.tMs - rangeStartMs;
@@ -107,7 +110,10 @@ function createCroppedLayer(
   const expectedFrames = keptEvents.map(({ startFrame }) =>
     Math.max(0, startFrame - range.startFrame),
   );
-  return alignEventsToFrames({ ...layer, events }, expectedFrames, timing);
+  return {
+    layer: alignEventsToFrames({ ...layer, events }, expectedFrames, timing),
+    expectedFrames,
+  };
 }
 
 /** Changes the offset and the hold of the event, so that it plays only what is inside `range`. */

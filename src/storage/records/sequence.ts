@@ -79,3 +79,12 @@ export type PadEvent = z.infer<typeof padEventSchema>;
 export type Layer = z.infer<typeof layerSchema>;
 export type Section = z.infer<typeof sectionSchema>;
 export type Sequence = z.infer<typeof sequenceSchema>;
+
+/** Hits with the same key choke each other. Null for a hit that has no choke. */
+export function getChokeKey({
+  choke,
+  padIndex,
+  sampleId,
+}: Pick<PadEvent, 'choke' | 'padIndex' | 'sampleId'>): string | null {
+  return choke === 'self' ? `${padIndex}:${sampleId}` : (choke ?? null);
+}

@@ -13,11 +13,6 @@ export const RAW_TOLERANCE_FRAMES = convertMsToFrames(1);
 /** Each position on a grid is rounded to a frame, so a distance between two is only this exact. */
 export const GRID_TOLERANCE_FRAMES = 1;
 
-/** Stores the quantised and swung times as raw times, so that they survive a move off the grid. */
-export function flattenTiming(layer: Layer, timing: SequenceTiming): Layer {
-  return moveEventsToFrames(layer, listEventStartFrames(layer, timing));
-}
-
 /** Makes each event sound at its entry of `expectedFrames`. If all do, `layer` keeps its grids. */
 export function alignEventsToFrames(
   layer: Layer,
@@ -33,7 +28,7 @@ export function alignEventsToFrames(
 }
 
 /** Removes every grid, and moves each event to the millisecond nearest its entry of `startFrames`. */
-function moveEventsToFrames(layer: Layer, startFrames: readonly number[]): Layer {
+export function moveEventsToFrames(layer: Layer, startFrames: readonly number[]): Layer {
   const events = layer.events.map((event, index) =>
     moveEvent(event.grid ? omit(event, ['grid']) : event, convertFramesToMs(startFrames[index])),
   );
