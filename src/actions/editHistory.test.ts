@@ -160,14 +160,14 @@ function checkEditRuns(check: (app: TestApp, states: Sequence[]) => void) {
   return assertProperty(runProperty, { seed: 6, numRuns: 80 });
 }
 
-test('any run of edits, all undone, gives back the first sequence', () =>
+test('undoing every edit of a random run restores the initial sequence', () =>
   checkEditRuns((app) => {
     stepThroughHistory(app, undoEdit);
 
     assert.deepEqual(getSequence(app), INITIAL_SEQUENCE);
   }));
 
-test('any run of edits, all undone and redone, gives back the last sequence', () =>
+test('redoing every undone edit of a random run restores the final sequence', () =>
   checkEditRuns((app, states) => {
     stepThroughHistory(app, undoEdit);
     stepThroughHistory(app, redoEdit);

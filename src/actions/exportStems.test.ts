@@ -64,7 +64,7 @@ test('the zip has a numbered file for each audible layer', async () => {
   assert.deepEqual(Object.keys(await exportAndUnzip()), expected);
 });
 
-test('choked and ducked stems sum to the unclipped mix within 1 LSB each', async () => {
+test('the sum of choked and ducked stems equals the mix, to 1 LSB per stem', async () => {
   const stems = Object.values(await exportAndUnzip()).map(decodeWav);
   const mix = sumPlainMix(buildMixRequest(SEQUENCE, KIT, SETTINGS));
 

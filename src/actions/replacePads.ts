@@ -3,7 +3,7 @@ import { getPads, isSamePad, updatePads } from '@/src/state/currentPads';
 import type { PadAssignment } from '@/src/storage/records/pack';
 import { collectPadSampleIds } from '@/src/storage/sampleReferences';
 
-/** Changes `pads`, and shows `message` with an Undo that spares any pad edited in the meantime. */
+/** Changes `pads`, and shows `message` with an Undo that skips any pad edited in the meantime. */
 export function replacePads(app: AppStores, pads: readonly PadAssignment[], message: string): void {
   const previousPads = getPads(app);
   updatePads(app, pads);

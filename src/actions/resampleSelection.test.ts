@@ -10,7 +10,7 @@ import { launchTestApp } from '@/test/fixtures/testApp';
 import { resampleSelection } from './resampleSelection';
 
 /** The sequence has two overlapping 100 ms hits, at 1,000 ms and at 1,050 ms. */
-async function resample(startMs: number, endMs: number, overrides: Partial<Sequence> = {}) {
+async function resampleRange(startMs: number, endMs: number, overrides: Partial<Sequence> = {}) {
   const events = [buildEvent({ tMs: 1000 }), buildEvent({ tMs: 1050, velocity: 0.5 })];
   const sequence = buildSequence({ layers: [buildLayer({ events })], ...overrides });
   const samples = [buildStoredSample(createConstantAudio(4410, 0.25))];
@@ -19,7 +19,7 @@ async function resample(startMs: number, endMs: number, overrides: Partial<Seque
 }
 
 test('the sound is the mix of the selection', async () => {
-  const { left } = (await resample(900, 1400)).audio;
+  const { left } = (await resampleRange(900, 1400)).audio;
 
   assert.equal(left.length, 22050);
   assert.deepEqual(
@@ -29,18 +29,18 @@ test('the sound is the mix of the selection', async () => {
 });
 
 test('a whole bar has its exact frames and the sequence’s tempo', async () => {
-  const { audio, bpm } = await resample(0, 1714, { bpm: 140, bars: 1, lengthMs: 1714 });
+  const { audio, bpm } = await resampleRange(0, 1714, { bpm: 140, bars: 1, lengthMs: 1714 });
   assert.deepEqual([audio.left.length, bpm], [75600, 140]);
 });
 
 test('a silent selection is refused', async () => {
-  await assert.rejects(resample(0, 500), /silent/);
+  await assert.rejects(resampleRange(0, 500), /silent/);
 });
 
 test('a selection that is not a number is refused', async () => {
-  await assert.rejects(resample(NaN, 500), /can’t be used/);
+  await assert.rejects(resampleRange(NaN, 500), /can’t be used/);
 });
 
 test('a selection over the length limit is refused', async () => {
-  await assert.rejects(resample(0, 3_600_000, { lengthMs: 3_600_000 }), /too long/);
+  await assert.rejects(resampleRange(0, 3_600_000, { lengthMs: 3_600_000 }), /too long/);
 });

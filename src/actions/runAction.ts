@@ -5,7 +5,7 @@ import { CancelledError } from '@/src/utils/errors';
 export type ActionResult<Value = void> =
   { status: 'done'; value: Value } | { status: 'cancelled' } | { status: 'failed'; error: unknown };
 
-/** What the body of an action returns when the user backs out. */
+/** What the body of an action returns when the user cancels. */
 export const CANCELLED = Symbol('cancelled');
 
 /**

@@ -107,7 +107,7 @@ test('leaves out a sample with damaged audio, names it, and writes a file that o
   });
 });
 
-test('does not write a file that it would refuse to open', async () => {
+test('refuses to write a project that exceeds the limits for opening', async () => {
   const app = await launchTestApp(PROJECT_LIBRARY);
   app.services.files.getByteCount = async () => 129 * BYTES_PER_MB;
 

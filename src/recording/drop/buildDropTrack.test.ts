@@ -43,7 +43,7 @@ const listStartBars = (track: Sequence, role: Role) =>
 const listSampleIds = (track: Sequence, role: Role) =>
   uniq(listVoices(track, role).map(({ sampleId }) => sampleId));
 
-test('has 8 bars of intro, 8 of build and 16 of drop', async () => {
+test('the intro, the build and the drop last 8, 8 and 16 bars', async () => {
   assert.deepEqual((await fullTrack).sections, [
     { name: 'Intro', startMs: 0, endMs: 13_714 },
     { name: 'Build', startMs: 13_714, endMs: 27_429 },

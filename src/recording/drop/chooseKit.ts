@@ -56,7 +56,7 @@ export function chooseKit(sources: KitSources, getRandom: RandomSource): Kit {
 
   const firstPitchedHit = minBy(selectRoles(loopHits, ['Bass', 'Music']), (hit) => hit.startBeat);
   const key = (firstPitchedHit ?? listCandidates('Bass', isInTime)[0]).sample.key;
-  const suitsLoop: SoundFilter = (sound) =>
+  const matchesKeyAndTempo: SoundFilter = (sound) =>
     key !== undefined && sound.sample.key === key && isInTime(sound);
   const getTempoDistance = ({ sample }: Sound): number => Math.abs((sample.bpm ?? bpm) - bpm);
 
@@ -71,8 +71,10 @@ export function chooseKit(sources: KitSources, getRandom: RandomSource): Kit {
     ),
     riser: sortBy(listCandidates('Riser'), [getTempoDistance])[0],
     impact: pickSound('Impact'),
-    basses: listCandidates('Bass', suitsLoop),
-    musicLoop: padSounds.find((sound) => sound.sample.family === 'loops' && suitsLoop(sound)),
+    basses: listCandidates('Bass', matchesKeyAndTempo),
+    musicLoop: padSounds.find(
+      (sound) => sound.sample.family === 'loops' && matchesKeyAndTempo(sound),
+    ),
   };
 }
 

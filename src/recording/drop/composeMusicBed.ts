@@ -19,13 +19,13 @@ export function composeMusicBed(composition: Composition): Hit[] {
   const phrases = range(0, BUILD.endBeat, PHRASE_BEATS).map((startBeat) =>
     shiftHits(sliceHits(music, { startBeat, endBeat: startBeat + PHRASE_BEATS }), -startBeat),
   );
-  const spareLoops = phrases.find((hits) => hits.some(isMusicLoop))?.filter(isMusicLoop) ?? [];
+  const fallbackLoops = phrases.find((hits) => hits.some(isMusicLoop))?.filter(isMusicLoop) ?? [];
   const sparePhrase = phrases.find((hits) => hits.length > 0) ?? [];
 
   return phrases.flatMap((phrase, index) => {
     const hits = phrase.length > 0 ? phrase : sparePhrase;
     return shiftHits(
-      hits.some(isMusicLoop) ? hits : [...hits, ...spareLoops],
+      hits.some(isMusicLoop) ? hits : [...hits, ...fallbackLoops],
       index * PHRASE_BEATS,
     );
   });

@@ -1,4 +1,4 @@
-import { omit } from 'es-toolkit';
+import { omit, once } from 'es-toolkit';
 import {
   array,
   assert as assertProperty,
@@ -11,7 +11,7 @@ import {
   record,
 } from 'fast-check';
 import assert from 'node:assert/strict';
-import { test } from 'node:test';
+import { describe, test } from 'node:test';
 
 import { GRIDS } from '@/constants/grids';
 import { measureLevels } from '@/src/audio/mixer/measureLevels';
@@ -42,43 +42,61 @@ const UNTAGGED_SAMPLES = BUILT_IN_SAMPLES.map((sample, index) => ({
 }));
 const source = createBuiltInSource(UNTAGGED_SAMPLES);
 
-async function assertGuarantees(loop: Sequence, pads: readonly PadAssignment[], seed: number) {
+async function renderDrop(loop: Sequence, pads: readonly PadAssignment[], seed: number) {
   const originalJson = JSON.stringify(loop);
   const track = await buildDropTrack(loop, { pads, source, seed });
   const request = createWholeTrackRequest(track, source);
   const { left } = decodePcm(await mixToMemory(request));
   const getFrame = (beat: number) => convertBeatsToFrames(beat, loop.bpm!);
-  const measureBeatsDb = (startBeat: number, endBeat: number) =>
-    measureLevelDb(left.subarray(getFrame(startBeat), getFrame(endBeat)));
-  const gapVoices = listVoicesInRange(
-    request.plan,
-    { startFrame: getFrame(63), endFrame: getFrame(64) },
-    1,
-  );
+  return { loop, originalJson, track, request, left, getFrame };
+}
 
-  assert.equal(JSON.stringify(loop), originalJson);
-  assert.equal(sequenceSchema.safeParse(track).error, undefined);
-  assert.equal(left.length, getFrame(128));
-  assert.deepEqual((await measureLevels(request)).clippedRanges, []);
-  assert.ok(
-    measureBeatsDb(64, 128) - measureBeatsDb(0, 32) >= 3,
-    'The drop is under 3 dB above the intro',
-  );
-  assert.deepEqual(
-    gapVoices.map(({ sampleId }) => source.samples.get(sampleId)?.family),
-    ['voices'],
-  );
+type RenderedDrop = Awaited<ReturnType<typeof renderDrop>>;
+
+const GUARANTEES: Record<string, (drop: RenderedDrop) => void | Promise<void>> = {
+  'leaves the loop unchanged': ({ loop, originalJson }) => {
+    assert.equal(JSON.stringify(loop), originalJson);
+  },
+  'is a valid record': ({ track }) => {
+    assert.equal(sequenceSchema.safeParse(track).error, undefined);
+  },
+  'is 32 bars to the frame': ({ left, getFrame }) => {
+    assert.equal(left.length, getFrame(128));
+  },
+  'does not clip': async ({ request }) => {
+    assert.deepEqual((await measureLevels(request)).clippedRanges, []);
+  },
+  'has a drop at least 3 dB above its intro': ({ left, getFrame }) => {
+    const introDb = measureLevelDb(left.subarray(0, getFrame(32)));
+    const dropDb = measureLevelDb(left.subarray(getFrame(64)));
+    assert.ok(dropDb - introDb >= 3, `introDb is ${introDb} and dropDb is ${dropDb}`);
+  },
+  'plays only a vocal in the beat before the drop': ({ request, getFrame }) => {
+    const range = { startFrame: getFrame(63), endFrame: getFrame(64) };
+    const families = listVoicesInRange(request.plan, range, 1).map(
+      ({ sampleId }) => source.samples.get(sampleId)?.family,
+    );
+    assert.deepEqual(families, ['voices']);
+  },
+};
+
+/** Defines a test for each guarantee. They share one render. */
+function defineGuaranteeTests(loop: Sequence, pads: readonly PadAssignment[], seed: number) {
+  const getDrop = once(() => renderDrop(loop, pads, seed));
+  for (const [description, assertGuarantee] of Object.entries(GUARANTEES)) {
+    test(description, async () => assertGuarantee(await getDrop()));
+  }
 }
 
 for (const [seed, pack] of BUILT_IN_PACKS.entries()) {
-  test(`the guarantees hold for the demo of ${pack.name}`, () =>
-    assertGuarantees(createDemoSequence(pack, pack.demo!), pack.pads, seed));
+  describe(`the track from the demo of ${pack.name}`, () =>
+    defineGuaranteeTests(createDemoSequence(pack, pack.demo!), pack.pads, seed));
 }
 
 for (const sampleId of ['forge-beat', 'untagged-forge-beat', 'untagged-bedrock-sub']) {
-  test(`the guarantees hold for ${sampleId} alone, with empty pads`, () => {
+  describe(`the track from ${sampleId} alone, with empty pads`, () => {
     const events = [buildEvent({ sampleId, releaseMs: 3429 })];
-    return assertGuarantees(buildBarLoop({ bars: 2, layers: [{ events }] }), [], 0);
+    defineGuaranteeTests(buildBarLoop({ bars: 2, layers: [{ events }] }), [], 0);
   });
 }
 
@@ -110,10 +128,12 @@ test('the guarantees hold for any whole-bar loop', () => {
     bpm: integer({ min: MIN_BPM, max: MAX_BPM }),
   }).chain(createLoopArbitrary);
   const padLists = constantFrom([], ...BUILT_IN_PACKS.map(({ pads }) => pads));
-
-  return assertProperty(asyncProperty(loops, padLists, nat(1000), assertGuarantees), {
-    seed: 1,
-    numRuns: 10,
-    endOnFailure: true,
+  const property = asyncProperty(loops, padLists, nat(1000), async (loop, pads, seed) => {
+    const drop = await renderDrop(loop, pads, seed);
+    for (const assertGuarantee of Object.values(GUARANTEES)) {
+      await assertGuarantee(drop);
+    }
   });
+
+  return assertProperty(property, { seed: 1, numRuns: 10, endOnFailure: true });
 });

@@ -26,7 +26,7 @@ function measureGainDb(values: Float32Array) {
 }
 
 for (const rateHz of [37800, ...HIGH_RATES_HZ]) {
-  test(`conversion from ${rateHz} Hz is flat within 0.5 dB to 16 kHz`, () => {
+  test(`conversion from ${rateHz} Hz changes no level up to 16 kHz by over 0.5 dB`, () => {
     for (const frequencyHz of [100, 1000, 8000, 14000, 16000]) {
       const gainDb = measureGainDb(convertTone(frequencyHz, rateHz).left);
       assert.ok(Math.abs(gainDb) < 0.5, `${gainDb} dB at ${frequencyHz} Hz`);

@@ -27,12 +27,12 @@ export function* buildSearchPyramid({ left, right }: StereoAudio): Job<SearchPyr
     for (let frame = startFrame; frame < endFrame; frame += 1) {
       mono[frame] = left[frame] + right[frame];
     }
-    decimate(mono.subarray(startFrame, endFrame), medium, startFrame / DECIMATION_FACTOR);
+    decimateBlock(mono.subarray(startFrame, endFrame), medium, startFrame / DECIMATION_FACTOR);
     const mediumBlock = medium.subarray(
       startFrame / DECIMATION_FACTOR,
       endFrame / DECIMATION_FACTOR,
     );
-    decimate(mediumBlock, coarse, startFrame / coarseFrames);
+    decimateBlock(mediumBlock, coarse, startFrame / coarseFrames);
   });
   return [
     { framesPerPoint: coarseFrames, points: coarse },
@@ -89,7 +89,7 @@ function measureDifference(
   return sum;
 }
 
-function decimate(input: Float32Array, output: Float32Array, firstOutputIndex: number): void {
+function decimateBlock(input: Float32Array, output: Float32Array, firstOutputIndex: number): void {
   let outputIndex = firstOutputIndex;
   for (let index = 3, count = input.length; index < count; index += DECIMATION_FACTOR) {
     output[outputIndex] = input[index - 3] + input[index - 2] + input[index - 1] + input[index];

@@ -44,13 +44,13 @@ function assertNineInTenWithin(errors: number[], toleranceMs: number) {
   assert.ok(foundCount / errors.length >= 0.9, `Found ${foundCount} of ${errors.length}`);
 }
 
-test('transient chop finds nine in ten kicks and snares within 10 ms', () => {
+test('90% of the kicks and snares have a transient marker within 10 ms', () => {
   const errors = LOOPS.flatMap(({ audio, hitFrames }) => measureMarkerErrors(audio, hitFrames));
   assertNineInTenWithin(errors, 10);
 });
 
 for (const ratio of [0.8, 1.25]) {
-  test(`stretching by ${ratio} keeps nine in ten kicks and snares within 5 ms`, () => {
+  test(`stretching by ${ratio} keeps 90% of the kicks and snares within 5 ms`, () => {
     const errors = LOOPS.flatMap(({ audio, hitFrames }) =>
       measureMarkerErrors(
         runJobSync(stretchAudio(audio, Math.round(audio.left.length * ratio))),

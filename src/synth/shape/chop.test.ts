@@ -18,7 +18,7 @@ const FRAME_COUNT = 50003;
 const RAMP = buildSignal(FRAME_COUNT, (frame) => frame + 1);
 
 for (const sliceCount of SLICE_COUNTS) {
-  test(`${sliceCount} equal slices in order rebuild their source but for the edge fades`, () => {
+  test(`${sliceCount} equal slices concatenate to their source, outside the fades`, () => {
     const markers = createEqualMarkers(FRAME_COUNT, sliceCount);
     const slices = getSliceRanges(markers, FRAME_COUNT).map((range) => cutSlice(RAMP, range));
     const isInFade = (frame: number) =>

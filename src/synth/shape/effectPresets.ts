@@ -27,18 +27,30 @@ type Span = readonly [number, number];
 
 const PRESETS: Record<Effect['preset'], Preset> = {
   muffled: (amount) =>
-    createFilterUnit({ type: 'lowpass', frequencyHz: interpolate([6000, 150], amount), q: 1.1 }),
+    createFilterUnit({
+      type: 'lowpass',
+      frequencyHz: interpolateSpan([6000, 150], amount),
+      q: 1.1,
+    }),
   thin: (amount) =>
-    createFilterUnit({ type: 'highpass', frequencyHz: interpolate([100, 3000], amount), q: 0.9 }),
+    createFilterUnit({
+      type: 'highpass',
+      frequencyHz: interpolateSpan([100, 3000], amount),
+      q: 0.9,
+    }),
   radio: (amount) =>
-    createFilterUnit({ type: 'bandpass', frequencyHz: 1400, q: interpolate([0.4, 4], amount) }),
+    createFilterUnit({ type: 'bandpass', frequencyHz: 1400, q: interpolateSpan([0.4, 4], amount) }),
   deep: (amount) =>
-    createFilterUnit({ type: 'lowshelf', frequencyHz: 120, gainDb: interpolate([3, 15], amount) }),
+    createFilterUnit({
+      type: 'lowshelf',
+      frequencyHz: 120,
+      gainDb: interpolateSpan([3, 15], amount),
+    }),
   bright: (amount) =>
     createFilterUnit({
       type: 'highshelf',
       frequencyHz: 3000,
-      gainDb: interpolate([3, 15], amount),
+      gainDb: interpolateSpan([3, 15], amount),
     }),
 
   warm: defineDrive('soft', [4, 24]),
@@ -70,7 +82,7 @@ function createFilterUnit(options: BiquadOptions): EffectUnit {
 
 function defineDrive(curve: SaturatorOptions['curve'], driveDbSpan: Span): Preset {
   return (amount) => {
-    const options = { curve, driveDb: interpolate(driveDbSpan, amount) };
+    const options = { curve, driveDb: interpolateSpan(driveDbSpan, amount) };
     return { processRange: createStereoProcessor(() => createSaturator(options)), tailFrames: 0 };
   };
 }
@@ -78,8 +90,8 @@ function defineDrive(curve: SaturatorOptions['curve'], driveDbSpan: Span): Prese
 function defineCrush(bitDepthSpan: Span, holdRateHzSpan: Span): Preset {
   return (amount) => {
     const options = {
-      bitDepth: interpolate(bitDepthSpan, amount),
-      holdRateHz: interpolate(holdRateHzSpan, amount),
+      bitDepth: interpolateSpan(bitDepthSpan, amount),
+      holdRateHz: interpolateSpan(holdRateHzSpan, amount),
     };
     return { processRange: createStereoProcessor(() => createBitCrusher(options)), tailFrames: 0 };
   };
@@ -89,7 +101,7 @@ function defineDelay(options: { beatCount: number; feedback: number; dampingHz: 
   const { beatCount, feedback, dampingHz } = options;
   return (amount, bpm) => {
     const delayFrames = convertBeatsToFrames(beatCount, bpm);
-    const wetGain = interpolate([0.15, 0.9], amount);
+    const wetGain = interpolateSpan([0.15, 0.9], amount);
     return {
       processRange: createDelay({ delayFrames, feedback, dampingHz, wetGain }),
       tailFrames: delayFrames * Math.ceil(LAST_ECHO_DB / convertGainToDb(feedback)),
@@ -99,7 +111,7 @@ function defineDelay(options: { beatCount: number; feedback: number; dampingHz: 
 
 function defineReverb(options: Pick<ReverbOptions, 'decayMs' | 'size' | 'dampingHz'>): Preset {
   return (amount) => {
-    const wetGain = interpolate([0.08, 0.8], amount);
+    const wetGain = interpolateSpan([0.08, 0.8], amount);
     return {
       processRange: createReverb({ ...options, wetGain, lowCutHz: REVERB_LOW_CUT_HZ }),
       tailFrames: convertMsToFrames(options.decayMs),
@@ -108,6 +120,6 @@ function defineReverb(options: Pick<ReverbOptions, 'decayMs' | 'size' | 'damping
 }
 
 /** Interpolates geometrically, so that equal slider steps sound equal. */
-function interpolate([start, end]: Span, amount: number): number {
+function interpolateSpan([start, end]: Span, amount: number): number {
   return start * (end / start) ** amount;
 }

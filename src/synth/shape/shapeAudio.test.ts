@@ -21,17 +21,17 @@ import { MAX_IN_MEMORY_FRAMES } from './lengthLimit';
 import { createNeutralRecipe } from './recipeRules';
 import { shapeAudio } from './shapeAudio';
 
-function shape(audio: StereoAudio, changes: Partial<ShapeRecipe>) {
+function applyShape(audio: StereoAudio, changes: Partial<ShapeRecipe>) {
   const recipe = createNeutralRecipe(buildSample({ frameCount: audio.left.length }), 140);
   return runJobSync(shapeAudio(structuredClone(audio), { ...recipe, ...changes }));
 }
 
 test('a neutral recipe changes nothing', () => {
-  assert.deepEqual(shape(buildSine(440), {}), buildSine(440));
+  assert.deepEqual(applyShape(buildSine(440), {}), buildSine(440));
 });
 
 test('reverse mirrors the frames', () => {
-  const { left, right } = shape(
+  const { left, right } = applyShape(
     buildSignal(10000, (frame) => frame),
     { isReversed: true },
   );
@@ -39,20 +39,20 @@ test('reverse mirrors the frames', () => {
 });
 
 test('an octave up halves the length', () => {
-  assert.equal(shape(buildSine(440), { semitones: 12 }).left.length, 22050);
+  assert.equal(applyShape(buildSine(440), { semitones: 12 }).left.length, 22050);
 });
 
 test('a fit to one bar at 140 BPM has exactly 75,600 frames', () => {
-  assert.equal(shape(buildSine(440), { fitBeatCount: 4 }).left.length, 75600);
+  assert.equal(applyShape(buildSine(440), { fitBeatCount: 4 }).left.length, 75600);
 });
 
 test('a fit keeps the transposed pitch', () => {
-  const { left } = shape(buildSine(440), { semitones: -12, fitBeatCount: 4 });
+  const { left } = applyShape(buildSine(440), { semitones: -12, fitBeatCount: 4 });
   assert.ok(Math.abs(measureFrequencyHz(left) - 220) < 1);
 });
 
 test('fades run from and to zero and leave the middle as it is', () => {
-  const { left } = shape(createConstantAudio(1001, 1), {
+  const { left } = applyShape(createConstantAudio(1001, 1), {
     fadeInFraction: 0.2,
     fadeOutFraction: 0.4,
   });
@@ -63,22 +63,25 @@ test('fades run from and to zero and leave the middle as it is', () => {
 });
 
 test('normalise raises the peak to -0.3 dB', () => {
-  const peak = measurePeak(shape(buildSine(440, { amplitude: 0.05 }), { isNormalised: true }));
+  const peak = measurePeak(applyShape(buildSine(440, { amplitude: 0.05 }), { isNormalised: true }));
   assert.ok(Math.abs(convertGainToDb(peak) + 0.3) < 0.001);
 });
 
 test('normalise leaves silence silent', () => {
-  assert.deepEqual(shape(createStereoAudio(100), { isNormalised: true }), createStereoAudio(100));
+  assert.deepEqual(
+    applyShape(createStereoAudio(100), { isNormalised: true }),
+    createStereoAudio(100),
+  );
 });
 
 test('the muffled filter removes highs', () => {
   const effects = { filter: { preset: 'muffled', amount: 0.5 } } as const;
-  assert.ok(measureToneDb(shape(buildSine(8000), { effects }).left, 8000) < -40);
+  assert.ok(measureToneDb(applyShape(buildSine(8000), { effects }).left, 8000) < -40);
 });
 
 test('an echo falls on the beat of the recipe’s tempo', () => {
   const effects = { delay: { preset: 'canyon', amount: 1 } } as const;
-  const { left } = shape(buildHits(8000, [0]), { effects, bpm: 120 });
+  const { left } = applyShape(buildHits(8000, [0]), { effects, bpm: 120 });
   assert.equal(
     left.findIndex((value, frame) => frame > 8000 && Math.abs(value) > 0.05),
     22050,
@@ -87,14 +90,14 @@ test('an echo falls on the beat of the recipe’s tempo', () => {
 
 test('a reverb tail rings past the sound and has died away at the end', () => {
   const effects = { reverb: { preset: 'hall', amount: 1 } } as const;
-  const { left } = shape(buildHits(8000, [0]), { effects });
+  const { left } = applyShape(buildHits(8000, [0]), { effects });
   assert.ok(measureLevelDb(left.subarray(8000, 20000)) > -45);
   assert.ok(measureLevelDb(left.subarray(-2000)) < -70);
 });
 
 test('the tail of a fitted loop wraps onto its start', () => {
   const effects = { delay: { preset: 'canyon', amount: 1 } } as const;
-  const { left } = shape(buildHits(75600, [66150]), { effects, fitBeatCount: 4 });
+  const { left } = applyShape(buildHits(75600, [66150]), { effects, fitBeatCount: 4 });
   assert.equal(left.length, 75600);
   assert.equal(
     left.findIndex((value) => Math.abs(value) > 0.05),
@@ -107,7 +110,7 @@ for (const name of EFFECT_NAMES) {
     const source = buildSignal(20000, (frame) => 0.05 * Math.sin((frame * frame) / 40000));
     for (const preset of EFFECT_PRESETS[name]) {
       const [subtleDb, extremeDb] = [0, 1].map((amount) => {
-        const { left } = shape(source, { effects: { [name]: { preset, amount } } });
+        const { left } = applyShape(source, { effects: { [name]: { preset, amount } } });
         return measureLevelDb(source.left.map((value, frame) => value - left[frame]));
       });
       assert.ok(subtleDb > -80 && extremeDb > subtleDb, `${preset}: ${subtleDb}, ${extremeDb}`);
@@ -117,7 +120,7 @@ for (const name of EFFECT_NAMES) {
 
 test('a result over the length limit is refused before any work', () => {
   const changes = { endFrame: MAX_IN_MEMORY_FRAMES, semitones: -1 };
-  assert.throws(() => shape(createStereoAudio(1), changes), /too long/);
+  assert.throws(() => applyShape(createStereoAudio(1), changes), /too long/);
 });
 
 test('any recipe gives audio that is finite and does not clip', () => {
@@ -138,7 +141,7 @@ test('any recipe gives audio that is finite and does not clip', () => {
 
   fc.assert(
     fc.property(fc.integer({ min: 1, max: 12000 }), changesArbitrary, (frameCount, changes) => {
-      const peak = measurePeak(shape(buildHits(frameCount, [0, 5000], [0.99]), changes));
+      const peak = measurePeak(applyShape(buildHits(frameCount, [0, 5000], [0.99]), changes));
       assert.ok(peak < 1, `Peak ${peak}`);
     }),
     { seed: 3, numRuns: 40 },
