@@ -29,6 +29,10 @@ export function usePads(): PadAssignment[] {
   return useStore(useApp().padLayouts, (state) => selectPadLayout(state).pads);
 }
 
+export function usePacks(): ReadonlyMap<string, Pack> {
+  return useStore(useApp().packs, ({ records }) => records);
+}
+
 export function useCurrentPack(): Pack | undefined {
   const app = useApp();
   const packId = useStore(app.padLayouts, (state) => selectPadLayout(state).packId);

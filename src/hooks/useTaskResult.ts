@@ -1,4 +1,5 @@
-import { useEffect, useState } from 'react';
+import { delay } from 'es-toolkit';
+import { useEffect, useRef, useState } from 'react';
 
 import { UserFacingError } from '@/src/utils/errors';
 import type { TaskOptions } from '@/src/utils/job';
@@ -20,9 +21,13 @@ export type TaskResult<Value> = {
 
 const PENDING = { error: null, isPending: true, percent: 0 };
 
-/** Runs the memoised `task`. Its signal aborts when it is replaced or the component unmounts. */
-export function useTaskResult<Value>(task: Task<Value>): TaskResult<Value> {
+/**
+ * Runs the memoised `task`. Its signal aborts when it is replaced or the component unmounts. A task
+ * that replaces another starts after `debounceMs`, so that a drag runs only its last one.
+ */
+export function useTaskResult<Value>(task: Task<Value>, debounceMs = 0): TaskResult<Value> {
   const { logError } = useApp().services;
+  const isFirstTaskRef = useRef(true);
   const [state, setState] = useState<TaskResult<Value> & { task: Task<Value> }>({
     ...PENDING,
     value: undefined,
@@ -56,12 +61,17 @@ export function useTaskResult<Value>(task: Task<Value>): TaskResult<Value> {
       }
     }
 
-    task({ signal, onProgress }).then(
-      (value) => updateState({ isPending: false, value }),
-      handleFailure,
-    );
+    async function runTask(delayMs: number): Promise<void> {
+      if (delayMs > 0) {
+        await delay(delayMs, { signal });
+      }
+      updateState({ isPending: false, value: await task({ signal, onProgress }) });
+    }
+
+    runTask(isFirstTaskRef.current ? 0 : debounceMs).catch(handleFailure);
+    isFirstTaskRef.current = false;
     return () => controller.abort();
-  }, [task, logError]);
+  }, [task, debounceMs, logError]);
 
   return state.task === task ? state : { ...PENDING, value: state.value };
 }

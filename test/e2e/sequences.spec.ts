@@ -1,3 +1,4 @@
+import { DEFAULT_PACK } from '@/src/storage/builtInLibrary';
 import { buildEvent, buildLayer, buildSequence } from '@/test/fixtures/records';
 
 import { expect, test } from './support/journey';
@@ -29,6 +30,15 @@ test('a tap makes a sequence current and opens the pads', async ({ app, page }) 
 
   await expect(app.getControl('heading', 'Night Drive')).toBeVisible();
   await expect(app.getPad(1)).toBeVisible();
+});
+
+test('the empty list offers the demo beat of the current pack', async ({ app }) => {
+  await app.launchApp();
+  await app.openTab('Sequences');
+
+  await app.pressButton('Start from a demo beat');
+
+  await expect(app.getControl('heading', `${DEFAULT_PACK.name} Demo`)).toBeVisible();
 });
 
 test('a new sequence opens on the pads under its name', async ({ app }) => {

@@ -29,7 +29,7 @@ export function ArrangeScreen({ onClose, onSaved }: Props): ReactElement {
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const [isSaving, setIsSaving] = useState(false);
   const entryCount = arrangement.entries.length;
-  const allowClose = useDiscardGuard(entryCount > 0);
+  const disarmDiscardGuard = useDiscardGuard(entryCount > 0);
 
   const arrangeTrack = useCallback(
     async ({ signal }: TaskOptions) =>
@@ -50,7 +50,7 @@ export function ArrangeScreen({ onClose, onSaved }: Props): ReactElement {
     setIsSaving(true);
     const result = await saveArrangement(app, arrangement);
     if (result.status === 'done') {
-      allowClose();
+      disarmDiscardGuard();
       onSaved(result.value.id);
     } else {
       setIsSaving(false);
@@ -60,7 +60,6 @@ export function ArrangeScreen({ onClose, onSaved }: Props): ReactElement {
   const addButton = (
     <Button
       label="Add section"
-      icon="add"
       variant={entryCount === 0 ? 'primary' : 'tinted'}
       disabled={entryCount >= MAX_ENTRY_COUNT}
       onPress={() => setIsPickerOpen(true)}

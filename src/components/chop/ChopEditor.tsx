@@ -3,13 +3,23 @@ import { StyleSheet } from 'react-native';
 
 import { chopToPads, formatPadRange, type ChopSound } from '@/src/actions/chopToPads';
 import { createMemorySource } from '@/src/audio/source/audioSource';
+import { ToolPanel } from '@/src/components/editor-shared/ToolPanel';
+import { ModalScreen } from '@/src/components/frames/ModalScreen';
+import { AppText } from '@/src/components/primitives/AppText';
+import { IconButton } from '@/src/components/primitives/IconButton';
+import { Playhead } from '@/src/components/primitives/Playhead';
+import { ToolTabs } from '@/src/components/primitives/ToolTabs';
+import { getViewportFraction, zoomToRange } from '@/src/components/shape/viewport';
+import { SoundHeading } from '@/src/components/sound/SoundHeading';
+import { SourceLane } from '@/src/components/sound/SourceLane';
+import { useAudioPreview } from '@/src/components/sound/useAudioPreview';
 import { useApp } from '@/src/hooks/useApp';
 import { useDiscardGuard } from '@/src/hooks/useDiscardGuard';
 import { getPads } from '@/src/state/currentPads';
 import type { FrameRange } from '@/src/synth/frameRange';
 import { cutSlice } from '@/src/synth/shape/chop';
 import type { Transient } from '@/src/synth/shape/detectTransients';
-import { SPACING } from '@/src/theme/tokens';
+import { MAX_FONT_SCALE } from '@/src/theme/tokens';
 
 import { MarkerPanel } from './MarkerPanel';
 import { SliceCountPills } from './SliceCountPills';
@@ -17,16 +27,6 @@ import { SliceGrid } from './SliceGrid';
 import { SliceMarkers } from './SliceMarkers';
 import { fitFirstPadIndex, suggestFirstPadIndex } from './targetPads';
 import { useSlices } from './useSlices';
-import { ModalScreen } from '../frames/ModalScreen';
-import { ScrollColumn } from '../frames/ScrollColumn';
-import { AppText } from '../primitives/AppText';
-import { IconButton } from '../primitives/IconButton';
-import { Playhead } from '../primitives/Playhead';
-import { ToolTabs } from '../primitives/ToolTabs';
-import { SoundHeading } from '../shape/SoundHeading';
-import { SourceLane } from '../shape/SourceLane';
-import { useAudioPreview } from '../shape/useAudioPreview';
-import { getViewportFraction, zoomToRange } from '../shape/viewport';
 
 const CHOP_TOOLS = [
   { value: 'equal', label: 'Equal', icon: 'arrange' },
@@ -137,17 +137,7 @@ export function ChopEditor({
         )}
       </SourceLane>
 
-      <ToolTabs
-        tools={CHOP_TOOLS}
-        value={zoomedRange ? 'adjust' : rule.method}
-        onChange={selectTool}
-      />
-      <ScrollColumn style={styles.panel} contentContainerStyle={styles.panelContent}>
-        {zoomedRange ? (
-          <MarkerPanel slices={slices} />
-        ) : (
-          <SliceCountPills slices={slices} sliceCounts={sliceCounts} />
-        )}
+      <ToolPanel>
         <SliceGrid
           pads={pads}
           slices={slices}
@@ -156,23 +146,28 @@ export function ChopEditor({
           onPressSlice={auditionSlice}
           onPressOtherPad={setChosenPadIndex}
         />
-        <AppText variant="subtitle" color="secondaryText" style={styles.hint}>
+        <AppText
+          variant="subtitle"
+          color="secondaryText"
+          maxFontSizeMultiplier={MAX_FONT_SCALE.fixed}
+          style={styles.hint}>
           {markers.length < pads.length
             ? 'Tap to listen, or tap a grey pad to move there.'
             : 'Tap a slice to listen.'}
         </AppText>
-      </ScrollColumn>
+        {zoomedRange ? (
+          <MarkerPanel slices={slices} />
+        ) : (
+          <SliceCountPills slices={slices} sliceCounts={sliceCounts} />
+        )}
+      </ToolPanel>
+      <ToolTabs
+        tools={CHOP_TOOLS}
+        value={zoomedRange ? 'adjust' : rule.method}
+        onChange={selectTool}
+      />
     </ModalScreen>
   );
 }
 
-const styles = StyleSheet.create({
-  panel: { flexGrow: 0 },
-  panelContent: {
-    gap: SPACING.sm,
-    paddingHorizontal: SPACING.xl,
-    paddingTop: SPACING.md,
-    paddingBottom: SPACING.sm,
-  },
-  hint: { textAlign: 'center' },
-});
+const styles = StyleSheet.create({ hint: { textAlign: 'center' } });

@@ -1,12 +1,12 @@
 import { useCallback, type ComponentProps, type ReactElement } from 'react';
 
 import type { ChopSound } from '@/src/actions/chopToPads';
+import { SoundLoader } from '@/src/components/sound/SoundLoader';
 import { detectTransients } from '@/src/synth/shape/detectTransients';
 import { runJob, type TaskOptions } from '@/src/utils/job';
 import { createSubtaskOptions } from '@/src/utils/subtask';
 
 import { ChopEditor } from './ChopEditor';
-import { SoundLoader } from '../shape/SoundLoader';
 
 const LOAD_PROGRESS_FRACTION = 0.7;
 

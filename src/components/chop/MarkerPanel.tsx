@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { AppText } from '@/src/components/primitives/AppText';
+import { IconButton } from '@/src/components/primitives/IconButton';
+import { formatFrameAsSeconds } from '@/src/components/shape/viewport';
 import { convertMsToFrames } from '@/src/synth/musicalTime';
 import { SPACING } from '@/src/theme/tokens';
 
 import type { Slices } from './useSlices';
-import { AppText } from '../primitives/AppText';
-import { IconButton } from '../primitives/IconButton';
-import { formatFrameAsSeconds } from '../shape/viewport';
 
 const NUDGE_FRAMES = convertMsToFrames(5);
 

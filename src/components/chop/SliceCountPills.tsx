@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 
+import { PillGroup } from '@/src/components/primitives/PillGroup';
 import { formatCount } from '@/src/utils/formatters';
 
 import type { CutRule, Slices } from './useSlices';
-import { PillGroup } from '../primitives/PillGroup';
 
 type Props = { slices: Slices; sliceCounts: readonly number[] };
 

@@ -2,6 +2,9 @@ import { chunk } from 'es-toolkit';
 import type { ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
+import { GRID_SIDE } from '@/src/components/pads/padGeometry';
+import { AppText } from '@/src/components/primitives/AppText';
+import { Touchable } from '@/src/components/primitives/Touchable';
 import type { PadAssignment } from '@/src/storage/records/pack';
 import { convertFramesToMs } from '@/src/synth/musicalTime';
 import { applyOpacity } from '@/src/theme/applyOpacity';
@@ -10,9 +13,6 @@ import { RADIUS, SPACING } from '@/src/theme/tokens';
 import { formatLength } from '@/src/utils/formatters';
 
 import type { Slices } from './useSlices';
-import { GRID_SIDE } from '../pads/padGeometry';
-import { AppText } from '../primitives/AppText';
-import { Touchable } from '../primitives/Touchable';
 
 const CELL_GAP_PT = 6;
 const TALL_WINDOW_PT = 760;

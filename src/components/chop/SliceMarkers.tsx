@@ -2,6 +2,9 @@ import { clamp } from 'es-toolkit';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { AppText } from '@/src/components/primitives/AppText';
+import { DragHandle } from '@/src/components/primitives/DragHandle';
+import { bindFrameHandle, getViewportFraction } from '@/src/components/shape/viewport';
 import { useLayoutSize } from '@/src/hooks/useLayoutSize';
 import type { FrameRange } from '@/src/synth/frameRange';
 import { applyOpacity } from '@/src/theme/applyOpacity';
@@ -9,9 +12,6 @@ import { createStylesHook } from '@/src/theme/createStylesHook';
 import { RADIUS, SPACING, TOUCH_TARGET_PT } from '@/src/theme/tokens';
 
 import type { Slices } from './useSlices';
-import { AppText } from '../primitives/AppText';
-import { DragHandle } from '../primitives/DragHandle';
-import { bindFrameHandle, getViewportFraction } from '../shape/viewport';
 
 const FLAG_PT = 22;
 const SELECTION_OPACITY = 0.2;

@@ -86,7 +86,6 @@ export function DropBuilder({ loop, onClose, onSaved }: Props): ReactElement {
         <TrackFooter track={track} preview={preview}>
           <Button
             label="Try another"
-            icon="mutate"
             variant="tinted"
             disabled={!track}
             onPress={() => setSeed(seed + 1)}

@@ -1,13 +1,11 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 
 import { exportSequence } from '@/src/actions/exportSequence';
+import { FooterClock, PlaybackFooter } from '@/src/components/editor-shared/PlaybackFooter';
 import { Button } from '@/src/components/primitives/Button';
-import { Clock } from '@/src/components/primitives/Clock';
 import { IconButton } from '@/src/components/primitives/IconButton';
 import { useApp } from '@/src/hooks/useApp';
 import type { Sequence } from '@/src/storage/records/sequence';
-import { CONTENT_COLUMN, SPACING } from '@/src/theme/tokens';
 
 import type { EditorPlayback } from './useEditorPlayback';
 import type { TrimForm } from './useTrimForm';
@@ -49,7 +47,7 @@ export function EditorFooter({
   }
 
   return (
-    <View style={styles.footer}>
+    <PlaybackFooter>
       <IconButton
         label={isPreviewing ? 'Stop' : 'Preview'}
         icon={isPreviewing ? 'stop' : 'play'}
@@ -59,11 +57,10 @@ export function EditorFooter({
       {isTransportPlaying && (
         <IconButton label="Stop" icon="stop" onPress={playback.stopPlayback} />
       )}
-      <Clock
+      <FooterClock
         isRunning={isPlaying}
         getTimeMs={playback.getPositionMs}
         idleTimeMs={(selection.endMs - selection.startMs) * loopCount}
-        style={styles.clock}
       />
       <Button
         label="Export"
@@ -72,19 +69,6 @@ export function EditorFooter({
         disabled={isEmpty}
         onPress={startExport}
       />
-    </View>
+    </PlaybackFooter>
   );
 }
-
-const styles = StyleSheet.create({
-  footer: {
-    ...CONTENT_COLUMN,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACING.sm,
-    paddingHorizontal: SPACING.lg,
-    paddingVertical: SPACING.sm,
-  },
-  // Smaller than on Pads, so that it fits between the buttons at the largest text size.
-  clock: { flex: 1, fontSize: 27, textAlign: 'center' },
-});

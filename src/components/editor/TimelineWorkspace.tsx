@@ -1,6 +1,7 @@
 import { useCallback, useState, type ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
+import { ToolPanel } from '@/src/components/editor-shared/ToolPanel';
 import { Button } from '@/src/components/primitives/Button';
 import { EmptyState } from '@/src/components/primitives/EmptyState';
 import type { Sequence } from '@/src/storage/records/sequence';
@@ -8,7 +9,6 @@ import type { Sequence } from '@/src/storage/records/sequence';
 import { LayerPanel } from './panels/LayerPanel';
 import { MixPanel } from './panels/MixPanel';
 import { QuantisePanel } from './panels/QuantisePanel';
-import { ToolPanel } from './panels/ToolPanel';
 import { TrimPanel } from './panels/TrimPanel';
 import { Timeline } from './timeline/Timeline';
 import { TimelineToolbar } from './timeline/TimelineToolbar';

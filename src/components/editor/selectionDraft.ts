@@ -1,5 +1,5 @@
 import { validateSelection, type Selection } from '@/src/audio/plan/selection';
-import { parseDecimal } from '@/src/utils/text';
+import { formatSeconds, parseSecondsAsMs } from '@/src/components/editor-shared/secondsText';
 
 export type SelectionEdge = keyof Selection;
 
@@ -40,15 +40,4 @@ export function applyTypedTime(
     return { ...draft, texts, error: { edge, message } };
   }
   return { ...draft, texts, selection: { startMs, endMs }, error: null };
-}
-
-/** "1.250" for 1,250 ms. */
-function formatSeconds(timeMs: number): string {
-  return (timeMs / 1000).toFixed(3);
-}
-
-function parseSecondsAsMs(text: string): number | null {
-  // Some keyboards insert a space after a comma or a point.
-  const seconds = parseDecimal(text.replace(/\s*([.,])\s*/, '$1'));
-  return seconds === null ? null : Math.round(seconds * 1000);
 }

@@ -1,10 +1,10 @@
-import { useEffect, useId, useMemo, useState } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 import { useStore } from 'zustand';
 
 import type { PreviewSource } from '@/src/audio/preview/previewPlayer';
 import { useApp } from '@/src/hooks/useApp';
 import { useSamples } from '@/src/hooks/useLibrary';
-import { usePreviewToggle } from '@/src/hooks/usePreviewToggle';
+import { usePreview } from '@/src/hooks/usePreview';
 import type { Sequence } from '@/src/storage/records/sequence';
 
 import type { ToolName } from './toolTabs';
@@ -30,8 +30,7 @@ export function useEditorPlayback(
 ): EditorPlayback {
   const { previews, transport } = useApp();
   const samples = useSamples();
-  const key = useId();
-  const { isPlaying: isPreviewing, togglePreview } = usePreviewToggle(key);
+  const { isPlaying: isPreviewing, playPreview, updatePreview } = usePreview();
   const isTransportPlaying = useStore(transport, (state) => state.sequenceId === sequence.id);
 
   // An endless preview stays endless on returning to Trim, or it would end abruptly.
@@ -48,14 +47,14 @@ export function useEditorPlayback(
     [sequence, samples, selection, loopCount],
   );
 
-  useEffect(() => previews.update(key, source), [previews, key, source]);
+  useEffect(() => updatePreview(source), [updatePreview, source]);
 
   const player = isTransportPlaying ? transport : previews;
   return {
     isPlaying: isPreviewing || isTransportPlaying,
     isPreviewing,
     getPositionMs: player.getPositionMs,
-    startPreview: () => togglePreview(source),
+    startPreview: () => playPreview(source),
     stopPlayback: () => player.stop(),
   };
 }

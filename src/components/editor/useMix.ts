@@ -3,11 +3,9 @@ import { useCallback, useMemo, useState } from 'react';
 
 import { measureLevels, type MixLevels } from '@/src/audio/mixer/measureLevels';
 import { measureWaveform } from '@/src/audio/mixer/measureWaveform';
-import { createMixSource } from '@/src/audio/mixer/mixSource';
 import { planSequence } from '@/src/audio/plan/planSequence';
 import type { VoicePlan } from '@/src/audio/plan/voice';
-import { useApp } from '@/src/hooks/useApp';
-import { useSamples } from '@/src/hooks/useLibrary';
+import { useMixSource } from '@/src/hooks/useMixSource';
 import { useTaskResult, type TaskResult } from '@/src/hooks/useTaskResult';
 import { MAX_LOOP_COUNT } from '@/src/storage/records/exportRecord';
 import type { Sequence } from '@/src/storage/records/sequence';
@@ -34,11 +32,9 @@ export type Mix = {
 
 /** Plans `sequence`, and measures its waveforms and then its levels in the background. */
 export function useMix(sequence: Sequence): Mix {
-  const { sampleFiles } = useApp().services;
-  const samples = useSamples();
+  const source = useMixSource();
   const [enqueue] = useState(createSerialQueue);
-  const source = useMemo(() => createMixSource(samples, sampleFiles), [samples, sampleFiles]);
-  const plan = useMemo(() => planSequence(sequence, samples), [sequence, samples]);
+  const plan = useMemo(() => planSequence(sequence, source.samples), [sequence, source]);
 
   const measurePeaks = useCallback<MeasurePeaks>(
     (request, signal) =>

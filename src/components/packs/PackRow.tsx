@@ -1,42 +1,38 @@
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { loadPack } from '@/src/actions/loadPack';
+import type { ActionResult } from '@/src/actions/runAction';
+import { startFromDemo } from '@/src/actions/startFromDemo';
 import { Button } from '@/src/components/primitives/Button';
 import { IconButton } from '@/src/components/primitives/IconButton';
 import { ListRow } from '@/src/components/primitives/ListRow';
 import { Separator } from '@/src/components/primitives/Separator';
 import { useApp } from '@/src/hooks/useApp';
-import { usePreviewToggle } from '@/src/hooks/usePreviewToggle';
+import { usePreview } from '@/src/hooks/usePreview';
 import { createDemoSequence } from '@/src/recording/createDemoSequence';
 import type { Demo, Pack } from '@/src/storage/records/pack';
 import { SPACING } from '@/src/theme/tokens';
 
-import { DEMO_COMMAND, listPackCommands, LOAD_COMMAND, type PackCommand } from './packCommands';
 import { describePack } from './packListing';
+import { showPackMenu } from './packMenu';
 import { PackThumbnail } from './PackThumbnail';
 
 type Props = { pack: Pack; onOpenPads(): void };
 
 export const PackRow = memo(function PackRow({ pack, onOpenPads }: Props): ReactElement {
   const app = useApp();
-  const { isPlaying, togglePreview } = usePreviewToggle(`pack:${pack.id}`);
+  const { isPlaying, togglePreview } = usePreview();
   const { name, demo } = pack;
 
-  async function runCommand(command: PackCommand): Promise<void> {
-    const { status } = await command.run(app, pack);
-    if (status === 'done' && command.opensPads) {
+  async function openPadsAfter(action: Promise<ActionResult>): Promise<void> {
+    if ((await action).status === 'done') {
       onOpenPads();
     }
   }
 
-  async function openMenu(): Promise<void> {
-    const choices = listPackCommands(pack);
-    const chosenValue = await app.dialogs.askChoice({ title: name, choices });
-    const command = choices.find(({ value }) => value === chosenValue);
-    if (command) {
-      await runCommand(command);
-    }
-  }
+  const onLoad = (): void => void openPadsAfter(loadPack(app, pack.id));
+  const onStartFromDemo = (): void => void openPadsAfter(startFromDemo(app, pack));
 
   function toggleDemo(packDemo: Demo): void {
     const sequence = createDemoSequence(pack, packDemo);
@@ -66,20 +62,20 @@ export const PackRow = memo(function PackRow({ pack, onOpenPads }: Props): React
               label={`Options for ${name}`}
               icon="more"
               variant="plain"
-              onPress={openMenu}
+              onPress={() => void showPackMenu(app, pack, { onLoad, onStartFromDemo })}
             />
           </>
         }
-        onPress={() => runCommand(LOAD_COMMAND)}
+        onPress={onLoad}
       />
       {isPlaying && (
         <Button
           isCompact
-          label={DEMO_COMMAND.label}
-          icon={DEMO_COMMAND.icon}
+          label="Start from demo"
+          icon="layers"
           variant="tinted"
           style={styles.demoButton}
-          onPress={() => runCommand(DEMO_COMMAND)}
+          onPress={onStartFromDemo}
         />
       )}
     </View>

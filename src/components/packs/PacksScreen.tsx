@@ -1,6 +1,5 @@
 import { useMemo, type ReactElement } from 'react';
 import { SectionList, StyleSheet, View } from 'react-native';
-import { useStore } from 'zustand';
 
 import { openProjectFile } from '@/src/actions/openProjectFile';
 import { TabScreen } from '@/src/components/frames/TabScreen';
@@ -8,7 +7,7 @@ import { IconButton } from '@/src/components/primitives/IconButton';
 import { LoadingState } from '@/src/components/primitives/LoadingState';
 import { SectionHeading } from '@/src/components/primitives/SectionHeading';
 import { useApp } from '@/src/hooks/useApp';
-import { useIsLibraryLoading } from '@/src/hooks/useLibrary';
+import { useIsLibraryLoading, usePacks } from '@/src/hooks/useLibrary';
 import { CONTENT_COLUMN, SPACING } from '@/src/theme/tokens';
 
 import { CurrentPadsCard } from './CurrentPadsCard';
@@ -20,7 +19,7 @@ type Props = { onOpenPads(): void };
 export function PacksScreen({ onOpenPads }: Props): ReactElement {
   const app = useApp();
   const isLoading = useIsLibraryLoading();
-  const packs = useStore(app.packs, ({ records }) => records);
+  const packs = usePacks();
   const sections = useMemo(() => listPackSections([...packs.values()]), [packs]);
 
   return (

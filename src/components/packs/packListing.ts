@@ -1,6 +1,7 @@
 import { compact, orderBy } from 'es-toolkit';
 
 import type { Pack } from '@/src/storage/records/pack';
+import { formatBpm } from '@/src/utils/formatBpm';
 import { formatCount } from '@/src/utils/formatters';
 
 type PackSection = { key: string; title: string; data: Pack[] };
@@ -21,7 +22,7 @@ export function listPackSections(packs: readonly Pack[]): PackSection[] {
 
 /** "F minor · 140 BPM", or "12 sounds" for a pack that has neither. */
 export function describePack({ key, bpm, pads }: Pack): string {
-  const labels = compact([key && `${key.root} ${key.scale}`, bpm && `${bpm} BPM`]);
+  const labels = compact([key && `${key.root} ${key.scale}`, bpm && formatBpm(bpm)]);
   const soundCount = pads.filter((pad) => pad.sampleId !== null).length;
   return labels.length > 0 ? labels.join(' · ') : formatCount(soundCount, 'sound');
 }

@@ -11,7 +11,7 @@ import { IconButton } from '@/src/components/primitives/IconButton';
 import { Playhead } from '@/src/components/primitives/Playhead';
 import { Waveform } from '@/src/components/primitives/Waveform';
 import { useApp } from '@/src/hooks/useApp';
-import { usePreviewToggle } from '@/src/hooks/usePreviewToggle';
+import { usePreview } from '@/src/hooks/usePreview';
 import type { PadAssignment } from '@/src/storage/records/pack';
 import { THUMBNAIL_FULL_SCALE, type Sample } from '@/src/storage/records/sample';
 import { applyOpacity } from '@/src/theme/applyOpacity';
@@ -26,15 +26,14 @@ type Props = { pad: PadAssignment; sample: Sample };
 export function SampleCard({ pad, sample }: Props): ReactElement {
   const app = useApp();
   const { padIndex, color, gain } = pad;
-  const previewKey = `pad-editor:${sample.id}`;
-  const { isPlaying, togglePreview } = usePreviewToggle(previewKey);
+  const { isPlaying, togglePreview, updatePreview, getPositionMs } = usePreview();
   const isAudioMissing = useStore(app.launch, (state) => state.missingAudioIds.includes(sample.id));
   const hasWarning = isAudioMissing || !sample.recordable;
   const statusColor = hasWarning ? 'warningText' : 'successText';
 
   useEffect(() => {
-    app.previews.update(previewKey, { kind: 'sample', sample, gain });
-  }, [app, previewKey, sample, gain]);
+    updatePreview({ kind: 'sample', sample, gain });
+  }, [updatePreview, sample, gain]);
 
   return (
     <View>
@@ -47,9 +46,7 @@ export function SampleCard({ pad, sample }: Props): ReactElement {
             style={styles.waveform}
           />
           {isPlaying && (
-            <Playhead
-              getFraction={() => app.previews.getPositionMs() / Math.max(1, sample.durationMs)}
-            />
+            <Playhead getFraction={() => getPositionMs() / Math.max(1, sample.durationMs)} />
           )}
         </View>
       </View>

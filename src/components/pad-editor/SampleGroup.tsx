@@ -23,7 +23,7 @@ export function SampleGroup({ pad, sample, onOpenLibrary }: Props): ReactElement
   return (
     <CellGroup>
       {sample ? (
-        <SampleCard pad={pad} sample={sample} />
+        <SampleCard key={sample.id} pad={pad} sample={sample} />
       ) : (
         <EmptyState
           icon="waveform"

@@ -1,6 +1,5 @@
 import { useCallback, useDeferredValue, useMemo, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, View, type FlatList } from 'react-native';
-import { useStore } from 'zustand';
 
 import { assignSample } from '@/src/actions/assignSample';
 import { importSample } from '@/src/actions/importSample';
@@ -13,7 +12,7 @@ import { PillGroup } from '@/src/components/primitives/PillGroup';
 import { SearchField } from '@/src/components/primitives/SearchField';
 import { useApp } from '@/src/hooks/useApp';
 import { useHaptics } from '@/src/hooks/useHaptics';
-import { useIsLibraryLoading, usePads, useSamples } from '@/src/hooks/useLibrary';
+import { useIsLibraryLoading, usePacks, usePads, useSamples } from '@/src/hooks/useLibrary';
 import type { Sample } from '@/src/storage/records/sample';
 import { CONTENT_COLUMN, SPACING } from '@/src/theme/tokens';
 
@@ -32,7 +31,7 @@ export function SampleLibraryScreen({ padIndex, onClose }: Props): ReactElement 
   const isLoading = useIsLibraryLoading();
   const pad = usePads()[padIndex];
   const samples = useSamples();
-  const packs = useStore(app.packs, ({ records }) => records);
+  const packs = usePacks();
   const listRef = useRef<FlatList>(null);
   const [filter, setFilter] = useState(EMPTY_FILTER);
   const deferredFilter = useDeferredValue(filter);

@@ -10,7 +10,7 @@ import { IconButton } from '@/src/components/primitives/IconButton';
 import { ListRow } from '@/src/components/primitives/ListRow';
 import { Waveform } from '@/src/components/primitives/Waveform';
 import { useApp } from '@/src/hooks/useApp';
-import { usePreviewToggle } from '@/src/hooks/usePreviewToggle';
+import { usePreview } from '@/src/hooks/usePreview';
 import { THUMBNAIL_FULL_SCALE, type Sample } from '@/src/storage/records/sample';
 import { SPACING } from '@/src/theme/tokens';
 import { useColors } from '@/src/theme/useColors';
@@ -45,7 +45,7 @@ export const SampleRow = memo(function SampleRow({
 }: Props): ReactElement {
   const app = useApp();
   const colors = useColors();
-  const { isPlaying, togglePreview } = usePreviewToggle(`library:${sample.id}`);
+  const { isPlaying, togglePreview } = usePreview();
   const isDeletable = canDeleteSample(sample);
   const handleDelete = (): void => void deleteSample(app, sample);
   const details = compact([

@@ -1,6 +1,7 @@
 import { useMemo, useState, type ReactElement } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 
+import { Button } from '@/src/components/primitives/Button';
 import { EmptyState } from '@/src/components/primitives/EmptyState';
 import { LoadingState } from '@/src/components/primitives/LoadingState';
 import { SearchField } from '@/src/components/primitives/SearchField';
@@ -13,9 +14,9 @@ import { searchSequences } from './searchSequences';
 import type { SequenceLinks } from './sequenceMenus';
 import { SequenceRow } from './SequenceRow';
 
-type Props = { links: SequenceLinks };
+type Props = { links: SequenceLinks; onStartFromDemo(): void };
 
-export function SequenceList({ links }: Props): ReactElement {
+export function SequenceList({ links, onStartFromDemo }: Props): ReactElement {
   const sequences = useActiveSequences();
   const isLoading = useIsLibraryLoading();
   const [currentSequenceId] = useSetting('currentSequenceId');
@@ -30,8 +31,9 @@ export function SequenceList({ links }: Props): ReactElement {
       <EmptyState
         icon="sequences"
         title="Make your first beat"
-        message="No sequences yet. Press Record on the pad screen."
-      />
+        message="No sequences yet. Press Record on the pad screen.">
+        <Button label="Start from a demo beat" variant="tinted" onPress={onStartFromDemo} />
+      </EmptyState>
     );
   }
   return (

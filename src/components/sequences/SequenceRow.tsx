@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { IconButton } from '@/src/components/primitives/IconButton';
 import { ListRow } from '@/src/components/primitives/ListRow';
 import { useApp } from '@/src/hooks/useApp';
-import { usePreviewToggle } from '@/src/hooks/usePreviewToggle';
+import { usePreview } from '@/src/hooks/usePreview';
 import type { Sequence } from '@/src/storage/records/sequence';
 import { createStylesHook } from '@/src/theme/createStylesHook';
 import { formatTimestamp } from '@/src/utils/formatters';
@@ -23,7 +23,7 @@ export const SequenceRow = memo(function SequenceRow({
   const app = useApp();
   const styles = useStyles();
   const { id, name } = sequence;
-  const { isPlaying, togglePreview } = usePreviewToggle(`sequence-row:${id}`);
+  const { isPlaying, togglePreview } = usePreview();
 
   function togglePlayback(): void {
     const samples = app.samples.getState().records;
@@ -41,7 +41,7 @@ export const SequenceRow = memo(function SequenceRow({
             <IconButton
               label={`${isPlaying ? 'Stop' : 'Play'} ${name}`}
               icon={isPlaying ? 'stop' : 'play'}
-              variant="plain"
+              variant={isPlaying ? 'tinted' : 'plain'}
               disabled={sequence.layers.length === 0}
               onPress={togglePlayback}
             />

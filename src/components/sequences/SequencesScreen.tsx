@@ -1,13 +1,16 @@
 import { useMemo, type ReactElement } from 'react';
 import { View } from 'react-native';
 
+import type { ActionResult } from '@/src/actions/runAction';
+import { startFromDemo } from '@/src/actions/startFromDemo';
 import { startNewSequence } from '@/src/actions/startNewSequence';
 import type { Selection } from '@/src/audio/plan/selection';
 import { TabScreen } from '@/src/components/frames/TabScreen';
 import { IconButton } from '@/src/components/primitives/IconButton';
 import { useApp } from '@/src/hooks/useApp';
 import { useIsWideWindow } from '@/src/hooks/useIsWideWindow';
-import { useCurrentSequence } from '@/src/hooks/useLibrary';
+import { useCurrentPack, useCurrentSequence } from '@/src/hooks/useLibrary';
+import { DEFAULT_PACK } from '@/src/storage/builtInLibrary';
 import { createStylesHook } from '@/src/theme/createStylesHook';
 
 import { EditorPane } from './EditorPane';
@@ -33,6 +36,8 @@ export function SequencesScreen({
   const styles = useStyles();
   const isWide = useIsWideWindow();
   const currentSequence = useCurrentSequence();
+  const currentPack = useCurrentPack();
+  const demoPack = currentPack?.demo ? currentPack : DEFAULT_PACK;
   const paneSequence = isWide ? currentSequence : undefined;
 
   const sequenceLinks = useMemo((): SequenceLinks => {
@@ -48,8 +53,8 @@ export function SequencesScreen({
     };
   }, [app, isWide, onBuildDrop, onOpenEditor, onOpenPads]);
 
-  async function addSequence(): Promise<void> {
-    if ((await startNewSequence(app)).status === 'done') {
+  async function openPadsAfter(action: Promise<ActionResult<unknown>>): Promise<void> {
+    if ((await action).status === 'done') {
       onOpenPads();
     }
   }
@@ -61,7 +66,7 @@ export function SequencesScreen({
         label="New sequence"
         icon="add"
         variant="primary"
-        onPress={() => void addSequence()}
+        onPress={() => void openPadsAfter(startNewSequence(app))}
       />
     </>
   );
@@ -70,7 +75,10 @@ export function SequencesScreen({
     <View style={styles.screen}>
       <View style={paneSequence ? styles.sidebar : styles.fullWidth}>
         <TabScreen title="Sequences" headerButtons={headerButtons}>
-          <SequenceList links={sequenceLinks} />
+          <SequenceList
+            links={sequenceLinks}
+            onStartFromDemo={() => void openPadsAfter(startFromDemo(app, demoPack))}
+          />
         </TabScreen>
       </View>
       {paneSequence && (

@@ -1,3 +1,5 @@
+import { compact } from 'es-toolkit';
+
 import { doubleSequence } from '@/src/actions/doubleSequence';
 import { duplicateSequence } from '@/src/actions/duplicateSequence';
 import { openProjectFile } from '@/src/actions/openProjectFile';
@@ -5,6 +7,7 @@ import { deleteSequence } from '@/src/actions/recentlyDeleted';
 import { renameSequence } from '@/src/actions/renameSequence';
 import { shareSequenceFile } from '@/src/actions/shareProjectFile';
 import type { AppRuntime } from '@/src/state/appRuntime';
+import type { MenuItem } from '@/src/state/dialogStore';
 import type { Sequence } from '@/src/storage/records/sequence';
 
 export type SequenceLinks = {
@@ -21,15 +24,16 @@ export type ListLinks = {
 
 export function showSequenceMenu(
   app: AppRuntime,
-  { id, name }: Sequence,
+  { id, name, layers }: Sequence,
   links: SequenceLinks,
 ): Promise<void> {
-  return app.dialogs.showMenu(name, [
+  const hasLayers = layers.length > 0;
+  const items: (MenuItem | false)[] = [
     { label: 'Edit and export', icon: 'waveform', onSelect: () => links.onOpenEditor(id) },
-    { label: 'Build my drop', icon: 'drop', onSelect: () => links.onBuildDrop(id) },
+    hasLayers && { label: 'Build my drop', icon: 'drop', onSelect: () => links.onBuildDrop(id) },
     { label: 'Rename', icon: 'edit', onSelect: () => renameSequence(app, id) },
     { label: 'Duplicate', icon: 'duplicate', onSelect: () => duplicateSequence(app, id) },
-    { label: 'Double', icon: 'double', onSelect: () => doubleSequence(app, id) },
+    hasLayers && { label: 'Double', icon: 'double', onSelect: () => doubleSequence(app, id) },
     { label: 'Share project file', icon: 'export', onSelect: () => shareSequenceFile(app, id) },
     {
       label: 'Delete',
@@ -37,7 +41,8 @@ export function showSequenceMenu(
       isDestructive: true,
       onSelect: () => deleteSequence(app, id),
     },
-  ]);
+  ];
+  return app.dialogs.showMenu(name, compact(items));
 }
 
 export function showListMenu(app: AppRuntime, links: ListLinks): Promise<void> {

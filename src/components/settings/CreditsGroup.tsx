@@ -1,15 +1,14 @@
 import { compact } from 'es-toolkit';
 import type { ReactElement } from 'react';
-import { useStore } from 'zustand';
 
 import { CellGroup } from '@/src/components/primitives/CellGroup';
 import { ListRow } from '@/src/components/primitives/ListRow';
-import { useApp } from '@/src/hooks/useApp';
+import { usePacks } from '@/src/hooks/useLibrary';
 
 type Props = { version: string };
 
 export function CreditsGroup({ version }: Props): ReactElement {
-  const packs = useStore(useApp().packs, ({ records }) => records);
+  const packs = usePacks();
   const storePacks = [...packs.values()].filter(({ origin }) => origin === 'store');
 
   return (

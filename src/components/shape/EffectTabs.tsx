@@ -2,11 +2,10 @@ import { capitalize } from 'es-toolkit';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { AppText } from '@/src/components/primitives/AppText';
+import { Touchable } from '@/src/components/primitives/Touchable';
 import { EFFECT_NAMES, type EffectName, type ShapeRecipe } from '@/src/storage/records/shapeRecipe';
 import { createStylesHook } from '@/src/theme/createStylesHook';
-
-import { AppText } from '../primitives/AppText';
-import { Touchable } from '../primitives/Touchable';
 
 type Props = {
   effects: ShapeRecipe['effects'];

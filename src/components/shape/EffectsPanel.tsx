@@ -1,6 +1,8 @@
 import { capitalize, omit } from 'es-toolkit';
 import { useState, type ReactElement } from 'react';
 
+import { PillGroup } from '@/src/components/primitives/PillGroup';
+import { Slider } from '@/src/components/primitives/Slider';
 import {
   EFFECT_NAMES,
   EFFECT_PRESETS,
@@ -10,8 +12,6 @@ import {
 
 import { EffectTabs } from './EffectTabs';
 import type { ShapePanelProps } from './panelProps';
-import { PillGroup } from '../primitives/PillGroup';
-import { Slider } from '../primitives/Slider';
 
 const INITIAL_AMOUNT = 0.5;
 

@@ -1,14 +1,14 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { AppText } from '@/src/components/primitives/AppText';
+import { Stepper } from '@/src/components/primitives/Stepper';
+import { formatBeatCount } from '@/src/components/sound/formatBeatCount';
 import { MAX_BPM, MIN_BPM } from '@/src/storage/records/fields';
 import { listFitBeatCounts } from '@/src/synth/shape/recipeRules';
 
-import { formatBeatCount } from './describeShape';
 import type { ShapePanelProps } from './panelProps';
 import { RecipePills } from './RecipePills';
-import { AppText } from '../primitives/AppText';
-import { Stepper } from '../primitives/Stepper';
 
 export function FitPanel({ recipe, onChange }: ShapePanelProps): ReactElement {
   const presets = [null, ...listFitBeatCounts(recipe)].map((fitBeatCount) => ({

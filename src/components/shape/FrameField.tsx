@@ -2,13 +2,13 @@ import { clamp } from 'es-toolkit';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { SecondsInput } from '@/src/components/editor-shared/SecondsInput';
+import { parseSecondsAsMs } from '@/src/components/editor-shared/secondsText';
+import { Field } from '@/src/components/primitives/Field';
 import { convertFramesToMs, convertMsToFrames } from '@/src/synth/musicalTime';
 import type { FrameBounds } from '@/src/synth/shape/chop';
-import { parseDecimal } from '@/src/utils/text';
 
 import { formatFrameAsSeconds } from './viewport';
-import { Field } from '../primitives/Field';
-import { InputBox } from '../primitives/InputBox';
 
 type Props = FrameBounds & {
   label: string;
@@ -24,12 +24,15 @@ type TypedText = { text: string; frame: number };
 export function FrameField({ label, frame, minFrame, maxFrame, onChange }: Props): ReactElement {
   const [typed, setTyped] = useState<TypedText | null>(null);
   const text = typed?.frame === frame ? typed.text : formatFrameAsSeconds(frame);
+  const isInvalid = parseFrame(text) === null;
   const rangeHint = `Enter ${formatFrameAsSeconds(minFrame)} to ${formatFrameAsSeconds(maxFrame)}`;
 
   function parseFrame(secondsText: string): number | null {
-    const timeMs = Math.round(1000 * (parseDecimal(secondsText) ?? NaN));
+    const timeMs = parseSecondsAsMs(secondsText);
     const isInRange =
-      timeMs >= convertFramesToMs(minFrame) && timeMs <= convertFramesToMs(maxFrame);
+      timeMs !== null &&
+      timeMs >= convertFramesToMs(minFrame) &&
+      timeMs <= convertFramesToMs(maxFrame);
     return isInRange ? clamp(convertMsToFrames(timeMs), minFrame, maxFrame) : null;
   }
 
@@ -42,12 +45,10 @@ export function FrameField({ label, frame, minFrame, maxFrame, onChange }: Props
   }
 
   return (
-    <Field label={label} error={parseFrame(text) === null ? rangeHint : null} style={styles.field}>
-      <InputBox
-        selectTextOnFocus
+    <Field label={label} error={isInvalid ? rangeHint : null} style={styles.field}>
+      <SecondsInput
         accessibilityLabel={label}
-        inputMode="decimal"
-        returnKeyType="done"
+        isInvalid={isInvalid}
         value={text}
         onBlur={() => setTyped(null)}
         onChangeText={handleChangeText}

@@ -1,6 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { Slider } from '@/src/components/primitives/Slider';
+import { Toggle } from '@/src/components/primitives/Toggle';
 import { convertFramesToMs } from '@/src/synth/musicalTime';
 import { countDryFrames } from '@/src/synth/shape/shapeAudio';
 import { SPACING } from '@/src/theme/tokens';
@@ -8,8 +10,6 @@ import { formatLength } from '@/src/utils/formatters';
 
 import type { ShapePanelProps } from './panelProps';
 import { RecipePills } from './RecipePills';
-import { Slider } from '../primitives/Slider';
-import { Toggle } from '../primitives/Toggle';
 
 const FADE_PRESETS = [
   { label: 'No fade', value: { fadeInFraction: 0, fadeOutFraction: 0 } },

@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 
+import { Slider } from '@/src/components/primitives/Slider';
+import { Toggle } from '@/src/components/primitives/Toggle';
 import { MAX_PITCH_SEMITONES } from '@/src/storage/records/shapeRecipe';
 
 import { formatSemitones, formatSignedNumber } from './describeShape';
 import type { ShapePanelProps } from './panelProps';
 import { RecipePills } from './RecipePills';
-import { Slider } from '../primitives/Slider';
-import { Toggle } from '../primitives/Toggle';
 
 const PITCH_PRESETS = [-12, -5, 0, 7, 12].map((semitones) => ({
   value: { semitones },

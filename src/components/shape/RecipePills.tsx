@@ -1,10 +1,10 @@
 import { isEqual } from 'es-toolkit';
 import type { ReactElement } from 'react';
 
+import { PillGroup, type PillOption } from '@/src/components/primitives/PillGroup';
 import type { ShapeRecipe } from '@/src/storage/records/shapeRecipe';
 
 import type { ShapePanelProps } from './panelProps';
-import { PillGroup, type PillOption } from '../primitives/PillGroup';
 
 type Props = ShapePanelProps & {
   label: string;

@@ -1,11 +1,10 @@
 import { useMemo, type ReactElement } from 'react';
 
 import { createMemorySource } from '@/src/audio/source/audioSource';
+import { Playhead } from '@/src/components/primitives/Playhead';
+import { SourceLane } from '@/src/components/sound/SourceLane';
+import type { AudioPreview } from '@/src/components/sound/useAudioPreview';
 import { createStereoAudio, type StereoAudio } from '@/src/synth/stereoAudio';
-
-import { SourceLane } from './SourceLane';
-import type { AudioPreview } from './useAudioPreview';
-import { Playhead } from '../primitives/Playhead';
 
 type Props = {
   /** Undefined until the first render of the recipe has finished. */

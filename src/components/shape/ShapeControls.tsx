@@ -1,12 +1,11 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
+import { PlaybackFooter } from '@/src/components/editor-shared/PlaybackFooter';
+import { Button } from '@/src/components/primitives/Button';
+import { IconButton } from '@/src/components/primitives/IconButton';
+import type { AudioPreview } from '@/src/components/sound/useAudioPreview';
 import type { StereoAudio } from '@/src/synth/stereoAudio';
-import { CONTENT_COLUMN, SPACING } from '@/src/theme/tokens';
-
-import type { AudioPreview } from './useAudioPreview';
-import { Button } from '../primitives/Button';
-import { IconButton } from '../primitives/IconButton';
 
 type Props = {
   audio: StereoAudio | undefined;
@@ -43,7 +42,7 @@ export function ShapeControls({
   }
 
   return (
-    <View style={styles.row}>
+    <PlaybackFooter>
       <IconButton
         label="Reset to the original"
         icon="restore"
@@ -65,19 +64,8 @@ export function ShapeControls({
         aria-checked={isLooped}
         onPress={toggleLoop}
       />
-    </View>
+    </PlaybackFooter>
   );
 }
 
-const styles = StyleSheet.create({
-  row: {
-    ...CONTENT_COLUMN,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACING.md,
-    paddingHorizontal: SPACING.xl,
-    paddingTop: SPACING.sm,
-    paddingBottom: SPACING.md,
-  },
-  listen: { flex: 1 },
-});
+const styles = StyleSheet.create({ listen: { flex: 1 } });

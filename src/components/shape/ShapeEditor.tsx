@@ -1,10 +1,18 @@
 import { compact, isEqual } from 'es-toolkit';
-import { useState, type ReactElement } from 'react';
+import { useCallback, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import type { ShapeSession } from '@/src/actions/openShapeSession';
 import { saveShapedSample } from '@/src/actions/saveShapedSample';
 import { renderShape } from '@/src/audio/source/renderShape';
+import { ToolPanel } from '@/src/components/editor-shared/ToolPanel';
+import { ModalScreen } from '@/src/components/frames/ModalScreen';
+import { IconButton } from '@/src/components/primitives/IconButton';
+import { Toggle } from '@/src/components/primitives/Toggle';
+import { ToolTabs } from '@/src/components/primitives/ToolTabs';
+import { SoundHeading } from '@/src/components/sound/SoundHeading';
+import { useAudioPreview } from '@/src/components/sound/useAudioPreview';
+import { useRenderedAudio } from '@/src/components/sound/useRenderedAudio';
 import { useApp } from '@/src/hooks/useApp';
 import { useDiscardGuard } from '@/src/hooks/useDiscardGuard';
 import type { ShapeRecipe } from '@/src/storage/records/shapeRecipe';
@@ -13,8 +21,8 @@ import { convertFramesToMs } from '@/src/synth/musicalTime';
 import { createNeutralRecipe, isNeutralDraft } from '@/src/synth/shape/recipeRules';
 import { countDryFrames } from '@/src/synth/shape/shapeAudio';
 import type { StereoAudio } from '@/src/synth/stereoAudio';
-import { SPACING } from '@/src/theme/tokens';
 import { formatLength } from '@/src/utils/formatters';
+import type { TaskOptions } from '@/src/utils/job';
 
 import { listShapeChanges } from './describeShape';
 import { EffectsPanel } from './EffectsPanel';
@@ -23,17 +31,9 @@ import { LevelPanel } from './LevelPanel';
 import { PitchPanel } from './PitchPanel';
 import { ResultLane } from './ResultLane';
 import { ShapeControls } from './ShapeControls';
-import { SoundHeading } from './SoundHeading';
 import { TrimLane } from './TrimLane';
 import { TrimPanel } from './TrimPanel';
-import { useAudioPreview } from './useAudioPreview';
-import { useShapedAudio } from './useShapedAudio';
 import { widenToInclude, zoomToRange } from './viewport';
-import { ModalScreen } from '../frames/ModalScreen';
-import { ScrollColumn } from '../frames/ScrollColumn';
-import { IconButton } from '../primitives/IconButton';
-import { Toggle } from '../primitives/Toggle';
-import { ToolTabs } from '../primitives/ToolTabs';
 
 const SHAPE_TOOLS = [
   { value: 'trim', label: 'Trim', icon: 'trim' },
@@ -43,8 +43,7 @@ const SHAPE_TOOLS = [
   { value: 'effects', label: 'Effects', icon: 'effects' },
 ] as const;
 
-/** Holds the tallest panel, so that the waveform keeps its size when the tool changes. */
-const PANEL_HEIGHT_PT = 200;
+const PANEL_HEIGHT_PT = 188;
 
 /** Keeps the text fields in view above the keyboard; the waveform shrinks instead. */
 const MIN_PANEL_HEIGHT_PT = 160;
@@ -62,7 +61,11 @@ export function ShapeEditor({ session, onClose }: Props): ReactElement {
   const [isLooped, setIsLooped] = useState(false);
   const disarmDiscardGuard = useDiscardGuard(!isEqual(recipe, session.recipe));
   const preview = useAudioPreview(pad.gain);
-  const rendering = useShapedAudio(audioSource, recipe, auditionEdit);
+  const renderAudio = useCallback(
+    (options: TaskOptions) => renderShape(audioSource, recipe, options),
+    [audioSource, recipe],
+  );
+  const rendering = useRenderedAudio(renderAudio, auditionEdit);
 
   const { value: audio, error, isPending } = rendering;
   const draft = { source, recipe };
@@ -75,14 +78,14 @@ export function ShapeEditor({ session, onClose }: Props): ReactElement {
   function auditionEdit(editedAudio: StereoAudio): void {
     if (isLooped && preview.isPlaying) {
       preview.replaceAudio(editedAudio, isLooped);
-    } else {
+    } else if (recipe !== session.recipe) {
       preview.playAudio(editedAudio, isLooped);
     }
   }
 
   async function saveToPad(): Promise<void> {
     const result = await saveShapedSample(app, pad.padIndex, draft, (options) =>
-      audio && !isPending ? audio : renderShape(audioSource, recipe, options),
+      audio && !isPending ? audio : renderAudio(options),
     );
     if (result.status === 'done') {
       disarmDiscardGuard();
@@ -116,8 +119,7 @@ export function ShapeEditor({ session, onClose }: Props): ReactElement {
         <ResultLane audio={audio} color={pad.color} preview={preview} />
       )}
 
-      <ToolTabs tools={SHAPE_TOOLS} value={tool} onChange={setTool} />
-      <ScrollColumn style={styles.panel} contentContainerStyle={styles.panelContent}>
+      <ToolPanel minContentHeight={PANEL_HEIGHT_PT} style={styles.panel}>
         {tool === 'trim' && (
           <>
             <TrimPanel {...panelProps} frameCount={frameCount} />
@@ -132,7 +134,8 @@ export function ShapeEditor({ session, onClose }: Props): ReactElement {
         {tool === 'fit' && <FitPanel {...panelProps} />}
         {tool === 'level' && <LevelPanel {...panelProps} />}
         {tool === 'effects' && <EffectsPanel {...panelProps} />}
-      </ScrollColumn>
+      </ToolPanel>
+      <ToolTabs tools={SHAPE_TOOLS} value={tool} onChange={setTool} />
 
       <ShapeControls
         audio={audio}
@@ -146,13 +149,4 @@ export function ShapeEditor({ session, onClose }: Props): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({
-  panel: { flexGrow: 0, minHeight: MIN_PANEL_HEIGHT_PT },
-  panelContent: {
-    minHeight: PANEL_HEIGHT_PT,
-    gap: SPACING.md,
-    paddingHorizontal: SPACING.xl,
-    paddingTop: SPACING.md,
-    paddingBottom: SPACING.sm,
-  },
-});
+const styles = StyleSheet.create({ panel: { minHeight: MIN_PANEL_HEIGHT_PT } });

@@ -1,11 +1,11 @@
 import { useCallback, type ReactElement } from 'react';
 
 import { openShapeSession, type ShapeSession } from '@/src/actions/openShapeSession';
+import { SoundLoader } from '@/src/components/sound/SoundLoader';
 import { useApp } from '@/src/hooks/useApp';
 import type { Task } from '@/src/hooks/useTaskResult';
 
 import { ShapeEditor } from './ShapeEditor';
-import { SoundLoader } from './SoundLoader';
 
 type Props = { padIndex: number; onClose(): void };
 

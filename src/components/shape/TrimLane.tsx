@@ -2,17 +2,17 @@ import { clamp } from 'es-toolkit';
 import type { ReactElement } from 'react';
 
 import type { AudioSource } from '@/src/audio/source/audioSource';
+import type { HandleBinding } from '@/src/components/primitives/DragHandle';
+import { Playhead } from '@/src/components/primitives/Playhead';
+import { RangeHandles } from '@/src/components/primitives/RangeHandles';
+import { SourceLane } from '@/src/components/sound/SourceLane';
+import type { AudioPreview } from '@/src/components/sound/useAudioPreview';
 import type { FrameRange } from '@/src/synth/frameRange';
 import { countDryFrames } from '@/src/synth/shape/shapeAudio';
 import { getTrimBounds } from '@/src/synth/shape/trimBounds';
 
 import type { ShapePanelProps } from './panelProps';
-import { SourceLane } from './SourceLane';
-import type { AudioPreview } from './useAudioPreview';
 import { bindFrameHandle, getViewportFraction } from './viewport';
-import type { HandleBinding } from '../primitives/DragHandle';
-import { Playhead } from '../primitives/Playhead';
-import { RangeHandles } from '../primitives/RangeHandles';
 
 type Props = ShapePanelProps & {
   source: AudioSource;

@@ -1,10 +1,9 @@
-import { capitalize, compact, round } from 'es-toolkit';
+import { capitalize, compact } from 'es-toolkit';
 
+import { formatBeatCount } from '@/src/components/sound/formatBeatCount';
 import { EFFECT_NAMES } from '@/src/storage/records/shapeRecipe';
-import { BEATS_PER_BAR } from '@/src/synth/musicalTime';
 import { countSampleFrames, type ShapeDraft } from '@/src/synth/shape/recipeRules';
 import { formatBpm } from '@/src/utils/formatBpm';
-import { formatCount } from '@/src/utils/formatters';
 
 /** Names each tool that changes the sound. */
 export function listShapeChanges({ source, recipe }: ShapeDraft): string[] {
@@ -18,13 +17,6 @@ export function listShapeChanges({ source, recipe }: ShapeDraft): string[] {
     ...EFFECT_NAMES.map((name) => effects[name] && capitalize(effects[name].preset)),
     recipe.isNormalised && 'Normalised',
   ]);
-}
-
-/** "2 bars" for whole bars, and "3 beats" otherwise. */
-export function formatBeatCount(beatCount: number): string {
-  return beatCount % BEATS_PER_BAR === 0
-    ? formatCount(beatCount / BEATS_PER_BAR, 'bar')
-    : formatCount(round(beatCount, 2), 'beat');
 }
 
 export function formatSemitones(semitones: number): string {

@@ -1,7 +1,7 @@
+import { formatSeconds } from '@/src/components/editor-shared/secondsText';
+import type { HandleBinding } from '@/src/components/primitives/DragHandle';
 import type { FrameRange } from '@/src/synth/frameRange';
 import { convertFramesToMs } from '@/src/synth/musicalTime';
-
-import type { HandleBinding } from '../primitives/DragHandle';
 
 /** The room left on each side of a zoomed range, as a fraction of its length. */
 const ZOOM_MARGIN_FRACTION = 0.25;
@@ -45,5 +45,5 @@ export function bindFrameHandle(
 
 /** "1.250" for frame 55,125. */
 export function formatFrameAsSeconds(frame: number): string {
-  return (convertFramesToMs(frame) / 1000).toFixed(3);
+  return formatSeconds(convertFramesToMs(frame));
 }

@@ -7,6 +7,7 @@ import { installStorePack, isPackUpToDate } from '@/src/actions/installStorePack
 import { loadPack } from '@/src/actions/loadPack';
 import type { CatalogueEntry } from '@/src/catalogue/catalogueEntry';
 import { getStorePackId } from '@/src/catalogue/install/storePackFiles';
+import { describePack } from '@/src/components/packs/packListing';
 import { Button } from '@/src/components/primitives/Button';
 import { useApp } from '@/src/hooks/useApp';
 import { useHaptics } from '@/src/hooks/useHaptics';
@@ -64,10 +65,11 @@ export function StorePackButtons({ entry, onPackLoaded }: Props): ReactElement {
   );
 }
 
-function listPackDetails({ credit, key, bpm, storeVersion, licence }: Pack): string[] {
+function listPackDetails(pack: Pack): string[] {
+  const { credit, storeVersion, licence } = pack;
   return compact([
     credit && `By ${credit}`,
-    key && bpm && `${key.root} ${key.scale} · ${bpm} BPM`,
+    describePack(pack),
     `Version ${storeVersion}`,
     licence && `Licence: ${licence}`,
   ]);

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { GRIDS } from '@/constants/grids';
 import { Slider } from '@/src/components/primitives/Slider';
 import type { Grid } from '@/src/storage/records/sequence';
+import { formatPercent } from '@/src/utils/formatters';
 
 import { GridPills } from './GridPills';
 
@@ -22,10 +23,17 @@ export function QuantiseControls({
   onSwingChange,
 }: Props): ReactElement {
   const canSwing = grid !== null && !grid.endsWith('T');
+  const disabledReason = grid === null ? 'Needs a grid' : 'Not with triplets';
   return (
     <>
       <GridPills label="Quantise" grids={GRID_CHOICES} value={grid} onChange={onGridChange} />
-      <Slider label="Swing" value={swing} disabled={!canSwing} onCommit={onSwingChange} />
+      <Slider
+        label="Swing"
+        value={swing}
+        disabled={!canSwing}
+        formatValue={(value) => (canSwing ? formatPercent(value) : disabledReason)}
+        onCommit={onSwingChange}
+      />
     </>
   );
 }

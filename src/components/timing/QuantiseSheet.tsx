@@ -20,7 +20,7 @@ export function QuantiseSheet({ onClosed }: Props): ReactElement {
   return (
     <PanelSheet
       title="Quantise"
-      message={`Pulls the hits of ${scope} onto the grid. Off plays them as you did.`}
+      message={`Pulls the hits of ${scope} onto the grid. Off plays them as you did, and T means triplets.`}
       onClosed={onClosed}>
       <QuantiseControls
         grid={grid}

@@ -11,6 +11,7 @@ import { useCurrentBpm } from '@/src/hooks/useLibrary';
 import { createTapTempo } from '@/src/recording/tempo/tapTempo';
 import { MAX_BPM, MIN_BPM } from '@/src/storage/records/fields';
 import { SPACING } from '@/src/theme/tokens';
+import { formatBpm } from '@/src/utils/formatBpm';
 
 import { MatchTempoButton } from './MatchTempoButton';
 
@@ -30,7 +31,10 @@ export function TempoSheet({ onClosed }: Props): ReactElement {
   }
 
   return (
-    <PanelSheet title="Tempo" message="Recorded hits move with the tempo." onClosed={onClosed}>
+    <PanelSheet
+      title="Tempo"
+      message="Recorded hits move with the tempo. Loops and wobbles keep their own until you match them."
+      onClosed={onClosed}>
       <View style={styles.row}>
         <Stepper
           allowsFraction
@@ -48,7 +52,7 @@ export function TempoSheet({ onClosed }: Props): ReactElement {
         min={MIN_BPM}
         max={MAX_BPM}
         step={1}
-        formatValue={(value) => `${value} BPM`}
+        formatValue={formatBpm}
         onCommit={changeBpm}
       />
       <MatchTempoButton />

@@ -1,10 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
 
-import { Clock } from '@/src/components/primitives/Clock';
+import { FooterClock, PlaybackFooter } from '@/src/components/editor-shared/PlaybackFooter';
 import { IconButton } from '@/src/components/primitives/IconButton';
 import type { Sequence } from '@/src/storage/records/sequence';
-import { CONTENT_COLUMN, SPACING } from '@/src/theme/tokens';
 
 import type { TrackPreview } from './useTrackPreview';
 
@@ -19,33 +17,15 @@ export function TrackFooter({ track, preview, children }: Props): ReactElement {
   const { isPlaying, getPositionMs, playFrom, stopPlayback } = preview;
 
   return (
-    <View style={styles.footer}>
+    <PlaybackFooter>
       <IconButton
         label={isPlaying ? 'Stop track' : 'Play track'}
         icon={isPlaying ? 'stop' : 'play'}
         disabled={!track}
         onPress={() => (isPlaying ? stopPlayback() : playFrom(0))}
       />
-      <Clock
-        isRunning={isPlaying}
-        getTimeMs={getPositionMs}
-        idleTimeMs={track?.lengthMs}
-        style={styles.clock}
-      />
+      <FooterClock isRunning={isPlaying} getTimeMs={getPositionMs} idleTimeMs={track?.lengthMs} />
       {children}
-    </View>
+    </PlaybackFooter>
   );
 }
-
-const styles = StyleSheet.create({
-  footer: {
-    ...CONTENT_COLUMN,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACING.sm,
-    paddingHorizontal: SPACING.lg,
-    paddingVertical: SPACING.sm,
-  },
-  // Small enough to fit between the buttons at the largest text size.
-  clock: { flex: 1, fontSize: 18, fontWeight: '400' },
-});

@@ -1,9 +1,8 @@
-import { useEffect, useId, useRef } from 'react';
+import { useEffect, useRef } from 'react';
 
 import type { PreviewSource } from '@/src/audio/preview/previewPlayer';
-import { useApp } from '@/src/hooks/useApp';
 import { useSamples } from '@/src/hooks/useLibrary';
-import { usePreviewToggle } from '@/src/hooks/usePreviewToggle';
+import { usePreview } from '@/src/hooks/usePreview';
 import type { SampleMap } from '@/src/storage/records/sample';
 import type { Sequence } from '@/src/storage/records/sequence';
 
@@ -17,30 +16,28 @@ export type TrackPreview = {
 
 /** Plays a track that is not saved yet. A new `track` takes over without stopping the playback. */
 export function useTrackPreview(track: Sequence | undefined): TrackPreview {
-  const { previews } = useApp();
   const samples = useSamples();
-  const key = useId();
-  const { isPlaying } = usePreviewToggle(key);
+  const { isPlaying, playPreview, updatePreview, stopPreview, getPositionMs } = usePreview();
   const startMsRef = useRef(0);
 
   useEffect(() => {
     if (track && startMsRef.current < track.lengthMs) {
-      previews.update(key, createSource(track, samples, startMsRef.current));
+      updatePreview(createSource(track, samples, startMsRef.current));
     } else {
-      previews.stop(key);
+      stopPreview();
     }
-  }, [previews, key, track, samples]);
+  }, [updatePreview, stopPreview, track, samples]);
 
   return {
     isPlaying,
-    getPositionMs: previews.getPositionMs,
+    getPositionMs,
     playFrom(startMs) {
       if (track) {
         startMsRef.current = startMs;
-        previews.play(key, createSource(track, samples, startMs));
+        playPreview(createSource(track, samples, startMs));
       }
     },
-    stopPlayback: () => previews.stop(key),
+    stopPlayback: stopPreview,
   };
 }
 

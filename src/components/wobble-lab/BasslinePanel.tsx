@@ -1,11 +1,10 @@
 import type { ReactElement } from 'react';
 
+import { AppText } from '@/src/components/primitives/AppText';
+import { Field } from '@/src/components/primitives/Field';
+import { InputBox } from '@/src/components/primitives/InputBox';
+import { PillGroup } from '@/src/components/primitives/PillGroup';
 import { parseBassline } from '@/src/synth/bass/parseBassline';
-
-import { AppText } from '../primitives/AppText';
-import { Field } from '../primitives/Field';
-import { InputBox } from '../primitives/InputBox';
-import { PillGroup } from '../primitives/PillGroup';
 
 const LABEL = 'Type a bassline';
 const MAX_TEXT_LENGTH = 400;

@@ -1,6 +1,7 @@
 import { capitalize } from 'es-toolkit';
 import type { ReactElement } from 'react';
 
+import { AppText } from '@/src/components/primitives/AppText';
 import {
   PLAIN_CHARACTERS,
   WOBBLE_CHARACTERS,
@@ -13,7 +14,6 @@ import { setCharacter } from '@/src/synth/bass/editRecipe';
 
 import { buildTilePath, CurveTiles, type CurveTile } from './CurveTiles';
 import { CHARACTER_OPTIONS } from './labOptions';
-import { AppText } from '../primitives/AppText';
 
 const WOBBLE_TILES = WOBBLE_CHARACTERS.map(createTile);
 const PLAIN_TILES = PLAIN_CHARACTERS.map(createTile);

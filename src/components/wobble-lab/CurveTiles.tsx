@@ -3,6 +3,8 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
+import { AppText } from '@/src/components/primitives/AppText';
+import { Touchable } from '@/src/components/primitives/Touchable';
 import { useHaptics } from '@/src/hooks/useHaptics';
 import type { BassCharacter, BeatRate } from '@/src/storage/records/bassRecipe';
 import { listPulses } from '@/src/synth/bass/pulses';
@@ -11,8 +13,6 @@ import { RADIUS } from '@/src/theme/tokens';
 import { useColors } from '@/src/theme/useColors';
 
 import { buildMovementPath } from './movementPath';
-import { AppText } from '../primitives/AppText';
-import { Touchable } from '../primitives/Touchable';
 
 const CURVE_WIDTH_PT = 36;
 const CURVE_HEIGHT_PT = 14;

@@ -1,9 +1,17 @@
-import { isEqual, round } from 'es-toolkit';
+import { isEqual } from 'es-toolkit';
 import { useReducer, useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import type { LabSession } from '@/src/actions/openLabSession';
 import { saveBassToPad } from '@/src/actions/saveBassToPad';
+import { PlaybackFooter } from '@/src/components/editor-shared/PlaybackFooter';
+import { ToolPanel } from '@/src/components/editor-shared/ToolPanel';
+import { ModalScreen } from '@/src/components/frames/ModalScreen';
+import { Button } from '@/src/components/primitives/Button';
+import { IconButton } from '@/src/components/primitives/IconButton';
+import { ToolTabs } from '@/src/components/primitives/ToolTabs';
+import { formatBeatCount } from '@/src/components/sound/formatBeatCount';
+import { SoundHeading } from '@/src/components/sound/SoundHeading';
 import { useApp } from '@/src/hooks/useApp';
 import { useDiscardGuard } from '@/src/hooks/useDiscardGuard';
 import type { BassRecipe } from '@/src/storage/records/bassRecipe';
@@ -11,23 +19,17 @@ import { getBassTitle } from '@/src/synth/bass/describeBass';
 import { applyBassline } from '@/src/synth/bass/editRecipe';
 import { mutateRecipe } from '@/src/synth/bass/mutateRecipe';
 import { formatMidiNote } from '@/src/synth/notes';
-import { CONTENT_COLUMN, SPACING, TOUCH_TARGET_PT } from '@/src/theme/tokens';
+import { TOUCH_TARGET_PT } from '@/src/theme/tokens';
+import { formatBpm } from '@/src/utils/formatBpm';
 
 import { BasslinePanel } from './BasslinePanel';
 import { CharacterPanel } from './CharacterPanel';
 import { createDraftHistory, reduceDraftHistory } from './draftHistory';
-import { formatPatternLength } from './labOptions';
 import { NotePanel } from './NotePanel';
 import { PatternLane } from './PatternLane';
 import { RhythmPanel } from './RhythmPanel';
 import { TonePanel } from './TonePanel';
 import { useBassLoop } from './useBassLoop';
-import { ModalScreen } from '../frames/ModalScreen';
-import { ScrollColumn } from '../frames/ScrollColumn';
-import { Button } from '../primitives/Button';
-import { IconButton } from '../primitives/IconButton';
-import { ToolTabs } from '../primitives/ToolTabs';
-import { SoundHeading } from '../shape/SoundHeading';
 
 const LAB_TOOLS = [
   { value: 'character', label: 'Character', icon: 'wobble' },
@@ -37,7 +39,6 @@ const LAB_TOOLS = [
   { value: 'bassline', label: 'Type', icon: 'keyboard' },
 ] as const;
 
-/** Holds the tallest panel, so that the lane keeps its size when the tool changes. */
 const PANEL_HEIGHT_PT = 260;
 
 type LabTool = (typeof LAB_TOOLS)[number]['value'];
@@ -54,15 +55,15 @@ export function LabEditor({ session, onClose }: Props): ReactElement {
     recipe,
     previewGain,
   );
-  const allowClose = useDiscardGuard(!isEqual(recipe, session.recipe));
+  const disarmDiscardGuard = useDiscardGuard(!isEqual(recipe, session.recipe));
 
   const isBeatSelected =
     tool === 'rhythm' && pressedBeatIndex !== null && pressedBeatIndex < recipe.beats.length;
   const selectedBeatIndex = isBeatSelected ? pressedBeatIndex : null;
   const summary = [
     formatMidiNote(recipe.midiNote),
-    formatPatternLength(recipe.beats.length),
-    `${round(recipe.bpm, 1)} BPM`,
+    formatBeatCount(recipe.beats.length),
+    formatBpm(recipe.bpm),
   ].join(' · ');
 
   function editRecipe(nextRecipe: BassRecipe, mergeKey?: string): void {
@@ -82,7 +83,7 @@ export function LabEditor({ session, onClose }: Props): ReactElement {
   async function saveToPad(): Promise<void> {
     const result = await saveBassToPad(app, padIndex, recipe);
     if (result.status === 'done') {
-      allowClose();
+      disarmDiscardGuard();
       onClose();
     }
   }
@@ -107,8 +108,7 @@ export function LabEditor({ session, onClose }: Props): ReactElement {
         onPressBeat={toggleBeat}
       />
 
-      <ToolTabs tools={LAB_TOOLS} value={tool} onChange={setTool} />
-      <ScrollColumn key={tool} style={styles.panel} contentContainerStyle={styles.panelContent}>
+      <ToolPanel key={tool} minContentHeight={PANEL_HEIGHT_PT} style={styles.panel}>
         {tool === 'character' && <CharacterPanel recipe={recipe} onChange={editRecipe} />}
         {tool === 'rhythm' && (
           <RhythmPanel
@@ -121,9 +121,9 @@ export function LabEditor({ session, onClose }: Props): ReactElement {
         {tool === 'note' && <NotePanel recipe={recipe} packKey={packKey} onChange={editRecipe} />}
         {tool === 'tone' && <TonePanel recipe={recipe} onChange={editRecipe} />}
         {tool === 'bassline' && <BasslinePanel text={text} onChangeText={editText} />}
-      </ScrollColumn>
-
-      <View style={styles.controls}>
+      </ToolPanel>
+      <ToolTabs tools={LAB_TOOLS} value={tool} onChange={setTool} />
+      <PlaybackFooter>
         <IconButton
           label="Undo change"
           icon="undo"
@@ -150,27 +150,12 @@ export function LabEditor({ session, onClose }: Props): ReactElement {
           disabled={history.index === history.drafts.length - 1}
           onPress={() => dispatch({ type: 'redo' })}
         />
-      </View>
+      </PlaybackFooter>
     </ModalScreen>
   );
 }
 
 const styles = StyleSheet.create({
-  panel: { flexGrow: 0, flexBasis: PANEL_HEIGHT_PT, minHeight: 2 * TOUCH_TARGET_PT },
-  panelContent: {
-    gap: SPACING.sm,
-    paddingHorizontal: SPACING.xl,
-    paddingTop: SPACING.md,
-    paddingBottom: 0,
-  },
-  controls: {
-    ...CONTENT_COLUMN,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 6,
-    paddingHorizontal: SPACING.xl,
-    paddingTop: SPACING.sm,
-    paddingBottom: SPACING.md,
-  },
+  panel: { minHeight: 2 * TOUCH_TARGET_PT },
   wideButton: { flex: 1, paddingHorizontal: 0 },
 });

@@ -1,16 +1,15 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { AppText } from '@/src/components/primitives/AppText';
+import { Button } from '@/src/components/primitives/Button';
+import type { ButtonVariant } from '@/src/components/primitives/buttonVariants';
+import { Field } from '@/src/components/primitives/Field';
+import { PillGroup } from '@/src/components/primitives/PillGroup';
 import { useHaptics } from '@/src/hooks/useHaptics';
 import type { BassRecipe } from '@/src/storage/records/bassRecipe';
 import { NOTE_NAMES, type MusicalKey, type NoteName } from '@/src/storage/records/musicalKey';
 import { getMidiNote, getNoteName, getOctave, listScaleNoteNames } from '@/src/synth/notes';
-
-import { AppText } from '../primitives/AppText';
-import { Button } from '../primitives/Button';
-import type { ButtonVariant } from '../primitives/buttonVariants';
-import { Field } from '../primitives/Field';
-import { PillGroup } from '../primitives/PillGroup';
 
 const OCTAVE_OPTIONS = [
   { value: 1, label: 'Deep' },

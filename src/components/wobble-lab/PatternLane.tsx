@@ -2,6 +2,9 @@ import { chunk, range } from 'es-toolkit';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { AppText } from '@/src/components/primitives/AppText';
+import { Playhead } from '@/src/components/primitives/Playhead';
+import { Touchable } from '@/src/components/primitives/Touchable';
 import type { BassRecipe } from '@/src/storage/records/bassRecipe';
 import { BEATS_PER_BAR, convertFramesToBeats } from '@/src/synth/musicalTime';
 import { createStylesHook } from '@/src/theme/createStylesHook';
@@ -9,9 +12,6 @@ import { TOUCH_TARGET_PT } from '@/src/theme/tokens';
 
 import { RATE_OPTIONS } from './labOptions';
 import { MovementCurve, RATE_LABEL_HEIGHT_PT } from './MovementCurve';
-import { AppText } from '../primitives/AppText';
-import { Playhead } from '../primitives/Playhead';
-import { Touchable } from '../primitives/Touchable';
 
 type Props = {
   recipe: BassRecipe;

@@ -2,6 +2,11 @@ import { uniq } from 'es-toolkit';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { AppText } from '@/src/components/primitives/AppText';
+import { Button } from '@/src/components/primitives/Button';
+import { Field } from '@/src/components/primitives/Field';
+import { PillGroup } from '@/src/components/primitives/PillGroup';
+import { formatBeatCount } from '@/src/components/sound/formatBeatCount';
 import {
   hasSoundingBeat,
   WOBBLE_RATES,
@@ -13,11 +18,7 @@ import { PATTERN_BEAT_COUNTS } from '@/src/synth/bass/parseBassline';
 import { SPACING, TOUCH_TARGET_PT } from '@/src/theme/tokens';
 
 import { buildTilePath, CurveTiles } from './CurveTiles';
-import { formatPatternLength, RATE_OPTIONS } from './labOptions';
-import { AppText } from '../primitives/AppText';
-import { Button } from '../primitives/Button';
-import { Field } from '../primitives/Field';
-import { PillGroup } from '../primitives/PillGroup';
+import { RATE_OPTIONS } from './labOptions';
 
 const HOLD_ARROW_PATH = 'M2 7h24V3l8 5-8 5V9H2z';
 
@@ -29,7 +30,7 @@ const RATE_TILES = ([...WOBBLE_RATES, 'hold', 'rest'] as const).map((rate) => ({
 
 const LENGTH_OPTIONS = PATTERN_BEAT_COUNTS.map((beatCount) => ({
   value: beatCount,
-  label: formatPatternLength(beatCount),
+  label: formatBeatCount(beatCount),
 }));
 
 type Props = {

@@ -1,13 +1,12 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { Slider } from '@/src/components/primitives/Slider';
 import type { BassRecipe } from '@/src/storage/records/bassRecipe';
 import { setVowel } from '@/src/synth/bass/editRecipe';
 import type { Tone } from '@/src/synth/bass/patches/patch';
 import { VOWELS } from '@/src/synth/bass/vowels';
 import { formatPercent } from '@/src/utils/formatters';
-
-import { Slider } from '../primitives/Slider';
 
 /** `words` say what a control does to the sound, from 0 to 1. */
 const AMOUNT_CONTROLS = [

@@ -1,10 +1,10 @@
 import { useCallback, type ReactElement } from 'react';
 
 import { openLabSession } from '@/src/actions/openLabSession';
+import { SoundLoader } from '@/src/components/sound/SoundLoader';
 import { useApp } from '@/src/hooks/useApp';
 
 import { LabEditor } from './LabEditor';
-import { SoundLoader } from '../shape/SoundLoader';
 
 type Props = { padIndex: number; onClose(): void };
 

@@ -1,7 +1,5 @@
 import { PAD_COLORS } from '@/constants/padColors';
 import type { BassCharacter, BeatRate } from '@/src/storage/records/bassRecipe';
-import { BEATS_PER_BAR } from '@/src/synth/musicalTime';
-import { formatCount } from '@/src/utils/formatters';
 
 export const CHARACTER_OPTIONS: Record<BassCharacter, { color: string; description: string }> = {
   classic: { color: PAD_COLORS.purple, description: 'The original “wub”: round and buzzy.' },
@@ -35,10 +33,3 @@ export const RATE_OPTIONS: Record<BeatRate, { label: string; description: string
   hold: { label: 'Hold', description: 'Stretches the wobble before it' },
   rest: { label: 'Rest', description: 'Silence' },
 };
-
-/** "3 beats" or "2 bars". */
-export function formatPatternLength(beatCount: number): string {
-  return beatCount % BEATS_PER_BAR === 0
-    ? formatCount(beatCount / BEATS_PER_BAR, 'bar')
-    : formatCount(beatCount, 'beat');
-}

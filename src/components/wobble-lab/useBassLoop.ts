@@ -1,17 +1,13 @@
-import { delay } from 'es-toolkit';
-import { useCallback, useEffect, useEffectEvent, useState } from 'react';
+import { useCallback, useState } from 'react';
 
+import { useAudioPreview } from '@/src/components/sound/useAudioPreview';
+import { useRenderedAudio } from '@/src/components/sound/useRenderedAudio';
 import { useApp } from '@/src/hooks/useApp';
-import { useTaskResult, type TaskResult } from '@/src/hooks/useTaskResult';
+import { type TaskResult } from '@/src/hooks/useTaskResult';
 import type { BassRecipe } from '@/src/storage/records/bassRecipe';
 import { renderBass } from '@/src/synth/bass/renderBass';
 import type { StereoAudio } from '@/src/synth/stereoAudio';
 import { runJob, type TaskOptions } from '@/src/utils/job';
-
-import { useAudioPreview } from '../shape/useAudioPreview';
-
-/** A drag changes the recipe on every frame, so rendering waits for a pause. */
-const RENDER_DELAY_MS = 40;
 
 type BassLoop = {
   rendering: TaskResult<StereoAudio>;
@@ -26,13 +22,10 @@ export function useBassLoop(recipe: BassRecipe, gain: number): BassLoop {
   const { isPlaying, playAudio, replaceAudio, stopAudio, getPositionFrame } = useAudioPreview(gain);
   const [isStoppedByUser, setIsStoppedByUser] = useState(false);
   const renderAudio = useCallback(
-    async (options: TaskOptions) => {
-      await delay(RENDER_DELAY_MS, { signal: options.signal });
-      return runJob(renderBass(recipe), options);
-    },
+    (options: TaskOptions) => runJob(renderBass(recipe), options),
     [recipe],
   );
-  const rendering = useTaskResult(renderAudio);
+  const rendering = useRenderedAudio(renderAudio, handleRendered);
 
   function startLoop(audio: StereoAudio): void {
     // The loop has its own origin, so it would be out of time with a running sequence.
@@ -40,18 +33,13 @@ export function useBassLoop(recipe: BassRecipe, gain: number): BassLoop {
     playAudio(audio, true);
   }
 
-  const handleRendered = useEffectEvent((audio: StereoAudio) => {
+  function handleRendered(audio: StereoAudio): void {
     if (isPlaying) {
       replaceAudio(audio, true);
     } else if (!isStoppedByUser) {
       startLoop(audio);
     }
-  });
-  useEffect(() => {
-    if (rendering.value) {
-      handleRendered(rendering.value);
-    }
-  }, [rendering.value]);
+  }
 
   function togglePlayback(): void {
     setIsStoppedByUser(isPlaying);

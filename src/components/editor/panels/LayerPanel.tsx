@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { deleteSequenceLayer, renameLayer, setLayerSetting } from '@/src/actions/editLayer';
+import { PanelRow } from '@/src/components/editor-shared/ToolPanel';
 import { Button } from '@/src/components/primitives/Button';
 import { IconButton } from '@/src/components/primitives/IconButton';
 import { useApp } from '@/src/hooks/useApp';
@@ -10,7 +11,6 @@ import type { Layer, Sequence } from '@/src/storage/records/sequence';
 import { SPACING } from '@/src/theme/tokens';
 
 import { LiveSlider } from './LiveSlider';
-import { PanelRow } from './ToolPanel';
 
 const LAYER_SWITCHES = [
   { key: 'isMuted', label: 'Mute', icon: 'mute' },

@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { lowerMixToFit, setMixSetting } from '@/src/actions/editMix';
 import type { MixLevels } from '@/src/audio/mixer/measureLevels';
+import { PanelRow } from '@/src/components/editor-shared/ToolPanel';
 import { AppText } from '@/src/components/primitives/AppText';
 import { Button } from '@/src/components/primitives/Button';
 import { useApp } from '@/src/hooks/useApp';
@@ -12,7 +13,6 @@ import { MAX_FONT_SCALE } from '@/src/theme/tokens';
 import { formatCount, formatPercent } from '@/src/utils/formatters';
 
 import { LiveSlider } from './LiveSlider';
-import { PanelRow } from './ToolPanel';
 
 type Props = { sequence: Sequence; levels: TaskResult<MixLevels> };
 

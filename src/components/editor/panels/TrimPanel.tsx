@@ -1,14 +1,13 @@
 import { useEffect, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
+import { SecondsInput } from '@/src/components/editor-shared/SecondsInput';
 import { AppText } from '@/src/components/primitives/AppText';
 import { Field } from '@/src/components/primitives/Field';
-import { InputBox } from '@/src/components/primitives/InputBox';
 import { PillGroup } from '@/src/components/primitives/PillGroup';
 import { Stepper } from '@/src/components/primitives/Stepper';
 import { Toggle } from '@/src/components/primitives/Toggle';
 import { MAX_LOOP_COUNT } from '@/src/storage/records/exportRecord';
-import { createStylesHook } from '@/src/theme/createStylesHook';
 import { MAX_FONT_SCALE, SPACING, TOUCH_TARGET_PT } from '@/src/theme/tokens';
 
 import type { TrimForm } from '../useTrimForm';
@@ -30,7 +29,6 @@ const SNAP_MIN_WIDTH_PT = 148;
 type Props = { form: TrimForm };
 
 export function TrimPanel({ form }: Props): ReactElement {
-  const styles = useStyles();
   const { error, setIsLoopCountValid } = form;
 
   // The stepper's invalid text goes when it unmounts.
@@ -41,12 +39,10 @@ export function TrimPanel({ form }: Props): ReactElement {
       <View style={styles.row}>
         {TIME_FIELDS.map(({ edge, label, accessibilityLabel }) => (
           <Field key={edge} label={label} style={styles.timeField}>
-            <InputBox
-              selectTextOnFocus
+            <SecondsInput
               accessibilityLabel={accessibilityLabel}
               accessibilityHint="In seconds"
-              inputMode="decimal"
-              style={[styles.timeInput, error?.edge === edge && styles.invalidInput]}
+              isInvalid={error?.edge === edge}
               value={form.texts[edge]}
               onChangeText={(text) => form.setTimeText(edge, text)}
             />
@@ -94,22 +90,14 @@ export function TrimPanel({ form }: Props): ReactElement {
   );
 }
 
-const useStyles = createStylesHook((colors) => ({
+const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'flex-start', gap: SPACING.sm },
   timeField: { flex: 1 },
   snapField: { flex: 1, minWidth: SNAP_MIN_WIDTH_PT },
-  timeInput: {
-    paddingHorizontal: 0,
-    borderWidth: 2,
-    borderColor: colors.control,
-    fontVariant: ['tabular-nums'],
-    textAlign: 'center',
-  },
   stepperLabel: {
     flex: 1,
     height: TOUCH_TARGET_PT,
     alignItems: 'flex-end',
     justifyContent: 'center',
   },
-  invalidInput: { borderColor: colors.danger },
-}));
+});

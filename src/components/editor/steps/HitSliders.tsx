@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { setHitLength, setHitLevel } from '@/src/actions/editSteps';
+import { PanelRow } from '@/src/components/editor-shared/ToolPanel';
 import { useApp } from '@/src/hooks/useApp';
 import type { StepSequence } from '@/src/recording/steps/stepGrid';
 import type { StepHit } from '@/src/recording/steps/stepHits';
@@ -10,7 +11,6 @@ import { formatCount } from '@/src/utils/formatters';
 
 import { countHeldSteps, listHitLengths } from './hitLengths';
 import { LiveSlider } from '../panels/LiveSlider';
-import { PanelRow } from '../panels/ToolPanel';
 
 type Props = { sequence: StepSequence; grid: Grid; sound: StepSound; hit: StepHit };
 

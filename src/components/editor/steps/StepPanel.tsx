@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { ToolPanel } from '@/src/components/editor-shared/ToolPanel';
 import { AppText } from '@/src/components/primitives/AppText';
 import { GridPills } from '@/src/components/timing/GridPills';
 import type { StepSequence } from '@/src/recording/steps/stepGrid';
@@ -10,7 +11,6 @@ import type { Grid } from '@/src/storage/records/sequence';
 import { MAX_FONT_SCALE } from '@/src/theme/tokens';
 
 import { HitSliders } from './HitSliders';
-import { ToolPanel } from '../panels/ToolPanel';
 
 const STEP_GRIDS: readonly Grid[] = ['1/8', '1/8T', '1/16', '1/16T', '1/32'];
 

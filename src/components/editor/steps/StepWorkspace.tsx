@@ -19,8 +19,8 @@ import { StepPanel } from './StepPanel';
 import type { StepFocus } from './useStepFocus';
 import type { EditorPlayback } from '../useEditorPlayback';
 
+/** An audition is played by key, since `usePreview` would render every row as it starts and ends. */
 const AUDITION_KEY = 'step-audition';
-
 /** An audition has no Stop button, so a longer sample is not played. */
 const MAX_AUDITION_MS = 4000;
 

@@ -3,22 +3,20 @@ import { View } from 'react-native';
 
 import type { AudioSource } from '@/src/audio/source/audioSource';
 import { measureSourcePeaks } from '@/src/audio/source/sourcePeaks';
+import { listRulerTicks } from '@/src/components/editor/timeline/rulerTicks';
+import { RulerLabels } from '@/src/components/editor-shared/RulerLabels';
+import { Waveform } from '@/src/components/primitives/Waveform';
+import { useLayoutSize } from '@/src/hooks/useLayoutSize';
 import { useTaskResult } from '@/src/hooks/useTaskResult';
 import type { FrameRange } from '@/src/synth/frameRange';
-import { convertFramesToMs } from '@/src/synth/musicalTime';
 import { applyOpacity } from '@/src/theme/applyOpacity';
 import { createStylesHook } from '@/src/theme/createStylesHook';
 import { SPACING, TOUCH_TARGET_PT } from '@/src/theme/tokens';
-import { formatClock } from '@/src/utils/formatters';
 import type { TaskOptions } from '@/src/utils/job';
-
-import { AppText } from '../primitives/AppText';
-import { Waveform } from '../primitives/Waveform';
 
 /** One for each bar of a wide window. */
 const PEAK_COUNT = 384;
 const LANE_OPACITY = 0.1;
-const RULER_FRACTIONS = [0, 0.5, 1];
 
 type Props = {
   source: AudioSource;
@@ -29,7 +27,7 @@ type Props = {
   children?: ReactNode;
 };
 
-/** A tinted lane that draws part of a sound above a ruler, and fills the height that is left. */
+/** A tinted lane that draws part of a sound below a ruler, and fills the height that is left. */
 export function SourceLane({ source, viewport, color, children }: Props): ReactElement {
   const styles = useStyles();
   const { startFrame, endFrame } = viewport;
@@ -39,19 +37,16 @@ export function SourceLane({ source, viewport, color, children }: Props): ReactE
     [source, startFrame, endFrame],
   );
   const { value: peaks } = useTaskResult(measurePeaks);
+  const { width, onLayout } = useLayoutSize();
 
   return (
     <View style={styles.canvas}>
-      <View style={[styles.lane, { backgroundColor: applyOpacity(color, LANE_OPACITY) }]}>
+      <RulerLabels ticks={listRulerTicks(viewport, width, null)} trackWidth={width} />
+      <View
+        style={[styles.lane, { backgroundColor: applyOpacity(color, LANE_OPACITY) }]}
+        onLayout={onLayout}>
         {peaks && <Waveform peaks={peaks} color={color} style={styles.waveform} />}
         {children}
-      </View>
-      <View aria-hidden style={styles.ruler}>
-        {RULER_FRACTIONS.map((fraction) => (
-          <AppText key={fraction} variant="caption" color="secondaryText">
-            {formatClock(convertFramesToMs(startFrame + fraction * (endFrame - startFrame)))}
-          </AppText>
-        ))}
       </View>
     </View>
   );
@@ -64,10 +59,9 @@ const useStyles = createStylesHook((colors) => ({
     flexBasis: 2 * TOUCH_TARGET_PT,
     overflow: 'hidden',
     paddingHorizontal: SPACING.xl,
-    paddingTop: SPACING.sm,
+    paddingBottom: SPACING.sm,
     backgroundColor: colors.inset,
   },
   lane: { flex: 1 },
   waveform: { flex: 1, marginVertical: SPACING.md },
-  ruler: { flexDirection: 'row', justifyContent: 'space-between', paddingVertical: SPACING.xs },
 }));

@@ -1,14 +1,13 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { ModalScreen } from '@/src/components/frames/ModalScreen';
+import { AppText } from '@/src/components/primitives/AppText';
+import { EmptyState } from '@/src/components/primitives/EmptyState';
+import { IconButton } from '@/src/components/primitives/IconButton';
+import { ProgressBar } from '@/src/components/primitives/ProgressBar';
 import { useTaskResult, type Task } from '@/src/hooks/useTaskResult';
 import { CONTENT_COLUMN, SPACING } from '@/src/theme/tokens';
-
-import { ModalScreen } from '../frames/ModalScreen';
-import { AppText } from '../primitives/AppText';
-import { EmptyState } from '../primitives/EmptyState';
-import { IconButton } from '../primitives/IconButton';
-import { ProgressBar } from '../primitives/ProgressBar';
 
 const LOADING_LABEL = 'Opening the sound';
 

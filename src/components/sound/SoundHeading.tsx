@@ -1,10 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { AppText } from '@/src/components/primitives/AppText';
+import { ProgressBar } from '@/src/components/primitives/ProgressBar';
 import { SPACING } from '@/src/theme/tokens';
-
-import { AppText } from '../primitives/AppText';
-import { ProgressBar } from '../primitives/ProgressBar';
 
 type Props = {
   name: string;
@@ -51,7 +50,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.md,
-    paddingHorizontal: SPACING.xl,
+    paddingHorizontal: SPACING.lg,
     paddingBottom: SPACING.sm,
   },
   text: { flex: 1, gap: 2 },
