@@ -7,10 +7,11 @@ import { measureThumbnailPeaks } from '@/src/audio/thumbnailPeaks';
 import { BYTES_PER_MB } from '@/src/catalogue/archive/archiveLimits';
 import type { AppRuntime } from '@/src/state/appRuntime';
 import { getPads } from '@/src/state/currentPads';
-import { deleteIfExists } from '@/src/storage/fileOperations';
-import { getParentDirectory, getSampleAudioPath } from '@/src/storage/paths';
+import { deleteIfExists, moveFile } from '@/src/storage/fileOperations';
+import { getSampleAudioPath } from '@/src/storage/paths';
 import { MAX_NAME_LENGTH } from '@/src/storage/records/fields';
 import type { Sample } from '@/src/storage/records/sample';
+import { hasAudioFile } from '@/src/storage/sampleFiles';
 import { createId } from '@/src/utils/createId';
 import { UserFacingError } from '@/src/utils/errors';
 import { createCheckpoint, type TaskOptions } from '@/src/utils/job';
@@ -112,7 +113,7 @@ async function decodeThumbnailPeaks(
 }
 
 async function saveSample(app: AppRuntime, sample: Sample, file: PickedFile): Promise<void> {
-  await moveAudioFile(app, file, sample);
+  await moveFile(app.services.files, file.path, sample.filePath);
   try {
     await app.samples.saveRecords([sample]);
   } catch (error) {
@@ -127,21 +128,12 @@ async function restoreMissingAudio(
   sample: Sample,
   file: PickedFile,
 ): Promise<void> {
-  if (sample.source === 'builtin' || (await app.services.files.exists(sample.filePath))) {
+  if (await hasAudioFile(app.services.files, sample)) {
     return;
   }
-  await moveAudioFile(app, file, sample);
+  await moveFile(app.services.files, file.path, sample.filePath);
   app.launch.setState(({ missingAudioIds }) => ({
     missingAudioIds: missingAudioIds.filter((sampleId) => sampleId !== sample.id),
   }));
   await app.transport.preparePads(getPads(app));
-}
-
-async function moveAudioFile(
-  app: AppRuntime,
-  file: PickedFile,
-  { filePath }: Sample,
-): Promise<void> {
-  await app.services.files.createDirectory(getParentDirectory(filePath));
-  await app.services.files.movePath(file.path, filePath);
 }

@@ -6,11 +6,11 @@ import { deleteIfExists } from '@/src/storage/fileOperations';
 import { getSampleAudioPath, SAMPLES_DIRECTORY } from '@/src/storage/paths';
 import { MAX_NAME_LENGTH } from '@/src/storage/records/fields';
 import type { Sample } from '@/src/storage/records/sample';
-import { appendSuffix } from '@/src/utils/appendSuffix';
+import { hasAudioFile } from '@/src/storage/sampleFiles';
 import { createId } from '@/src/utils/createId';
 import { createCheckpoint, type TaskOptions } from '@/src/utils/job';
 import { createSubtaskOptions } from '@/src/utils/subtask';
-import { createUniqueName } from '@/src/utils/text';
+import { appendSuffix, createUniqueName } from '@/src/utils/text';
 
 /** A `name` that is too long is shortened, and one that is taken gets a number. */
 export type SampleDetails = Pick<Sample, 'name' | 'family' | 'key' | 'bpm' | 'recipe'>;
@@ -108,7 +108,7 @@ async function findSampleWithAudio(
   candidates: readonly Sample[],
 ): Promise<Sample | undefined> {
   for (const sample of candidates) {
-    if (sample.source === 'builtin' || (await services.files.exists(sample.filePath))) {
+    if (await hasAudioFile(services.files, sample)) {
       return sample;
     }
   }

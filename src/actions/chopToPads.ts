@@ -5,8 +5,8 @@ import { MAX_LABEL_LENGTH, type PadAssignment } from '@/src/storage/records/pack
 import type { Sample } from '@/src/storage/records/sample';
 import { cutSlice, getSliceRanges, type Markers } from '@/src/synth/shape/chop';
 import type { StereoAudio } from '@/src/synth/stereoAudio';
-import { appendSuffix } from '@/src/utils/appendSuffix';
 import { formatCount, formatList } from '@/src/utils/formatters';
+import { appendSuffix } from '@/src/utils/text';
 
 import { replacePads } from './replacePads';
 import { CANCELLED, runAction, type ActionResult } from './runAction';

@@ -23,7 +23,7 @@ export function deleteSample(app: AppRuntime, sample: Sample): Promise<ActionRes
     if (blockingPacks.length > 0) {
       await app.dialogs.showAlert({
         title: `“${sample.name}” can’t be deleted`,
-        message: `It is used by ${formatCount(blockingPacks.length, 'saved pack')}. Take it off the pads there first, or delete the pack.`,
+        message: `It is used by ${formatCount(blockingPacks.length, 'saved pack')}. Overwrite or delete ${blockingPacks.length === 1 ? 'that pack' : 'each one'} first.`,
         items: blockingPacks.map((pack) => pack.name),
       });
       return CANCELLED;

@@ -2,7 +2,7 @@ import type { AppRuntime } from '@/src/state/appRuntime';
 import { getExistingSequence } from '@/src/state/currentSequence';
 import { commitRunningTake } from '@/src/state/runningTake';
 import { MAX_NAME_LENGTH } from '@/src/storage/records/fields';
-import { appendSuffix } from '@/src/utils/appendSuffix';
+import { appendSuffix } from '@/src/utils/text';
 
 import { createSequence } from './createSequence';
 import { runAction, type ActionResult } from './runAction';

@@ -28,6 +28,8 @@ const SAMPLE_MIME_TYPES = [
   'application/x-ogg',
 ];
 const ALL_AUDIO_MIME_TYPES = ['audio/*'];
+const PLAY_ONLY_ADVICE =
+  'It plays live but isn’t recorded. To record it, use Make recordable copy.';
 
 /** Opens the system picker, adds the file to the library, shows the result and assigns it. */
 export function importSample(
@@ -44,9 +46,10 @@ export function importSample(
       return CANCELLED;
     }
 
+    const summary = `${sample.name}\n${describeAudioFile(sample)}`;
     await app.dialogs.showAlert({
       title: describeCompatibility(sample),
-      message: `${sample.name}\n${describeAudioFile(sample)}`,
+      message: sample.recordable ? summary : `${summary}\n\n${PLAY_ONLY_ADVICE}`,
     });
     assignSample(app, padIndex, sample);
     return sample;

@@ -1,11 +1,11 @@
 import type { AudioSource } from '@/src/audio/source/audioSource';
 import { openSampleSource } from '@/src/audio/source/sampleSource';
 import type { AppStores } from '@/src/state/appStores';
-import { getPads } from '@/src/state/currentPads';
+import { getPads, requirePadSample } from '@/src/state/currentPads';
 import { getCurrentBpm } from '@/src/state/currentSequence';
 import type { PadAssignment } from '@/src/storage/records/pack';
 import { createInitialDraft, type ShapeDraft } from '@/src/synth/shape/recipeRules';
-import { CancelledError, UserFacingError } from '@/src/utils/errors';
+import { CancelledError } from '@/src/utils/errors';
 
 export type ShapeSession = ShapeDraft & { pad: PadAssignment; audioSource: AudioSource };
 
@@ -17,10 +17,7 @@ export async function openShapeSession(
 ): Promise<ShapeSession> {
   await app.launch.waitForLibrary();
   const pad = getPads(app)[padIndex];
-  const sample = app.samples.getRecord(pad.sampleId);
-  if (!sample) {
-    throw new UserFacingError('This pad is empty', { detail: 'Choose a sound for it first.' });
-  }
+  const sample = requirePadSample(app, pad);
 
   const draft = createInitialDraft(sample, app.samples.getState().records, getCurrentBpm(app));
   const audioSource = await openSampleSource(app.services, draft.source);

@@ -7,19 +7,27 @@ import {
 import { createMixSource } from '@/src/audio/mixer/mixSource';
 import { BYTES_PER_FRAME } from '@/src/audio/pcm';
 import type { AppRuntime } from '@/src/state/appRuntime';
+import type { AppStores } from '@/src/state/appStores';
 import type { FileStore } from '@/src/storage/fileStore';
 import { requireFreeSpace } from '@/src/storage/freeSpace';
 import type { Sequence } from '@/src/storage/records/sequence';
 import { UserFacingError } from '@/src/utils/errors';
 import { formatByteCount } from '@/src/utils/formatters';
 
+type PreparedMix = { sequence: Sequence; request: MixRequest };
+
 /** Stops the transport first, so that a take in progress is part of the sequence. */
 export function prepareExport(
   app: AppRuntime,
   sequenceId: string,
   settings: MixSettings,
-): { sequence: Sequence; request: MixRequest } {
+): PreparedMix {
   app.transport.stop();
+  return prepareMix(app, sequenceId, settings);
+}
+
+/** Throws `UserFacingError` if the sequence or one of its samples is gone, or `settings` are invalid. */
+export function prepareMix(app: AppStores, sequenceId: string, settings: MixSettings): PreparedMix {
   const sequence = app.sequences.getRecord(sequenceId);
   if (!sequence) {
     throw new UserFacingError('This sequence has been deleted');

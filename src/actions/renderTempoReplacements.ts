@@ -4,13 +4,12 @@ import { renderShape } from '@/src/audio/source/renderShape';
 import { runWithSampleSource } from '@/src/audio/source/sampleSource';
 import type { Replacements, RhythmicSample } from '@/src/recording/tempoMatching';
 import type { AppRuntime } from '@/src/state/appRuntime';
-import { renderBass } from '@/src/synth/bass/renderBass';
 import { MAX_IN_MEMORY_FRAMES } from '@/src/synth/shape/lengthLimit';
 import { countSampleFrames, createFitDraft } from '@/src/synth/shape/recipeRules';
 import { formatBpm } from '@/src/utils/formatBpm';
-import { runJob } from '@/src/utils/job';
 
 import { createDerivedName } from './addMadeSamples';
+import { createBassSound } from './createBassSound';
 import { saveMadeSamples, type MadeSound } from './saveMadeSample';
 
 const TEMPO_SUFFIX_PATTERN = / [\d.]+ BPM( \d+)?$/;
@@ -36,7 +35,7 @@ export async function renderTempoReplacements(
     return new Map();
   }
 
-  const sounds = originals.map((sample) => describeSoundAtTempo(app, sample, bpm));
+  const sounds = originals.map((sample) => createSoundAtTempo(app, sample, bpm));
   const samples = await app.tasks.runTask('Matching the tempo', (options) =>
     saveMadeSamples(app, sounds, options),
   );
@@ -49,13 +48,12 @@ export async function renderTempoReplacements(
 }
 
 /** A bass is synthesised again; any other sound is time-stretched. */
-function describeSoundAtTempo(app: AppRuntime, sample: RhythmicSample, bpm: number): MadeSound {
+function createSoundAtTempo(app: AppRuntime, sample: RhythmicSample, bpm: number): MadeSound {
   const name = createDerivedName(sample.name.replace(TEMPO_SUFFIX_PATTERN, ''), formatBpm(bpm));
   const details = { name, family: sample.family, key: sample.key, bpm };
 
   if (sample.recipe?.kind === 'bass') {
-    const recipe = { ...sample.recipe, bpm };
-    return { ...details, recipe, renderAudio: (options) => runJob(renderBass(recipe), options) };
+    return { ...createBassSound(name, { ...sample.recipe, bpm }), ...details };
   }
 
   const { source, recipe } = createFitDraft(sample, app.samples.getState().records, bpm);

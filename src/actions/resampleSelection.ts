@@ -1,6 +1,5 @@
 import { PAD_COLORS } from '@/constants/padColors';
-import { createMixRequest, getMixFrameCount } from '@/src/audio/mixer/mixRequest';
-import { createMixSource } from '@/src/audio/mixer/mixSource';
+import { getMixFrameCount } from '@/src/audio/mixer/mixRequest';
 import { streamMix } from '@/src/audio/mixer/streamMix';
 import { decodePcm, type Pcm } from '@/src/audio/pcm';
 import type { Selection } from '@/src/audio/plan/selection';
@@ -13,6 +12,7 @@ import type { TaskOptions } from '@/src/utils/job';
 
 import { createDerivedName } from './addMadeSamples';
 import type { ChopSound } from './chopToPads';
+import { prepareMix } from './prepareExport';
 
 /** Mixes `selection` as an export would, into a sound for `chopToPads`. It writes no file. */
 export async function resampleSelection(
@@ -22,12 +22,7 @@ export async function resampleSelection(
   options?: TaskOptions,
 ): Promise<ChopSound> {
   await app.launch.waitForLibrary();
-  const sequence = app.sequences.getRecord(sequenceId);
-  if (!sequence) {
-    throw new UserFacingError('This sequence has been deleted');
-  }
-  const source = createMixSource(app.samples.getState().records, app.services.sampleFiles);
-  const request = createMixRequest(sequence, { ...selection, loopCount: 1 }, source);
+  const { sequence, request } = prepareMix(app, sequenceId, { ...selection, loopCount: 1 });
   const frameCount = getMixFrameCount(request);
   assertFitsInMemory(frameCount, 'Select a shorter part.');
 

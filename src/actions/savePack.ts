@@ -4,9 +4,8 @@ import type { AppRuntime } from '@/src/state/appRuntime';
 import { getCurrentPack, getPads, setCurrentPack } from '@/src/state/currentPads';
 import { MAX_NAME_LENGTH } from '@/src/storage/records/fields';
 import type { Pack } from '@/src/storage/records/pack';
-import { appendSuffix } from '@/src/utils/appendSuffix';
 import { createId } from '@/src/utils/createId';
-import { createUniqueName } from '@/src/utils/text';
+import { appendSuffix, createUniqueName } from '@/src/utils/text';
 
 import { CANCELLED, runAction, type ActionResult } from './runAction';
 

@@ -1,17 +1,15 @@
 import { chunk, range } from 'es-toolkit';
 
 import type { AppRuntime } from '@/src/state/appRuntime';
-import { getCurrentPack, getPads } from '@/src/state/currentPads';
-import { PAD_COUNT } from '@/src/storage/records/fields';
+import { getCurrentPack, getPads, requirePadSample } from '@/src/state/currentPads';
+import { PAD_COUNT, PADS_PER_ROW } from '@/src/storage/records/fields';
 import type { MusicalKey } from '@/src/storage/records/musicalKey';
 import { MAX_LABEL_LENGTH, type PadAssignment } from '@/src/storage/records/pack';
 import type { Sample, SampleFamily } from '@/src/storage/records/sample';
 import { CHOKES, type Choke } from '@/src/storage/records/sequence';
 import { SEMITONES_PER_OCTAVE } from '@/src/synth/blocks/pitch';
 import { formatMidiNote, listDegreeNotes } from '@/src/synth/notes';
-import { appendSuffix } from '@/src/utils/appendSuffix';
-import { UserFacingError } from '@/src/utils/errors';
-import { countCharacters } from '@/src/utils/text';
+import { appendSuffix, countCharacters } from '@/src/utils/text';
 
 import { createDerivedName } from './addMadeSamples';
 import { formatPadRange } from './chopToPads';
@@ -20,7 +18,6 @@ import { replacePads } from './replacePads';
 import { CANCELLED, runAction, type ActionResult } from './runAction';
 import { saveMadeSamples } from './saveMadeSample';
 
-const PADS_PER_ROW = Math.sqrt(PAD_COUNT);
 const TONAL_FAMILIES: readonly SampleFamily[] = ['wobbles', 'basses', 'keys'];
 const NOTE_SUFFIX_PATTERN = / [A-G]#?\d( \d+)?$/;
 const MAX_NOTE_SUFFIX_LENGTH = ' C#1'.length;
@@ -40,10 +37,7 @@ export function canSpread(sample: Sample | undefined): boolean {
 export function spreadAcrossPads(app: AppRuntime, padIndex: number): Promise<ActionResult> {
   return runAction(app, async () => {
     const pad = getPads(app)[padIndex];
-    const sample = app.samples.getRecord(pad.sampleId);
-    if (!sample) {
-      throw new UserFacingError('This pad is empty', { detail: 'Choose a sound for it first.' });
-    }
+    const sample = requirePadSample(app, pad);
     const key = getCurrentPack(app)?.key ?? { root: sample.key ?? 'C', scale: 'minor' };
     const layout = await askForLayout(app, padIndex, key);
     if (!layout) {

@@ -14,7 +14,8 @@ import { createRecordRepository } from '@/src/storage/recordRepository';
 import { exportRecordSchema, type ExportRecord } from '@/src/storage/records/exportRecord';
 import { packSchema, padLayoutSchema, type Pack, type PadLayout } from '@/src/storage/records/pack';
 import { sampleSchema, type Sample } from '@/src/storage/records/sample';
-import { sequenceSchema, type Sequence } from '@/src/storage/records/sequence';
+import type { Sequence } from '@/src/storage/records/sequence';
+import { storedSequenceSchema } from '@/src/storage/records/storedSequence';
 
 import { createCatalogueStore, type CatalogueStore } from './catalogueStore';
 import { createCollectionStore, type CollectionStore } from './collectionStore';
@@ -66,7 +67,7 @@ export function createAppStores(services: Services): AppStores {
     samples: createCollection(SAMPLES_DIRECTORY, sampleSchema, BUILT_IN_SAMPLES),
     packs: createCollection(PACKS_DIRECTORY, packSchema, BUILT_IN_PACKS),
     padLayouts: createCollection(PADS_DIRECTORY, padLayoutSchema),
-    sequences: createCollection(SEQUENCES_DIRECTORY, sequenceSchema),
+    sequences: createCollection(SEQUENCES_DIRECTORY, storedSequenceSchema),
     exports: createCollection(EXPORTS_DIRECTORY, exportRecordSchema),
     catalogue: createCatalogueStore(),
     history: createHistoryStore(),

@@ -2,6 +2,8 @@ import { isEqual, isUndefined, omitBy } from 'es-toolkit';
 
 import { DEFAULT_PACK } from '@/src/storage/builtInLibrary';
 import type { Pack, PadAssignment, PadLayout } from '@/src/storage/records/pack';
+import type { Sample } from '@/src/storage/records/sample';
+import { UserFacingError } from '@/src/utils/errors';
 
 import type { AppStores } from './appStores';
 import type { CollectionState } from './collectionStore';
@@ -20,6 +22,15 @@ export function selectPadLayout({ records }: CollectionState<PadLayout>): PadLay
 
 export function getPads(app: AppStores): PadAssignment[] {
   return selectPadLayout(app.padLayouts.getState()).pads;
+}
+
+/** Throws `UserFacingError` if the pad is empty. */
+export function requirePadSample(app: AppStores, { sampleId }: PadAssignment): Sample {
+  const sample = app.samples.getRecord(sampleId);
+  if (!sample) {
+    throw new UserFacingError('This pad is empty', { detail: 'Choose a sound for it first.' });
+  }
+  return sample;
 }
 
 /** Undefined after the pack that the pads came from has been deleted. */

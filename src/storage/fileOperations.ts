@@ -1,7 +1,7 @@
 import { createId } from '@/src/utils/createId';
 
 import type { DirectoryEntry, FileStore } from './fileStore';
-import { TEMPORARY_DIRECTORY } from './paths';
+import { getParentDirectory, TEMPORARY_DIRECTORY } from './paths';
 
 export async function deleteIfExists(files: FileStore, path: string): Promise<void> {
   if (await files.exists(path)) {
@@ -11,6 +11,16 @@ export async function deleteIfExists(files: FileStore, path: string): Promise<vo
 
 export async function listIfExists(files: FileStore, path: string): Promise<DirectoryEntry[]> {
   return (await files.exists(path)) ? files.listDirectory(path) : [];
+}
+
+/** Moves a file, after creating any missing parent of `destinationPath`. */
+export async function moveFile(
+  files: FileStore,
+  sourcePath: string,
+  destinationPath: string,
+): Promise<void> {
+  await files.createDirectory(getParentDirectory(destinationPath));
+  await files.movePath(sourcePath, destinationPath);
 }
 
 /** Creates an empty directory that lasts until the next launch, and returns its path. */

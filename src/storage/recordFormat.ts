@@ -22,14 +22,15 @@ export function serializeRecord(record: StoredRecord): string {
   return JSON.stringify({ formatVersion: RECORD_FORMAT_VERSION, name: record.name, ...record });
 }
 
-export function parseRecord<Item extends StoredRecord>(
+export async function parseRecord<Item extends StoredRecord>(
   id: string,
   text: string,
   schema: z.ZodType<Item>,
-): ParsedRecord<Item> {
+): Promise<ParsedRecord<Item>> {
   const [, json] = attempt((): unknown => JSON.parse(text));
   const formatVersion = versionSchema.safeParse(json).data?.formatVersion ?? 0;
-  const record = formatVersion === RECORD_FORMAT_VERSION ? schema.safeParse(json).data : undefined;
+  const record =
+    formatVersion === RECORD_FORMAT_VERSION ? (await schema.safeParseAsync(json)).data : undefined;
   if (record?.id === id) {
     return { status: 'valid', record };
   }

@@ -27,6 +27,11 @@ export function createSampleFiles(files: FileStore, bundledSounds: BundledSounds
   };
 }
 
+/** A built-in sample is bundled, so its audio is never missing. */
+export async function hasAudioFile(files: FileStore, sample: Sample): Promise<boolean> {
+  return sample.source === 'builtin' || files.exists(sample.filePath);
+}
+
 export function createMissingAudioError(sample: Sample, cause: unknown): UserFacingError {
   return new UserFacingError(`The audio for “${sample.name}” is missing or damaged`, { cause });
 }

@@ -37,3 +37,7 @@ export function convertFramesToBeats(frameCount: number, bpm: number): number {
 export function convertBarsToFrames(barCount: number, bpm: number): number {
   return convertBeatsToFrames(barCount * BEATS_PER_BAR, bpm);
 }
+
+export function convertBarsToMs(barCount: number, bpm: number): number {
+  return convertFramesToMs(convertBarsToFrames(barCount, bpm));
+}

@@ -23,6 +23,11 @@ export function normalizeSearchText(text: string): string {
   return unaccented.toLowerCase().replaceAll('ς', 'σ').replace(/\s+/g, ' ').trim();
 }
 
+/** Shortens `name` if need be, so that the result fits in `maxLength` with `suffix` whole. */
+export function appendSuffix(name: string, suffix: string, maxLength: number): string {
+  return cleanName(name, maxLength - suffix.length) + suffix;
+}
+
 /** Returns `baseName`, or the first of "baseName 2", "baseName 3"… that is not in `takenNames`. */
 export function createUniqueName(
   baseName: string,
@@ -32,8 +37,7 @@ export function createUniqueName(
   const taken = new Set(takenNames);
   let name = cleanName(baseName, maxLength);
   for (let ordinal = 2; taken.has(name); ordinal += 1) {
-    const suffix = ` ${ordinal}`;
-    name = cleanName(baseName, maxLength - suffix.length) + suffix;
+    name = appendSuffix(baseName, ` ${ordinal}`, maxLength);
   }
   return name;
 }

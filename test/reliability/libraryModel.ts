@@ -1,4 +1,4 @@
-import { sortBy } from 'es-toolkit';
+import { isUndefined, omitBy, sortBy } from 'es-toolkit';
 
 import { listLibraryProblems } from '@/src/actions/checkLibrary';
 import { getPads } from '@/src/state/currentPads';
@@ -9,7 +9,8 @@ import type { TestApp } from '@/test/fixtures/testApp';
 export function readWork(app: TestApp) {
   const sequences = app.sequences.listRecords().filter(({ lengthMs }) => lengthMs > 0);
   return {
-    pads: getPads(app),
+    // A pad that this launch emptied has undefined properties, which a stored one lacks.
+    pads: getPads(app).map((pad) => omitBy(pad, isUndefined)),
     sequences: sortBy(sequences, ['id']),
     packs: sortBy(app.packs.listRecords(), ['id']),
     exports: sortBy(app.exports.listRecords(), ['id']),

@@ -1,4 +1,5 @@
-import { assignSample } from '@/src/actions/assignSample';
+import { PAD_COLORS } from '@/constants/padColors';
+import { chopToPads } from '@/src/actions/chopToPads';
 import { clearSequence } from '@/src/actions/clearSequence';
 import { ensureCurrentSequence } from '@/src/actions/createSequence';
 import { deleteExport } from '@/src/actions/deleteExport';
@@ -16,8 +17,6 @@ import {
   isDeletedSequence,
 } from '@/src/actions/recentlyDeleted';
 import { renameSequence } from '@/src/actions/renameSequence';
-import { runAction } from '@/src/actions/runAction';
-import { saveMadeSamples } from '@/src/actions/saveMadeSample';
 import { saveAsNewPack } from '@/src/actions/savePack';
 import { setTempo } from '@/src/actions/setTempo';
 import { shareLibraryBackup } from '@/src/actions/shareProjectFile';
@@ -82,14 +81,10 @@ export const USER_COMMANDS: Record<string, (context: CommandContext) => unknown>
     app.services.filesToPick.push({ fileName: 'tone.wav', bytes: encodeWav(buildTone(variant)) });
     return importSample(app, PAD_INDEX);
   },
-  makeSamples: ({ app, variant }) =>
-    runAction(app, async () => {
-      const sounds = [variant, variant + 1].map((toneVariant) => ({
-        name: 'Slice',
-        renderAudio: () => buildTone(toneVariant),
-      }));
-      assignSample(app, PAD_INDEX, (await saveMadeSamples(app, sounds))[0]);
-    }),
+  chopToPads({ app, variant }) {
+    const sound = { name: 'Tone', color: PAD_COLORS.teal, gain: 1, audio: buildTone(variant) };
+    return chopToPads(app, { sound, markers: [0, 200], firstPadIndex: PAD_INDEX });
+  },
   deleteSample: ({ app, variant }) =>
     applyToOne(app.samples.listRecords().filter(canDeleteSample), variant, (sample) =>
       deleteSample(app, sample),

@@ -1,9 +1,8 @@
 import { chunk } from 'es-toolkit';
 import { z } from 'zod';
 
-import { deleteIfExists } from '@/src/storage/fileOperations';
+import { deleteIfExists, moveFile } from '@/src/storage/fileOperations';
 import type { FileStore } from '@/src/storage/fileStore';
-import { getParentDirectory } from '@/src/storage/paths';
 import { createRecordRepository, type RecordRepository } from '@/src/storage/recordRepository';
 import { idSchema } from '@/src/storage/records/fields';
 import { packSchema, type Pack } from '@/src/storage/records/pack';
@@ -121,8 +120,7 @@ async function moveAudioIfMissing(
   { extractedPath, filePath }: AudioMove,
 ): Promise<void> {
   if (!(await files.exists(filePath))) {
-    await files.createDirectory(getParentDirectory(filePath));
-    await files.movePath(extractedPath, filePath);
+    await moveFile(files, extractedPath, filePath);
   }
 }
 

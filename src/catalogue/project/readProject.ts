@@ -4,7 +4,7 @@ import { probeAudio } from '@/src/audio/probeAudio';
 import { parseRecord, type StoredRecord } from '@/src/storage/recordFormat';
 import { packSchema } from '@/src/storage/records/pack';
 import { sampleSchema, type Sample } from '@/src/storage/records/sample';
-import { sequenceSchema } from '@/src/storage/records/sequence';
+import { storedSequenceSchema } from '@/src/storage/records/storedSequence';
 import { createCheckpoint, type TaskOptions } from '@/src/utils/job';
 
 import {
@@ -27,7 +27,7 @@ export async function readProject(
   const project = {
     samples: await readRecords(archive, 'samples', sampleSchema, signal),
     packs: await readRecords(archive, 'packs', packSchema, signal),
-    sequences: await readRecords(archive, 'sequences', sequenceSchema, signal),
+    sequences: await readRecords(archive, 'sequences', storedSequenceSchema, signal),
   };
 
   const sampleIds = new Set(project.samples.map((sample) => sample.id));
@@ -55,7 +55,7 @@ async function readRecords<Item extends StoredRecord>(
   for (const { id, name, recordHash } of manifest[kind]) {
     await passCheckpoint(0);
     const bytes = await readVerifiedEntry(getRecordEntryPath(kind, id), recordHash, name);
-    const parsed = parseRecord(id, new TextDecoder().decode(bytes), schema);
+    const parsed = await parseRecord(id, new TextDecoder().decode(bytes), schema);
     if (parsed.status === 'damaged') {
       throw parsed.damage.reason === 'newerVersion'
         ? createNewerVersionError(PROJECT_FILE_FORMAT)

@@ -12,8 +12,8 @@ import {
   convertFramesToBeats,
   convertFramesToMs,
 } from '@/src/synth/musicalTime';
-import { appendSuffix } from '@/src/utils/appendSuffix';
 import { scaleProgress, type Job } from '@/src/utils/job';
+import { appendSuffix } from '@/src/utils/text';
 
 import {
   getEntryBpm,

@@ -6,9 +6,9 @@ import type { PadAssignment } from '@/src/storage/records/pack';
 import type { Sequence } from '@/src/storage/records/sequence';
 import { createRandomSource } from '@/src/synth/blocks/random';
 import { BEATS_PER_BAR } from '@/src/synth/musicalTime';
-import { appendSuffix } from '@/src/utils/appendSuffix';
 import { runJob, type Job, type TaskOptions } from '@/src/utils/job';
 import { createSubtaskOptions } from '@/src/utils/subtask';
+import { appendSuffix } from '@/src/utils/text';
 
 import { chooseKit } from './chooseKit';
 import { completeGroove } from './completeGroove';

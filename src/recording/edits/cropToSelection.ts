@@ -32,7 +32,9 @@ export function* cropToSelection(
   }
   const range = resolveSelection(selection, sequence);
   const timing = getCroppedTiming(range, sequence.bpm);
-  const voicesByLayerId = groupBy(planAllLayers(sequence, samples), ({ layerId }) => layerId);
+  const voices = planAllLayers(sequence, samples);
+  yield 0;
+  const voicesByLayerId = groupBy(voices, ({ layerId }) => layerId);
   const cropJob = mapInSteps(sequence.layers, (layer) => {
     const soundingEvents = listSoundingEvents(layer, sequence, voicesByLayerId[layer.id] ?? []);
     const keptEvents = soundingEvents.filter((sounding) => isAudibleInRange(sounding, range));

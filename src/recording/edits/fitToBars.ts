@@ -3,9 +3,8 @@ import { minBy } from 'es-toolkit';
 import type { Layer, PadEvent, Sequence } from '@/src/storage/records/sequence';
 import {
   BEATS_PER_BAR,
-  convertBarsToFrames,
+  convertBarsToMs,
   convertFramesToBeats,
-  convertFramesToMs,
   convertMsToFrames,
 } from '@/src/synth/musicalTime';
 
@@ -25,7 +24,7 @@ export function fitToBars(sequence: Sequence, bpm: number): Sequence & { bars: n
     bpm,
   );
   const bars = Math.max(1, Math.round(playedBeatCount / BEATS_PER_BAR));
-  const lengthMs = convertFramesToMs(convertBarsToFrames(bars, bpm));
+  const lengthMs = convertBarsToMs(bars, bpm);
 
   function fitLayer(layer: Layer): Layer {
     const events = layer.events

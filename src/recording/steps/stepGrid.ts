@@ -2,7 +2,7 @@ import { getSequenceLengthFrames, getStepFrame } from '@/src/audio/plan/timing';
 import type { Grid, Sequence } from '@/src/storage/records/sequence';
 import {
   BEATS_PER_BAR,
-  convertBarsToFrames,
+  convertBarsToMs,
   convertFramesToBeats,
   convertFramesToMs,
   convertMsToFrames,
@@ -50,6 +50,6 @@ export function convertMsToSteps(timeMs: number, grid: Grid, bpm: number): numbe
 }
 
 function setBarCount(sequence: StepSequence, bars: number): StepSequence {
-  const lengthMs = convertFramesToMs(convertBarsToFrames(bars, sequence.bpm));
+  const lengthMs = convertBarsToMs(bars, sequence.bpm);
   return { ...sequence, bars, lengthMs };
 }

@@ -6,6 +6,7 @@ export const MAX_NAME_LENGTH = 40;
 export const MIN_BPM = 60;
 export const MAX_BPM = 200;
 export const PAD_COUNT = 16;
+export const PADS_PER_ROW = 4;
 
 /** Ids become file names, so they contain no dot and no path separator. */
 export const idSchema = z.string().regex(/^[A-Za-z0-9][A-Za-z0-9_-]{0,99}$/);

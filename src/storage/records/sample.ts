@@ -23,6 +23,14 @@ export const THUMBNAIL_FULL_SCALE = 99;
 
 export const sampleFamilySchema = z.enum(SAMPLE_FAMILIES);
 
+/** `z.array` runs a schema for each peak, which would take most of the time of loading a sample. */
+const peaksSchema = z.custom<number[]>(
+  (peaks) =>
+    Array.isArray(peaks) &&
+    peaks.every((peak) => Number.isInteger(peak) && peak >= 0 && peak <= THUMBNAIL_FULL_SCALE),
+  { error: `Expected an array of integers from 0 to ${THUMBNAIL_FULL_SCALE}` },
+);
+
 export const sampleSchema = z.object({
   id: idSchema,
   name: nameSchema,
@@ -45,7 +53,7 @@ export const sampleSchema = z.object({
   /** Byte offset of the first PCM frame in a recordable file; null for a play-only file. */
   dataOffset: z.int().nonnegative().nullable(),
   /** `THUMBNAIL_PEAK_COUNT` peak levels, so that drawing a sample needs no decoding. */
-  peaks: z.array(z.int().min(0).max(THUMBNAIL_FULL_SCALE)),
+  peaks: peaksSchema,
   family: sampleFamilySchema.optional(),
   key: noteNameSchema.optional(),
   bpm: bpmSchema.optional(),
