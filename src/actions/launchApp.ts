@@ -1,4 +1,4 @@
-import { attemptAsync } from 'es-toolkit';
+import { attemptAsync, omit } from 'es-toolkit';
 
 import { recoverInterruptedInstalls } from '@/src/catalogue/install/installTransaction';
 import { recoverTakes } from '@/src/recording/take/takeJournal';
@@ -74,7 +74,8 @@ async function recoverInterruptedTakes(app: AppRuntime): Promise<void> {
       return app.sequences.getRecord(sequenceId);
     },
     async saveSequence(sequence) {
-      app.sequences.updateRecord(sequence);
+      // The sequence was in use, even if its file still has it in Recently Deleted.
+      app.sequences.updateRecord(omit(sequence, ['deletedAt']));
       const [error] = await attemptAsync(app.sequences.flushUpdates);
       return error === null;
     },

@@ -4,6 +4,7 @@ import { setImmediate } from 'node:timers/promises';
 
 import { getCurrentSequence } from '@/src/state/currentSequence';
 import { redoEdit, undoEdit } from '@/src/state/sequenceHistory';
+import { serializeRecord } from '@/src/storage/recordFormat';
 import { createBackup, pickAndOpenProject } from '@/test/fixtures/projectFiles';
 import { launchTestApp, relaunchTestApp, startTake, type TestApp } from '@/test/fixtures/testApp';
 
@@ -113,4 +114,16 @@ test('a take that was saved by a retry and then undone is not recovered at launc
   await setImmediate();
 
   assert.deepEqual(getCurrentSequence(await relaunchTestApp(app))?.layers, []);
+});
+
+test('a recovered take brings its sequence out of Recently Deleted', async () => {
+  const { app, sequence } = await launchIntoOverdub();
+  await app.services.engine.advanceClock(1500);
+  const outdatedSequence = { ...sequence, deletedAt: '2020-01-01T00:00:00.000Z' };
+  await app.services.files.writeText(
+    `sequences/${sequence.id}.json`,
+    serializeRecord(outdatedSequence),
+  );
+
+  assert.equal(getCurrentSequence(await relaunchTestApp(app))?.layers.length, 2);
 });

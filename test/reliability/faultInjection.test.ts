@@ -25,7 +25,7 @@ import { listInconsistencies, listSampleIds, readWork } from './libraryModel';
 import { USER_COMMANDS } from './userCommands';
 
 const SEED = 140;
-const ROUND_COUNT = 3;
+const STEP_COUNT = 45;
 const MIN_FAULT_COUNT = 1000;
 const DIALOG_ANSWERS = {
   alert: null,
@@ -34,14 +34,15 @@ const DIALOG_ANSWERS = {
   name: 'Drop "1/2" 🔊',
 };
 
-/** Returns `ROUND_COUNT` rounds, each of which runs every command once in a random order. */
+/** Returns `STEP_COUNT` steps, in rounds that each run every command once in a random order. */
 function createScenario() {
   const commandNames = Object.keys(USER_COMMANDS);
   const roundArbitrary = fc.shuffledSubarray(commandNames, { minLength: commandNames.length });
   const getRandom = createRandomSource(SEED);
   return fc
-    .sample(roundArbitrary, { seed: SEED, numRuns: ROUND_COUNT })
+    .sample(roundArbitrary, { seed: SEED, numRuns: Math.ceil(STEP_COUNT / commandNames.length) })
     .flat()
+    .slice(0, STEP_COUNT)
     .map((commandName, index) => ({
       commandName,
       runCommand: USER_COMMANDS[commandName],
