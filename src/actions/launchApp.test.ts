@@ -6,6 +6,7 @@ import { createAppRuntime } from '@/src/state/appRuntime';
 import { getPads, updatePad } from '@/src/state/currentPads';
 import { getCurrentSequence } from '@/src/state/currentSequence';
 import { DEFAULT_PACK } from '@/src/storage/builtInLibrary';
+import { createTemporaryDirectory } from '@/src/storage/fileOperations';
 import { serializeRecord } from '@/src/storage/recordFormat';
 import { createFakeServices } from '@/test/fakes/fakeServices';
 import { buildSample, buildSequence } from '@/test/fixtures/records';
@@ -112,4 +113,16 @@ test('loading the library makes one file call for each record', async (context) 
 
   const paths = spies.flatMap(({ mock }) => mock.calls.map((call) => call.arguments[0]));
   assert.equal(paths.filter((path) => path.startsWith('sequences/')).length, sequences.length);
+});
+
+test('launch keeps a temporary directory that the engine creates while the library loads', async () => {
+  const app = createAppRuntime(createFakeServices());
+  let directory;
+  app.launch.subscribe(() => {
+    directory ??= createTemporaryDirectory(app.services.files);
+  });
+
+  await launchApp(app);
+
+  assert.ok(await app.services.files.exists(await directory));
 });

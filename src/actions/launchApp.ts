@@ -18,6 +18,7 @@ import { finishSampleDeletions } from './removeSample';
 
 /** Makes the pads playable first, at a cost that does not depend on the size of the library. */
 export async function launchApp(app: AppRuntime): Promise<void> {
+  await runStep(app, deleteTemporaryFiles);
   await runStep(app, loadCurrentRecords);
   await runStep(app, recoverInterruptedTakes);
   await runStep(app, loadCurrentSamples);
@@ -29,7 +30,7 @@ export async function launchApp(app: AppRuntime): Promise<void> {
     return;
   }
   await runStep(app, finishSampleDeletions);
-  await runStep(app, deleteStaleFiles);
+  await runStep(app, deleteOrphanAudio);
   await runStep(app, purgeExpiredSequences);
   await runStep(app, pruneStoreSamples);
   app.launch.setState({ phase: 'ready' });
@@ -105,10 +106,13 @@ async function loadLibrary(app: AppRuntime): Promise<void> {
   }
 }
 
-/** Deletes what a kill left behind. */
-async function deleteStaleFiles(app: AppRuntime): Promise<void> {
+/** It runs before any sample is prepared, because the engine transcodes in this directory. */
+function deleteTemporaryFiles(app: AppRuntime): Promise<void> {
+  return deleteIfExists(app.services.files, TEMPORARY_DIRECTORY);
+}
+
+async function deleteOrphanAudio(app: AppRuntime): Promise<void> {
   const { files } = app.services;
-  await deleteIfExists(files, TEMPORARY_DIRECTORY);
   await deleteOrphanFiles(files, SAMPLES_DIRECTORY);
   await deleteOrphanFiles(files, EXPORTS_DIRECTORY);
 }

@@ -10,7 +10,7 @@ export type LaunchState = {
 };
 
 export type LaunchStore = StoreApi<LaunchState> & {
-  /** Await it before relying on the whole library, and before writing audio or temporary files. */
+  /** Await it before relying on the whole library, and before writing audio. */
   waitForLibrary(): Promise<void>;
 };
 
