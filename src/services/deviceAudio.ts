@@ -1,13 +1,15 @@
-import { AudioContext, AudioManager, decodeAudioData } from 'react-native-audio-api';
+import { AudioManager, decodeAudioData } from 'react-native-audio-api';
 
 import type { AudioOutput } from '@/src/audio/engine/audioOutput';
+
+import { DeviceAudioContext } from './deviceAudioContext';
 
 export function createDeviceAudioOutput(): AudioOutput {
   // The playback category sounds with the silent switch on, and never opens the microphone.
   AudioManager.setAudioSessionOptions({ iosCategory: 'playback', iosMode: 'default' });
 
   return {
-    context: new AudioContext(),
+    context: new DeviceAudioContext(),
     decodeAudioData,
     async setSessionActive(isActive) {
       // On Android this call requests or abandons the audio focus.

@@ -1,6 +1,5 @@
 import { File } from 'expo-file-system';
 import { impactAsync, ImpactFeedbackStyle, selectionAsync } from 'expo-haptics';
-import { shareAsync } from 'expo-sharing';
 import { Appearance } from 'react-native';
 
 import { createAudioEngine } from '@/src/audio/engine/createAudioEngine';
@@ -14,6 +13,7 @@ import { createDeviceUnzipper } from './deviceUnzipper';
 import { createPortableServices } from './portableServices';
 import type { HapticKind, Services } from './services';
 import { createSystemFilePicker } from './systemFilePicker';
+import { shareDeviceFile } from './systemShareSheet';
 
 const HAPTIC_PLAYERS: Record<HapticKind, () => Promise<void>> = {
   tick: selectionAsync,
@@ -34,7 +34,7 @@ export function createDeviceServices(): Services {
     catalogue: createHttpCatalogueClient({ storeUrl: process.env.EXPO_PUBLIC_STORE_URL, files }),
     unzipper: createDeviceUnzipper(),
     pickFile: createSystemFilePicker(({ uri }, path) => new File(uri).move(getDeviceFile(path))),
-    shareFile: (path, mimeType) => shareAsync(getDeviceFile(path).uri, { mimeType }),
+    shareFile: shareDeviceFile,
     // A device without a vibrator rejects, which must not fail the action that asked.
     playHaptic: (kind) => void HAPTIC_PLAYERS[kind]().catch(console.warn),
     setSystemTheme: (theme) =>
