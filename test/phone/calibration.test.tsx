@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { fireGestureHandler } from 'react-native-gesture-handler/jest-utils';
 
@@ -9,6 +9,13 @@ import { renderApp } from './renderApp';
 
 const CLICK_INTERVAL_MS = 600;
 const TAP_DELAY_MS = 120;
+
+function getCalibrationGesture() {
+  const detector = screen
+    .UNSAFE_getAllByType(GestureDetector)
+    .findLast((candidate) => within(candidate).queryByText('Tap on each click'));
+  return detector.props.gesture;
+}
 
 test('tapping 120 ms after each click sets the output delay to 120 ms', async () => {
   const { services, settings } = await renderApp('/settings');
@@ -21,7 +28,7 @@ test('tapping 120 ms after each click sets the output delay to 120 ms', async ()
 
   for (let tapIndex = 0; tapIndex < CALIBRATION_CLICK_COUNT; tapIndex += 1) {
     await act(async () => {
-      fireGestureHandler(screen.UNSAFE_getAllByType(GestureDetector).at(-1).props.gesture);
+      fireGestureHandler(getCalibrationGesture());
       await engine.advanceClock(CLICK_INTERVAL_MS);
     });
   }

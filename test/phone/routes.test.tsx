@@ -1,9 +1,11 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { DEFAULT_PACK } from '@/src/storage/builtInLibrary';
 import { buildEvent, buildLayer, buildSequence } from '@/test/fixtures/records';
 
 import { renderApp, ROUTE_FILES } from './renderApp';
+
+const LOAD_TIMEOUT_MS = 60_000;
 
 const { sampleId } = DEFAULT_PACK.pads[0];
 const sequence = buildSequence({ layers: [buildLayer({ events: [buildEvent({ sampleId })] })] });
@@ -34,6 +36,12 @@ function getLocation(routeFile) {
     .replace(/\[(\w+)\]/, (_, name) => PARAMETERS[name]);
 }
 
+function waitUntilLoaded() {
+  return waitFor(() => expect(screen.queryAllByRole('progressbar').length).toBe(0), {
+    timeout: LOAD_TIMEOUT_MS,
+  });
+}
+
 test('every screen has an expected heading', () => {
   const screenFiles = ROUTE_FILES.filter((file) => !/_layout|\+not-found/.test(file));
 
@@ -43,8 +51,12 @@ test('every screen has an expected heading', () => {
 test.each(Object.entries(EXPECTED_HEADINGS))('%s renders', async (routeFile, heading) => {
   const app = await renderApp(getLocation(routeFile), { sequences: [sequence] });
 
-  expect(await screen.findByRole('header', { name: heading })).toBeOnTheScreen();
+  await waitUntilLoaded();
+
+  expect(screen.getByRole('header', { name: heading })).toBeOnTheScreen();
   expect(app.services.calls.loggedErrors).toEqual([]);
+  // The automatic cleanup yields first, which lets a waveform measurement render outside `act`.
+  screen.unmount();
 });
 
 test('an unknown link opens the pads', async () => {

@@ -11,11 +11,16 @@ import { SaveFailureNotice } from './SaveFailureNotice';
 import { TaskOverlay } from './TaskOverlay';
 import { ToastNotice } from './ToastNotice';
 
+type Props = {
+  /** The height that notices leave uncovered. Defaults to the safe area's top inset. */
+  topInset?: number;
+};
+
 /**
  * Shows the app's dialogs, progress and toasts. A native modal covers everything that is mounted
  * outside it, so each modal has its own host, and the one mounted last is the active one.
  */
-export function FeedbackHost(): ReactElement | null {
+export function FeedbackHost({ topInset }: Props): ReactElement | null {
   const app = useApp();
   const hostId = useId();
   const insets = useSafeAreaInsets();
@@ -31,7 +36,7 @@ export function FeedbackHost(): ReactElement | null {
   return (
     <>
       {task && <TaskOverlay task={task} />}
-      <View style={[styles.notices, { top: insets.top + SPACING.sm }]}>
+      <View style={[styles.notices, { top: (topInset ?? insets.top) + SPACING.sm }]}>
         <SaveFailureNotice />
         <ToastNotice />
       </View>

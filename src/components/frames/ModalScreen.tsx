@@ -1,14 +1,16 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { KeyboardAvoidingView, useWindowDimensions, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { SafeAreaProvider, SafeAreaView } from 'react-native-safe-area-context';
+import { SafeAreaView } from 'react-native-safe-area-context';
 
 import { FeedbackHost } from '@/src/components/feedback/FeedbackHost';
+import { InertDuringTask } from '@/src/components/feedback/InertDuringTask';
 import { IconButton } from '@/src/components/primitives/IconButton';
 import { useLayoutSize } from '@/src/hooks/useLayoutSize';
 import { createStylesHook } from '@/src/theme/createStylesHook';
 import { useColors } from '@/src/theme/useColors';
 
+import { ModalSafeAreaProvider } from './ModalSafeAreaProvider';
 import { TitleBar } from './TitleBar';
 
 type Props = {
@@ -36,38 +38,44 @@ export function ModalScreen({
 }: Props): ReactElement {
   const colors = useColors();
   const styles = useStyles();
+  const [titleBarBottom, setTitleBarBottom] = useState<number>();
   const { height, onLayout } = useLayoutSize();
   // An iOS sheet starts below the top of the window, which KeyboardAvoidingView does not measure.
   const sheetTop = Math.max(0, useWindowDimensions().height - height);
 
   return (
-    <SafeAreaProvider style={{ backgroundColor: colors[background] }}>
+    <ModalSafeAreaProvider style={{ backgroundColor: colors[background] }}>
       <GestureHandlerRootView style={styles.fill} onLayout={onLayout}>
         <KeyboardAvoidingView
           behavior="padding"
           keyboardVerticalOffset={sheetTop}
           style={styles.fill}>
           <SafeAreaView style={styles.fill}>
-            <View style={styles.grabber} />
-            <TitleBar
-              title={title}
-              leadingButton={leadingButton}
-              trailingButton={
-                <IconButton
-                  label={doneLabel}
-                  icon="check"
-                  variant="primary"
-                  disabled={isDoneDisabled}
-                  onPress={() => onDone()}
-                />
-              }
-            />
-            {children}
+            <InertDuringTask
+              onLayout={({ nativeEvent: { layout } }) =>
+                setTitleBarBottom(layout.y + layout.height)
+              }>
+              <View style={styles.grabber} />
+              <TitleBar
+                title={title}
+                leadingButton={leadingButton}
+                trailingButton={
+                  <IconButton
+                    label={doneLabel}
+                    icon="check"
+                    variant="primary"
+                    disabled={isDoneDisabled}
+                    onPress={() => onDone()}
+                  />
+                }
+              />
+            </InertDuringTask>
+            <InertDuringTask style={styles.fill}>{children}</InertDuringTask>
           </SafeAreaView>
         </KeyboardAvoidingView>
-        <FeedbackHost />
+        <FeedbackHost topInset={titleBarBottom} />
       </GestureHandlerRootView>
-    </SafeAreaProvider>
+    </ModalSafeAreaProvider>
   );
 }
 

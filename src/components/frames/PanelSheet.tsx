@@ -1,7 +1,8 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { FeedbackHost } from '@/src/components/feedback/FeedbackHost';
+import { InertDuringTask } from '@/src/components/feedback/InertDuringTask';
 import { BottomSheet } from '@/src/components/primitives/BottomSheet';
 import { Button } from '@/src/components/primitives/Button';
 import { SPACING } from '@/src/theme/tokens';
@@ -32,14 +33,16 @@ export function PanelSheet({
       isClosing={isClosing || isClosePressed}
       overlay={<FeedbackHost />}
       footer={
-        <Button label={closeLabel} style={styles.button} onPress={() => setIsClosePressed(true)} />
+        <InertDuringTask style={styles.footer}>
+          <Button label={closeLabel} onPress={() => setIsClosePressed(true)} />
+        </InertDuringTask>
       }>
-      <View style={styles.content}>{children}</View>
+      <InertDuringTask style={styles.content}>{children}</InertDuringTask>
     </BottomSheet>
   );
 }
 
 const styles = StyleSheet.create({
   content: { gap: SPACING.lg, paddingHorizontal: SPACING.lg, paddingBottom: SPACING.xs },
-  button: { flexGrow: 1 },
+  footer: { flexGrow: 1 },
 });

@@ -1,6 +1,6 @@
 import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
-import { ScrollView, useWindowDimensions, View } from 'react-native';
-import ActionSheet, { type ActionSheetRef } from 'react-native-actions-sheet';
+import { useWindowDimensions, View } from 'react-native';
+import ActionSheet, { ScrollView, type ActionSheetRef } from 'react-native-actions-sheet';
 
 import { createStylesHook } from '@/src/theme/createStylesHook';
 import { MOTION, RADIUS, SPACING } from '@/src/theme/tokens';
@@ -68,7 +68,8 @@ export function BottomSheet({
       overlayColor={colors.scrim}
       testIDs={{ sheet: 'sheet' }}
       onClose={() => setTimeout(onClosed, NATIVE_DISMISSAL_MS)}>
-      <ScrollView alwaysBounceVertical={false} keyboardShouldPersistTaps="handled">
+      {/* The sheet's pan gesture would cancel the scrolling of React Native's ScrollView. */}
+      <ScrollView keyboardShouldPersistTaps="handled">
         <View style={styles.header}>
           <AppText accessibilityRole="header" variant="headline" style={styles.centered}>
             {title}

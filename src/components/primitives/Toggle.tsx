@@ -64,8 +64,14 @@ export function Toggle({
 }
 
 const useStyles = createStylesHook((colors) => ({
-  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
-  labels: { flexGrow: 1, flexShrink: 1, gap: 2 },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: SPACING.md,
+  },
+  // With `flexGrow`, Yoga would widen the toggle until it pushed its siblings out of their row.
+  labels: { flexShrink: 1, gap: 2 },
   track: {
     width: THUMB_PT + THUMB_TRAVEL_PT + 4,
     padding: 2,

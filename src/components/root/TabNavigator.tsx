@@ -1,8 +1,10 @@
 import { Tabs } from 'expo-router/js-tabs';
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
 import type { IconName } from '@/constants/icons';
 import { FeedbackHost } from '@/src/components/feedback/FeedbackHost';
+import { InertDuringTask } from '@/src/components/feedback/InertDuringTask';
 import { Icon } from '@/src/components/primitives/Icon';
 import { useColors } from '@/src/theme/useColors';
 
@@ -18,29 +20,33 @@ export function TabNavigator(): ReactElement {
 
   return (
     <>
-      <Tabs
-        screenOptions={{
-          headerShown: false,
-          tabBarActiveTintColor: colors.accentText,
-          tabBarAllowFontScaling: false,
-          tabBarInactiveTintColor: colors.secondaryText,
-          tabBarStyle: { backgroundColor: colors.screen, borderTopColor: colors.separator },
-        }}>
-        {TABS.map(({ route, title, icon }) => (
-          <Tabs.Screen
-            key={route}
-            name={route}
-            options={{
-              title,
-              tabBarAccessibilityLabel: title,
-              tabBarIcon: ({ focused }) => (
-                <Icon name={icon} size={24} color={focused ? 'accentText' : 'secondaryText'} />
-              ),
-            }}
-          />
-        ))}
-      </Tabs>
+      <InertDuringTask style={styles.fill}>
+        <Tabs
+          screenOptions={{
+            headerShown: false,
+            tabBarActiveTintColor: colors.accentText,
+            tabBarAllowFontScaling: false,
+            tabBarInactiveTintColor: colors.secondaryText,
+            tabBarStyle: { backgroundColor: colors.screen, borderTopColor: colors.separator },
+          }}>
+          {TABS.map(({ route, title, icon }) => (
+            <Tabs.Screen
+              key={route}
+              name={route}
+              options={{
+                title,
+                tabBarAccessibilityLabel: title,
+                tabBarIcon: ({ focused }) => (
+                  <Icon name={icon} size={24} color={focused ? 'accentText' : 'secondaryText'} />
+                ),
+              }}
+            />
+          ))}
+        </Tabs>
+      </InertDuringTask>
       <FeedbackHost />
     </>
   );
 }
+
+const styles = StyleSheet.create({ fill: { flex: 1 } });
