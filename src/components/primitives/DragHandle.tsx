@@ -25,8 +25,8 @@ export type HandleBinding = {
 type Props = HandleBinding & {
   trackWidth: number;
   /** How far the touch target extends to the left and to the right of the position. */
-  reachLeft?: number;
-  reachRight?: number;
+  leftExtent?: number;
+  rightExtent?: number;
   /** Centred on the position. */
   children: ReactNode;
 };
@@ -34,8 +34,8 @@ type Props = HandleBinding & {
 /** A marker that is dragged along its parent's width. */
 export function DragHandle({
   trackWidth,
-  reachLeft = TOUCH_TARGET_PT / 2,
-  reachRight = TOUCH_TARGET_PT / 2,
+  leftExtent = TOUCH_TARGET_PT / 2,
+  rightExtent = TOUCH_TARGET_PT / 2,
   children,
   onDrag,
   onDragEnd,
@@ -59,8 +59,8 @@ export function DragHandle({
     <GestureDetector gesture={pan} touchAction="pan-y">
       <View
         {...createAdjustableProps(adjustable)}
-        style={[styles.target, { left: x - reachLeft, width: reachLeft + reachRight }]}>
-        <View style={[styles.anchor, { left: reachLeft - TOUCH_TARGET_PT / 2 }]}>{children}</View>
+        style={[styles.target, { left: x - leftExtent, width: leftExtent + rightExtent }]}>
+        <View style={[styles.anchor, { left: leftExtent - TOUCH_TARGET_PT / 2 }]}>{children}</View>
       </View>
     </GestureDetector>
   );

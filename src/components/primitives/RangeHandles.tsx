@@ -7,14 +7,14 @@ import { createStylesHook } from '@/src/theme/createStylesHook';
 
 import { DragHandle, type HandleBinding } from './DragHandle';
 
-/** The slabs lie outside the range, so the track needs this much margin on each side. */
+/** The handles lie outside the range, so the track needs this much margin on each side. */
 const HANDLE_WIDTH_PT = 16;
 const TOUCH_WIDTH_PT = 72;
 
 type Props = { start: HandleBinding; end: HandleBinding };
 
 /**
- * Two handles over the parent, with a veil outside the range. A handle whose fraction is outside
+ * Two handles over the parent, with a scrim outside the range. A handle whose fraction is outside
  * 0 to 1 is not drawn, as on a zoomed timeline.
  */
 export function RangeHandles({ start, end }: Props): ReactElement {
@@ -23,24 +23,28 @@ export function RangeHandles({ start, end }: Props): ReactElement {
   const startX = clamp(start.fraction, 0, 1) * width;
   const endX = clamp(end.fraction, 0, 1) * width;
   // The touch targets meet in the middle of a narrow range instead of overlapping.
-  const innerReach = Math.min(TOUCH_WIDTH_PT / 2, (endX - startX) / 2);
-  const outerReach = TOUCH_WIDTH_PT - innerReach;
+  const innerExtent = Math.min(TOUCH_WIDTH_PT / 2, (endX - startX) / 2);
+  const outerExtent = TOUCH_WIDTH_PT - innerExtent;
 
   return (
     <View style={[StyleSheet.absoluteFill, styles.overlay]} onLayout={onLayout}>
-      <View style={[styles.veil, { left: 0, width: startX }]} />
-      <View style={[styles.veil, { left: endX, width: width - endX }]} />
+      <View style={[styles.scrim, { left: 0, width: startX }]} />
+      <View style={[styles.scrim, { left: endX, width: width - endX }]} />
       <View style={[styles.rails, { left: startX, width: endX - startX }]} />
       {isOnTrack(start) && (
-        <DragHandle {...start} trackWidth={width} reachLeft={outerReach} reachRight={innerReach}>
-          <View style={[styles.slab, styles.startSlab]}>
+        <DragHandle
+          {...start}
+          trackWidth={width}
+          leftExtent={outerExtent}
+          rightExtent={innerExtent}>
+          <View style={[styles.handle, styles.startHandle]}>
             <View style={styles.grip} />
           </View>
         </DragHandle>
       )}
       {isOnTrack(end) && (
-        <DragHandle {...end} trackWidth={width} reachLeft={innerReach} reachRight={outerReach}>
-          <View style={[styles.slab, styles.endSlab]}>
+        <DragHandle {...end} trackWidth={width} leftExtent={innerExtent} rightExtent={outerExtent}>
+          <View style={[styles.handle, styles.endHandle]}>
             <View style={styles.grip} />
           </View>
         </DragHandle>
@@ -55,7 +59,7 @@ function isOnTrack({ fraction }: HandleBinding): boolean {
 
 const useStyles = createStylesHook((colors) => ({
   overlay: { pointerEvents: 'box-none' },
-  veil: {
+  scrim: {
     position: 'absolute',
     height: '100%',
     backgroundColor: colors.veil,
@@ -69,14 +73,14 @@ const useStyles = createStylesHook((colors) => ({
     borderColor: colors.selection,
     pointerEvents: 'none',
   },
-  slab: {
+  handle: {
     width: HANDLE_WIDTH_PT,
     height: '100%',
     alignItems: 'center',
     justifyContent: 'center',
     backgroundColor: colors.selection,
   },
-  startSlab: { left: -HANDLE_WIDTH_PT / 2, borderTopLeftRadius: 6, borderBottomLeftRadius: 6 },
-  endSlab: { left: HANDLE_WIDTH_PT / 2, borderTopRightRadius: 6, borderBottomRightRadius: 6 },
+  startHandle: { left: -HANDLE_WIDTH_PT / 2, borderTopLeftRadius: 6, borderBottomLeftRadius: 6 },
+  endHandle: { left: HANDLE_WIDTH_PT / 2, borderTopRightRadius: 6, borderBottomRightRadius: 6 },
   grip: { width: 2, height: 20, borderRadius: 1, backgroundColor: colors.onBright, opacity: 0.55 },
 }));
