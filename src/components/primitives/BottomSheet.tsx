@@ -43,13 +43,19 @@ export function BottomSheet({
   // The library does not reposition an open sheet after a rotation, so that remounts it.
   const windowWidth = useWindowDimensions().width;
   const sheetRef = useRef<ActionSheetRef>(null);
+  const hasOpenedRef = useRef(false);
 
   useEffect(() => {
+    const sheet = sheetRef.current;
     if (isClosing) {
-      sheetRef.current?.hide();
-    } else {
-      sheetRef.current?.show();
+      return sheet?.hide();
     }
+    if (!hasOpenedRef.current) {
+      hasOpenedRef.current = true;
+      return sheet?.show();
+    }
+    const timeout = setTimeout(() => sheet?.show(), NATIVE_DISMISSAL_MS);
+    return () => clearTimeout(timeout);
   }, [isClosing, windowWidth]);
 
   return (
