@@ -113,6 +113,17 @@ test('a deleted sequence can be restored from Recently Deleted', async ({ app, p
   await expect(app.getButton('More for Night Drive')).toBeVisible();
 });
 
+test('the editor opens with the take that was being recorded', async ({ app }) => {
+  await app.launchApp(buildTonePads());
+  await app.pressButton('Record');
+  await app.tapPad(1);
+  await app.openTab('Sequences');
+
+  await app.pressButton('Edit New Beat');
+
+  await expect(app.getButton('Export')).toBeEnabled();
+});
+
 test('a wide window shows the editor beside the list', async ({ app, page }) => {
   await page.setViewportSize({ width: 1024, height: 768 });
   await openSequences(app);

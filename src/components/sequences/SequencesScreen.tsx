@@ -10,6 +10,7 @@ import { IconButton } from '@/src/components/primitives/IconButton';
 import { useApp } from '@/src/hooks/useApp';
 import { useIsWideWindow } from '@/src/hooks/useIsWideWindow';
 import { useCurrentPack, useCurrentSequence } from '@/src/hooks/useLibrary';
+import { commitRunningTake } from '@/src/state/runningTake';
 import { DEFAULT_PACK } from '@/src/storage/builtInLibrary';
 import { createStylesHook } from '@/src/theme/createStylesHook';
 
@@ -44,7 +45,14 @@ export function SequencesScreen({
     const selectSequence = (currentSequenceId: string): void =>
       app.settings.updateSettings({ currentSequenceId });
     return {
-      onOpenEditor: isWide ? selectSequence : onOpenEditor,
+      onOpenEditor(sequenceId) {
+        commitRunningTake(app);
+        if (isWide) {
+          selectSequence(sequenceId);
+        } else {
+          onOpenEditor(sequenceId);
+        }
+      },
       onBuildDrop,
       onOpenOnPads(sequenceId) {
         selectSequence(sequenceId);
