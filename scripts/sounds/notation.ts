@@ -17,6 +17,7 @@ export function convertBeatsToMs(beatCount: number, bpm: number): number {
   return (beatCount * 60000) / bpm;
 }
 
+/** Not rounded, unlike the function of this name in `musicalTime.ts`. */
 export function convertBarsToMs(barCount: number, bpm: number): number {
   return convertBeatsToMs(barCount * BEATS_PER_BAR, bpm);
 }
