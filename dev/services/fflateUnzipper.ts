@@ -10,7 +10,7 @@ const CHUNK_BYTES = 256 * 1024;
 
 /** Streams one chunk at a time. Like the phone's, it rejects a bad checksum or an unsafe path. */
 export function createFflateUnzipper(files: FileStore): Unzipper {
-  async function withArchive<Result>(
+  async function readArchive<Result>(
     archivePath: string,
     readArchive: (archive: ByteReader) => Promise<Result>,
   ): Promise<Result> {
@@ -41,9 +41,9 @@ export function createFflateUnzipper(files: FileStore): Unzipper {
   }
 
   return {
-    listEntries: (archivePath) => withArchive(archivePath, readZipDirectory),
+    listEntries: (archivePath) => readArchive(archivePath, readZipDirectory),
     extractAll: (archivePath, outputDirectory, onProgress) =>
-      withArchive(archivePath, async (archive) => {
+      readArchive(archivePath, async (archive) => {
         const entries = await readZipDirectory(archive);
         await files.createDirectory(outputDirectory);
         const fileEntries = entries.filter(({ isDirectory }) => !isDirectory);

@@ -84,7 +84,7 @@ test('a tail rings into the second repeat of the whole sequence', async () => {
   assert.deepEqual(getLeftValues(pcm, [0, 176_399, 176_400]), [0, 4409, 4410]);
 });
 
-test('a part repeats as a plain cut', async () => {
+test('a partial selection carries no tail into its next repeat', async () => {
   const pcm = await mixEvents([{ sampleId: 'ramp', tMs: 900 }], { endMs: 1000, loopCount: 2 });
   assert.equal(getMaxDifference(pcm.subarray(88_200), pcm.subarray(0, 88_200)), 0);
 });

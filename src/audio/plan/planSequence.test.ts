@@ -43,7 +43,7 @@ describe('hits and holds', () => {
     assert.deepEqual([voice.startFrame, voice.endFrame], [83_790, 127_890]);
   });
 
-  test('a hold from 1,900 ms for 400 ms in a 2 s loop sounds for 400 ms, then fades', () => {
+  test('a hold that crosses the loop end keeps its length before it fades', () => {
     const [voice] = planVoices([{ events: [{ tMs: 1900, releaseMs: 2300 }] }]);
     assert.deepEqual(voice.envelope, [
       { frame: 0, gain: 1 },

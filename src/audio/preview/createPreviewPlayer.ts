@@ -70,7 +70,7 @@ export function createPreviewPlayer({ engine, onError }: PreviewDependencies): P
     }
   }
 
-  function silence(): void {
+  function stopProgram(): void {
     running = null;
     loadingProgram = null;
     scheduler.stopAllVoices();
@@ -78,7 +78,7 @@ export function createPreviewPlayer({ engine, onError }: PreviewDependencies): P
 
   function stop(key?: string): void {
     if (key === undefined || key === store.getState().key) {
-      silence();
+      stopProgram();
       setState(IDLE_STATE, true);
     }
   }
@@ -98,7 +98,7 @@ export function createPreviewPlayer({ engine, onError }: PreviewDependencies): P
   return {
     ...store,
     play(key, source) {
-      silence();
+      stopProgram();
       setState({ key, kind: source.kind });
       update(key, source);
     },

@@ -17,7 +17,7 @@ export function usePadGesture(
     const { pressTouches, moveTouches, releaseTouches, releaseAllTouches } = tracker;
     const gridSize = { width, height };
 
-    // A manual gesture ends only from a worklet, and audio starts only on the JS thread.
+    // The state manager needs a worklet, but the audio engine needs the JS thread.
     return Gesture.Manual()
       .enabled(isEnabled && width > 0)
       .onTouchesDown(({ changedTouches }) => {

@@ -2,7 +2,6 @@ import { range } from 'es-toolkit';
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
-
 import type { Sequence } from '@/src/storage/records/sequence';
 import { createMemoryFileStore, type MemoryFileStore } from '@/test/fakes/memoryFileStore';
 import { buildEvent } from '@/test/fixtures/records';
@@ -16,7 +15,10 @@ function buildTake(eventCount: number) {
 }
 
 /** Launches on the disk of `oldFiles`, with `storedSequence` as the only sequence. */
-async function relaunch(oldFiles: MemoryFileStore, storedSequence: Sequence = EMPTY_SEQUENCE) {
+async function recoverSequences(
+  oldFiles: MemoryFileStore,
+  storedSequence: Sequence = EMPTY_SEQUENCE,
+) {
   const { records } = await recoverTakes({
     files: createMemoryFileStore(oldFiles.disk),
     getSequence: async (id) => (id === storedSequence.id ? storedSequence : undefined),
@@ -35,7 +37,7 @@ async function recordOneHit() {
 
 test('a kill loses at most the last two seconds of a take, an open hold included', async () => {
   const { files } = await recordOneHit();
-  const [{ lengthMs, layers }] = await relaunch(files);
+  const [{ lengthMs, layers }] = await recoverSequences(files);
 
   assert.ok(lengthMs >= 3500);
   assert.equal(layers[0].events[0].releaseMs, lengthMs);
@@ -54,7 +56,7 @@ test('a kill at any file operation recovers every event of the last complete sav
       }
     }, /killed/);
 
-    const { events } = (await relaunch(files))[0].layers[0];
+    const { events } = (await recoverSequences(files))[0].layers[0];
     assert.ok(events.length >= savedCount);
     assert.deepEqual(events, buildTake(events.length).layer.events);
     assert.deepEqual(files.listFilePaths(), []);
@@ -81,7 +83,7 @@ test('recovers a take whose sequence could not be saved', async () => {
   transport.stop();
   await advance(50);
 
-  assert.equal((await relaunch(files)).length, 1);
+  assert.equal((await recoverSequences(files)).length, 1);
 });
 
 test('does not add a take again after a kill between its save and the journal’s deletion', async () => {
@@ -89,12 +91,12 @@ test('does not add a take again after a kill between its save and the journal’
   files.injectFault('kill');
   transport.stop();
 
-  assert.deepEqual(await relaunch(files, getCommittedSequence()), []);
+  assert.deepEqual(await recoverSequences(files, getCommittedSequence()), []);
 });
 
 test('gives a take a new sequence if its own is missing', async () => {
   const { files } = await recordOneHit();
-  const [{ name, layers }] = await relaunch(files, { ...EMPTY_SEQUENCE, id: 'other' });
+  const [{ name, layers }] = await recoverSequences(files, { ...EMPTY_SEQUENCE, id: 'other' });
 
   assert.deepEqual([name, layers.length], [EMPTY_SEQUENCE.name, 1]);
 });

@@ -2,7 +2,6 @@ import { range } from 'es-toolkit';
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
-
 import {
   createTransportFixture,
   EMPTY_SEQUENCE,
@@ -19,7 +18,7 @@ test('ten touches sound together', async () => {
   assert.equal(getCurrentLevel(), 10 * LEVELS.crash);
 });
 
-test('two fingers on one pad, 30 ms apart, sound twice and record twice', async () => {
+test('a second pointer on a pressed pad is a separate hit', async () => {
   const { transport, advance, getCurrentLevel, getCommittedEvents } =
     await createTransportFixture();
   transport.record(EMPTY_SEQUENCE);

@@ -13,7 +13,7 @@ import type { Transport, TransportDependencies } from './transport';
 /** The length of a held note whose finger lifted before the output was ready. */
 const DEFERRED_TAP_FRAMES = convertMsToFrames(150);
 
-/** A press whose sample takes longer to load is dropped, because it would sound out of nowhere. */
+/** A press whose sample takes longer to load is dropped, because it would sound too late. */
 const LOAD_TIMEOUT_FRAMES = convertMsToFrames(1500);
 
 type PadControls = Pick<

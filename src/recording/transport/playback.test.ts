@@ -2,7 +2,6 @@ import { range } from 'es-toolkit';
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
-
 import { CUT_FADE_FRAMES } from '@/src/audio/plan/cutPlan';
 import type { PadEvent, Sequence } from '@/src/storage/records/sequence';
 import { findOnsetFrames } from '@/test/fixtures/engineFixture';
@@ -50,7 +49,7 @@ for (const [name, sequence] of Object.entries(NULL_TEST_SEQUENCES)) {
   });
 }
 
-test('sounds 1,000 downbeats under timer jitter, the last within a frame of its time', async () => {
+test('drifts by at most one frame over 1,000 passes under timer jitter', async () => {
   const { transport, advance, device } = await createTransportFixture({}, { sampleRate: 8000 });
   transport.play(buildLoop([{}], { bars: undefined, lengthMs: 503 }));
   for (let passIndex = 0; passIndex < 1000; passIndex += 1) {

@@ -48,7 +48,7 @@ test('of the hits in the count-in, records only an early downbeat', async () => 
   );
 });
 
-test('a bar take closes on the bar line and plays on without a gap', async () => {
+test('a take with a length in bars runs into its playback with no gap', async () => {
   const { transport, tapPad, advance, device, getCommittedSequence } = await createTransportFixture(
     { takeBars: 1 },
   );

@@ -2,7 +2,6 @@ import fc from 'fast-check';
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
-
 import { changeTempo } from '@/src/recording/edits/changeTempo';
 import { sequenceSchema, type Sequence } from '@/src/storage/records/sequence';
 import { measureRetainedMemory } from '@/test/fixtures/retainedMemory';
@@ -86,7 +85,7 @@ test('any run of actions commits valid sequences and leaves no voice and no jour
   await fc.assert(property, { seed: 140, numRuns: 120 });
 });
 
-test('thirty minutes of looping and drumming leave nodes and memory flat', async () => {
+test('30 minutes of live hits over a loop leak no nodes or memory', async () => {
   const { transport, advance, device } = await createTransportFixture(
     { isMetronomeOn: true },
     { isRendered: false },
@@ -99,7 +98,7 @@ test('thirty minutes of looping and drumming leave nodes and memory flat', async
     ]),
   );
 
-  async function drumAndMeasure(minutes: number) {
+  async function measureUsageAfterHits(minutes: number) {
     for (let hitIndex = 0; hitIndex < minutes * 240; hitIndex += 1) {
       transport.pressPad(hitIndex % 2, hitIndex % PADS.empty);
       await advance(250, 50);
@@ -110,8 +109,8 @@ test('thirty minutes of looping and drumming leave nodes and memory flat', async
     };
   }
 
-  const early = await drumAndMeasure(3);
-  const late = await drumAndMeasure(27);
+  const early = await measureUsageAfterHits(3);
+  const late = await measureUsageAfterHits(27);
   assert.ok(late.nodeCount <= early.nodeCount + 4);
   assert.ok(
     late.heapBytes - early.heapBytes < 1e6,
