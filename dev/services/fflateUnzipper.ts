@@ -3,6 +3,7 @@ import { UnzipInflate, UnzipPassThrough, ZipPassThrough, type UnzipDecoder } fro
 
 import type { Unzipper } from '@/src/catalogue/unzipper';
 import type { ByteReader, ByteWriter, FileStore } from '@/src/storage/fileStore';
+import { getParentDirectory } from '@/src/storage/paths';
 
 import { readEntryDataOffset, readZipDirectory, type ZipDirectoryEntry } from './zipDirectory';
 
@@ -31,7 +32,7 @@ export function createFflateUnzipper(files: FileStore): Unzipper {
       throw new Error(`Entry ${entry.path} is outside the output directory`);
     }
     const outputPath = `${outputDirectory}/${entry.path}`;
-    await files.createDirectory(outputPath.slice(0, outputPath.lastIndexOf('/')));
+    await files.createDirectory(getParentDirectory(outputPath));
     const output = await files.openWriter(outputPath);
     try {
       await decompressEntry(archive, entry, output);

@@ -8,8 +8,7 @@ import { MAX_NAME_LENGTH } from '@/src/storage/records/fields';
 import type { Sample } from '@/src/storage/records/sample';
 import { hasAudioFile } from '@/src/storage/sampleFiles';
 import { createId } from '@/src/utils/createId';
-import { createCheckpoint, type TaskOptions } from '@/src/utils/job';
-import { createSubtaskOptions } from '@/src/utils/subtask';
+import { createCheckpoint, createSubtaskOptions, type TaskOptions } from '@/src/utils/job';
 import { appendSuffix, createUniqueName } from '@/src/utils/text';
 
 /** A `name` that is too long is shortened, and one that is taken gets a number. */

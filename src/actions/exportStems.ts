@@ -7,8 +7,7 @@ import { createSharedFileName } from '@/src/storage/sharedFileName';
 import { writeZip } from '@/src/storage/zipWriter';
 import { UserFacingError } from '@/src/utils/errors';
 import { formatCount } from '@/src/utils/formatters';
-import type { TaskOptions } from '@/src/utils/job';
-import { createSubtaskOptions } from '@/src/utils/subtask';
+import { createSubtaskOptions, type TaskOptions } from '@/src/utils/job';
 
 import { prepareExport, requireExportSpace } from './prepareExport';
 import { CANCELLED, runAction, type ActionResult } from './runAction';

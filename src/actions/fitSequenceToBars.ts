@@ -6,8 +6,7 @@ import { resolveBpm } from '@/src/state/currentSequence';
 import { commitRunningTake } from '@/src/state/runningTake';
 import { editSequence } from '@/src/state/sequenceHistory';
 import type { Sequence } from '@/src/storage/records/sequence';
-import { formatBpm } from '@/src/utils/formatBpm';
-import { formatCount } from '@/src/utils/formatters';
+import { formatBpm, formatCount } from '@/src/utils/formatters';
 
 import { CANCELLED, runAction, type ActionResult } from './runAction';
 

@@ -8,8 +8,7 @@ import { getPads } from '@/src/state/currentPads';
 import { getCurrentBpm, getCurrentSequence } from '@/src/state/currentSequence';
 import { commitRunningTake } from '@/src/state/runningTake';
 import { editSequence } from '@/src/state/sequenceHistory';
-import { formatBpm } from '@/src/utils/formatBpm';
-import { formatCount } from '@/src/utils/formatters';
+import { formatBpm, formatCount } from '@/src/utils/formatters';
 
 import { renderTempoReplacements } from './renderTempoReplacements';
 import { replacePads } from './replacePads';

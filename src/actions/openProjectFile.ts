@@ -8,8 +8,7 @@ import type { AppRuntime } from '@/src/state/appRuntime';
 import { listLibraryRecords } from '@/src/state/listLibraryRecords';
 import { runInTemporaryDirectory } from '@/src/storage/fileOperations';
 import { formatCount, formatList } from '@/src/utils/formatters';
-import { runJob, type TaskOptions } from '@/src/utils/job';
-import { createSubtaskOptions } from '@/src/utils/subtask';
+import { createSubtaskOptions, runJob, type TaskOptions } from '@/src/utils/job';
 
 import { checkLibrary } from './checkLibrary';
 import { CANCELLED, runAction, type ActionResult } from './runAction';

@@ -6,7 +6,7 @@ import type { Replacements, RhythmicSample } from '@/src/recording/tempoMatching
 import type { AppRuntime } from '@/src/state/appRuntime';
 import { MAX_IN_MEMORY_FRAMES } from '@/src/synth/shape/lengthLimit';
 import { countSampleFrames, createFitDraft } from '@/src/synth/shape/recipeRules';
-import { formatBpm } from '@/src/utils/formatBpm';
+import { formatBpm } from '@/src/utils/formatters';
 
 import { createDerivedName } from './addMadeSamples';
 import { createBassSound } from './createBassSound';

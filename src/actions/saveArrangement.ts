@@ -8,13 +8,12 @@ import { addReplacements } from '@/src/recording/arrange/arrangementEdits';
 import { arrangeSequences } from '@/src/recording/arrange/arrangeSequences';
 import type { AppRuntime } from '@/src/state/appRuntime';
 import type { Sequence } from '@/src/storage/records/sequence';
-import { formatBpm } from '@/src/utils/formatBpm';
-import { formatCount } from '@/src/utils/formatters';
+import { formatBpm, formatCount } from '@/src/utils/formatters';
 import { runJob } from '@/src/utils/job';
 
+import { createCurrentSequence } from './createSequence';
 import { renderTempoReplacements } from './renderTempoReplacements';
 import { CANCELLED, runAction, type ActionResult } from './runAction';
-import { saveTrack } from './saveTrack';
 
 /** Makes `arrangement` a new sequence, after offering to match the sounds that are out of time. */
 export function saveArrangement(
@@ -32,7 +31,7 @@ export function saveArrangement(
     const { track } = await app.tasks.runTask('Making the track', (options) =>
       runJob(arrangeSequences(finalArrangement, app.samples.getState().records), options),
     );
-    return saveTrack(app, track);
+    return createCurrentSequence(app, track);
   });
 }
 

@@ -2,7 +2,7 @@ import { compact } from 'es-toolkit';
 
 import { FAMILY_STYLES } from '@/constants/sampleFamilies';
 import type { Sample } from '@/src/storage/records/sample';
-import { formatInteger, formatLength } from '@/src/utils/formatters';
+import { formatBpm, formatInteger, formatLength } from '@/src/utils/formatters';
 
 const CHANNEL_NAMES: Partial<Record<number, string>> = { 1: 'Mono', 2: 'Stereo' };
 
@@ -25,5 +25,5 @@ export function describeCompatibility({ recordable, incompatReason }: Sample): s
 
 /** ["Wobbles", "F", "140 BPM"], without the tags that are not set. */
 export function listTagLabels({ family, key, bpm }: SampleTags): string[] {
-  return compact([family && FAMILY_STYLES[family].label, key, bpm && `${bpm} BPM`]);
+  return compact([family && FAMILY_STYLES[family].label, key, bpm && formatBpm(bpm)]);
 }

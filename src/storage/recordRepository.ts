@@ -25,7 +25,6 @@ export type RecordBatch<Item> = { records: Item[]; damaged: DamagedRecord[] };
 
 /** One JSON file per record. Operations run in the order of the calls. */
 export type RecordRepository<Item extends StoredRecord> = {
-  listIds(): Promise<string[]>;
   /** Skips the ids that have no file. */
   readRecords(ids: readonly string[]): Promise<RecordBatch<Item>>;
   /** Lists the directory once, and then makes one file call for each record. */
@@ -122,7 +121,6 @@ export function createRecordRepository<Item extends StoredRecord>(
   }
 
   return {
-    listIds: async () => uniq((await listRecordFileNames()).map(getEntryId)),
     readRecords: (ids) => readBatch(ids, readRecord),
     async readAllRecords(shouldSkip) {
       const names = await listRecordFileNames();

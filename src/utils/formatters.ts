@@ -1,4 +1,5 @@
 import { format } from 'date-fns/format';
+import { round } from 'es-toolkit';
 
 const BYTE_UNITS = ['KB', 'MB', 'GB'];
 
@@ -58,4 +59,9 @@ export function formatList(items: readonly (string | number)[]): string {
 
 function padTwoDigits(value: number): string {
   return String(value).padStart(2, '0');
+}
+
+/** "140 BPM" or "92.5 BPM". */
+export function formatBpm(bpm: number): string {
+  return `${round(bpm, 1)} BPM`;
 }

@@ -15,7 +15,7 @@ test('a record survives being saved twice', async () => {
   await repository.saveRecord(buildSequence());
   await repository.saveRecord(renamed);
 
-  expect((await repository.readRecords(await repository.listIds())).records).toEqual([renamed]);
+  expect((await repository.readAllRecords()).records).toEqual([renamed]);
 });
 
 test('a reader returns the bytes that a writer appended', async () => {

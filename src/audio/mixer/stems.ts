@@ -3,8 +3,7 @@ import { groupBy } from 'es-toolkit';
 import type { Layer } from '@/src/storage/records/sequence';
 import { sanitizeFileName } from '@/src/storage/sharedFileName';
 import type { ZipSource } from '@/src/storage/zipWriter';
-import type { TaskOptions } from '@/src/utils/job';
-import { createSubtaskOptions } from '@/src/utils/subtask';
+import { createSubtaskOptions, type TaskOptions } from '@/src/utils/job';
 
 import type { MixRequest } from './mixRequest';
 import { writeMixWav } from './writeMixWav';

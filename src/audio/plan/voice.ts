@@ -1,5 +1,5 @@
 import type { Sample, SampleMap } from '@/src/storage/records/sample';
-import type { PadEvent } from '@/src/storage/records/sequence';
+import { getChokeKey, type PadEvent } from '@/src/storage/records/sequence';
 import { convertMsToFrames } from '@/src/synth/musicalTime';
 
 import { addFadeIn, addFadeOut, getSteadyEnvelope, type Envelope } from './envelope';
@@ -59,7 +59,7 @@ export function planHit({ id, layerId, event, sample, startFrame, isHeld, volume
     startFrame,
     endFrame: isHeld ? Infinity : startFrame + frameCount - firstSampleFrame,
     isLooped: isHeld,
-    chokeKey: choke === 'self' ? `${padIndex}:${sample.id}` : (choke ?? null),
+    chokeKey: getChokeKey({ choke, padIndex, sampleId: sample.id }),
     sampleId: sample.id,
     offsetFrames: firstSampleFrame,
     envelope: offsetFrames > 0 ? addFadeIn(envelope, VOICE_FADE_FRAMES) : envelope,

@@ -2,8 +2,7 @@ import type { ShapeRecipe } from '@/src/storage/records/shapeRecipe';
 import { fadeCutEdges } from '@/src/synth/shape/cutEdges';
 import { assertRecipeFitsInMemory, shapeAudio } from '@/src/synth/shape/shapeAudio';
 import type { StereoAudio } from '@/src/synth/stereoAudio';
-import { runJob, type TaskOptions } from '@/src/utils/job';
-import { createSubtaskOptions } from '@/src/utils/subtask';
+import { createSubtaskOptions, runJob, type TaskOptions } from '@/src/utils/job';
 
 import { readSourceRange, type AudioSource } from './audioSource';
 

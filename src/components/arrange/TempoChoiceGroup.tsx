@@ -14,8 +14,7 @@ import {
   type Arrangement,
   type TempoChoice,
 } from '@/src/recording/arrange/arrangement';
-import { formatBpm } from '@/src/utils/formatBpm';
-import { formatCount } from '@/src/utils/formatters';
+import { formatBpm, formatCount } from '@/src/utils/formatters';
 
 type Props = { arrangement: Arrangement; onChange(arrangement: Arrangement): void };
 

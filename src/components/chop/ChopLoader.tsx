@@ -3,8 +3,7 @@ import { useCallback, type ComponentProps, type ReactElement } from 'react';
 import type { ChopSound } from '@/src/actions/chopToPads';
 import { SoundLoader } from '@/src/components/sound/SoundLoader';
 import { detectTransients } from '@/src/synth/shape/detectTransients';
-import { runJob, type TaskOptions } from '@/src/utils/job';
-import { createSubtaskOptions } from '@/src/utils/subtask';
+import { createSubtaskOptions, runJob, type TaskOptions } from '@/src/utils/job';
 
 import { ChopEditor } from './ChopEditor';
 

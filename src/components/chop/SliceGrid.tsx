@@ -2,9 +2,9 @@ import { chunk } from 'es-toolkit';
 import type { ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
-import { GRID_SIDE } from '@/src/components/pads/padGeometry';
 import { AppText } from '@/src/components/primitives/AppText';
 import { Touchable } from '@/src/components/primitives/Touchable';
+import { PADS_PER_ROW } from '@/src/storage/records/fields';
 import type { PadAssignment } from '@/src/storage/records/pack';
 import { convertFramesToMs } from '@/src/synth/musicalTime';
 import { applyOpacity } from '@/src/theme/applyOpacity';
@@ -80,7 +80,7 @@ export function SliceGrid({
 
   return (
     <View style={styles.grid}>
-      {chunk(pads, GRID_SIDE).map((row) => (
+      {chunk(pads, PADS_PER_ROW).map((row) => (
         <View key={row[0].padIndex} style={[styles.row, isTallWindow && styles.tallRow]}>
           {row.map((pad) => {
             const sliceIndex = pad.padIndex - firstPadIndex;

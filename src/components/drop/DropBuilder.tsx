@@ -1,8 +1,8 @@
 import { useCallback, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { createCurrentSequence } from '@/src/actions/createSequence';
 import { canFitToBars, fitSequenceToBars } from '@/src/actions/fitSequenceToBars';
-import { saveTrack } from '@/src/actions/saveTrack';
 import { ModalScreen } from '@/src/components/frames/ModalScreen';
 import { ScrollColumn } from '@/src/components/frames/ScrollColumn';
 import { Button } from '@/src/components/primitives/Button';
@@ -41,7 +41,7 @@ export function DropBuilder({ loop, onClose, onSaved }: Props): ReactElement {
   function keepTrack(): void {
     if (track && !isSavedRef.current) {
       isSavedRef.current = true;
-      onSaved(saveTrack(app, track).id);
+      onSaved(createCurrentSequence(app, track).id);
     }
   }
 

@@ -1,8 +1,7 @@
 import { compact, orderBy } from 'es-toolkit';
 
 import type { Pack } from '@/src/storage/records/pack';
-import { formatBpm } from '@/src/utils/formatBpm';
-import { formatCount } from '@/src/utils/formatters';
+import { formatBpm, formatCount } from '@/src/utils/formatters';
 
 type PackSection = { key: string; title: string; data: Pack[] };
 

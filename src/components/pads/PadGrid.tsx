@@ -8,10 +8,10 @@ import { useHaptics } from '@/src/hooks/useHaptics';
 import { useLayoutSize } from '@/src/hooks/useLayoutSize';
 import { useCurrentBpm, usePads } from '@/src/hooks/useLibrary';
 import { getPads } from '@/src/state/currentPads';
+import { PADS_PER_ROW } from '@/src/storage/records/fields';
 
 import { CountInOverlay } from './CountInOverlay';
 import { Pad } from './Pad';
-import { GRID_SIDE } from './padGeometry';
 import { createPadTouchTracker } from './padTouchTracker';
 import { usePadGesture } from './usePadGesture';
 
@@ -46,7 +46,7 @@ export const PadGrid = memo(function PadGrid({ isEditing, onEditPad }: Props): R
   return (
     <GestureDetector gesture={gesture}>
       <View collapsable={false} style={styles.grid} onLayout={onLayout}>
-        {chunk(pads, GRID_SIDE).map((rowPads, rowIndex) => (
+        {chunk(pads, PADS_PER_ROW).map((rowPads, rowIndex) => (
           <View key={rowIndex} style={styles.row}>
             {rowPads.map((pad) => (
               <Pad

@@ -12,7 +12,7 @@ import { useCurrentBpm } from '@/src/hooks/useLibrary';
 import { useSetting } from '@/src/hooks/useSetting';
 import type { Grid } from '@/src/storage/records/sequence';
 import { SPACING } from '@/src/theme/tokens';
-import { formatCount } from '@/src/utils/formatters';
+import { formatBpm, formatCount } from '@/src/utils/formatters';
 
 const ROLL_GRIDS: readonly Grid[] = ['1/8', '1/8T', '1/16', '1/16T', '1/32'];
 
@@ -39,7 +39,7 @@ export function PadTools({ isEditing, onEditingChange }: Props): ReactElement {
       <View style={styles.row}>
         <ToolButton
           label={String(bpm)}
-          accessibilityLabel={`Tempo, ${bpm} BPM`}
+          accessibilityLabel={`Tempo, ${formatBpm(bpm)}`}
           icon="tempo"
           onPress={() => setOpenSheet('tempo')}
         />

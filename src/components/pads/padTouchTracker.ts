@@ -1,6 +1,7 @@
 import { clamp } from 'es-toolkit';
 
 import type { Transport } from '@/src/recording/transport/transport';
+import { isTakeRunning } from '@/src/state/runningTake';
 import { SLIDE_RATES, type PadAssignment } from '@/src/storage/records/pack';
 
 import { findPadIndex, isOnLabelStrip, type GridPoint, type GridSize } from './padGeometry';
@@ -36,11 +37,6 @@ export function createPadTouchTracker(dependencies: Dependencies): PadTouchTrack
   const activeTouches = new Map<number, ActiveTouch>();
   let longPressTimeout: ReturnType<typeof setTimeout> | undefined;
 
-  function isCapturing(): boolean {
-    const { status } = transport.getState();
-    return status !== 'stopped' && status !== 'playing';
-  }
-
   function trackTouch(touch: GridTouch, gridSize: GridSize): void {
     const padIndex = findPadIndex(touch, gridSize);
     const pad = getPad(padIndex);
@@ -53,13 +49,13 @@ export function createPadTouchTracker(dependencies: Dependencies): PadTouchTrack
     clearTimeout(longPressTimeout);
     const isPlayedByHolding = pad.sampleId !== null && (pad.mode === 'hold' || isRollEnabled());
     const isEditTarget = !isPlayedByHolding || isOnLabelStrip(touch, gridSize);
-    if (activeTouches.size === 1 && isEditTarget && !isCapturing()) {
+    if (activeTouches.size === 1 && isEditTarget && !isTakeRunning(transport)) {
       longPressTimeout = setTimeout(() => completeLongPress(padIndex), LONG_PRESS_MS);
     }
   }
 
   function completeLongPress(padIndex: number): void {
-    if (!isCapturing()) {
+    if (!isTakeRunning(transport)) {
       releaseAllTouches();
       onLongPress(padIndex);
     }

@@ -3,7 +3,7 @@ import { capitalize, compact } from 'es-toolkit';
 import { formatBeatCount } from '@/src/components/sound/formatBeatCount';
 import { EFFECT_NAMES } from '@/src/storage/records/shapeRecipe';
 import { countSampleFrames, type ShapeDraft } from '@/src/synth/shape/recipeRules';
-import { formatBpm } from '@/src/utils/formatBpm';
+import { formatBpm } from '@/src/utils/formatters';
 
 /** Names each tool that changes the sound. */
 export function listShapeChanges({ source, recipe }: ShapeDraft): string[] {

@@ -11,7 +11,7 @@ import { useCurrentBpm } from '@/src/hooks/useLibrary';
 import { createTapTempo } from '@/src/recording/tempo/tapTempo';
 import { MAX_BPM, MIN_BPM } from '@/src/storage/records/fields';
 import { SPACING } from '@/src/theme/tokens';
-import { formatBpm } from '@/src/utils/formatBpm';
+import { formatBpm } from '@/src/utils/formatters';
 
 import { MatchTempoButton } from './MatchTempoButton';
 

@@ -1,6 +1,5 @@
 import type { SequenceTiming } from '@/src/audio/plan/timing';
-import { formatBpm } from '@/src/utils/formatBpm';
-import { formatCount, formatLength } from '@/src/utils/formatters';
+import { formatBpm, formatCount, formatLength } from '@/src/utils/formatters';
 
 /** "8 bars · 140 BPM", or "3.2 s · 140 BPM" for a free length. */
 export function describeTiming({ lengthMs, bars, bpm }: SequenceTiming): string {

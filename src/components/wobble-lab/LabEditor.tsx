@@ -20,7 +20,7 @@ import { applyBassline } from '@/src/synth/bass/editRecipe';
 import { mutateRecipe } from '@/src/synth/bass/mutateRecipe';
 import { formatMidiNote } from '@/src/synth/notes';
 import { TOUCH_TARGET_PT } from '@/src/theme/tokens';
-import { formatBpm } from '@/src/utils/formatBpm';
+import { formatBpm } from '@/src/utils/formatters';
 
 import { BasslinePanel } from './BasslinePanel';
 import { CharacterPanel } from './CharacterPanel';

@@ -6,8 +6,7 @@ import type { PadAssignment } from '@/src/storage/records/pack';
 import type { Sequence } from '@/src/storage/records/sequence';
 import { createRandomSource } from '@/src/synth/blocks/random';
 import { BEATS_PER_BAR } from '@/src/synth/musicalTime';
-import { runJob, type Job, type TaskOptions } from '@/src/utils/job';
-import { createSubtaskOptions } from '@/src/utils/subtask';
+import { createSubtaskOptions, runJob, type Job, type TaskOptions } from '@/src/utils/job';
 import { appendSuffix } from '@/src/utils/text';
 
 import { chooseKit } from './chooseKit';

@@ -5,8 +5,7 @@ import type { Pcm } from '@/src/audio/pcm';
 import { planSequence } from '@/src/audio/plan/planSequence';
 import { convertDbToGain } from '@/src/synth/blocks/decibels';
 import { convertBeatsToFrames } from '@/src/synth/musicalTime';
-import type { TaskOptions } from '@/src/utils/job';
-import { createSubtaskOptions } from '@/src/utils/subtask';
+import { createSubtaskOptions, type TaskOptions } from '@/src/utils/job';
 
 import type { BarLoop } from './readLoop';
 import { BUILD, DROP, INTRO, type BeatRange } from './trackForm';

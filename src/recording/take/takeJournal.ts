@@ -67,7 +67,7 @@ export async function recoverTakes({
   saveSequence,
 }: RecoveryDependencies): Promise<RecordBatch<Sequence>> {
   const repository = createSegmentRepository(files);
-  const { records, damaged } = await repository.readRecords(await repository.listIds());
+  const { records, damaged } = await repository.readAllRecords();
   const journals = groupBy(sortBy(records, ['segmentIndex']), ({ take }) => take.layer.id);
   const recoveredSequences: Sequence[] = [];
 

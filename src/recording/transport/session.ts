@@ -11,6 +11,7 @@ import type { FrameRange } from '@/src/synth/frameRange';
 import {
   BEATS_PER_BAR,
   convertBarsToFrames,
+  convertBarsToMs,
   convertFramesToBeats,
   convertFramesToMs,
   convertMsToFrames,
@@ -186,7 +187,7 @@ function setTakeLength(sequence: Sequence, settings: TransportSettings): Sequenc
     ...sequence,
     bpm,
     bars,
-    lengthMs: convertFramesToMs(convertBarsToFrames(bars ?? 0, bpm)),
+    lengthMs: convertBarsToMs(bars ?? 0, bpm),
   };
 }
 

@@ -10,7 +10,7 @@ import { Touchable } from '@/src/components/primitives/Touchable';
 import { getViewportFraction } from '@/src/components/shape/viewport';
 import type { Sequence } from '@/src/storage/records/sequence';
 import { SPACING } from '@/src/theme/tokens';
-import { formatCount, formatLength } from '@/src/utils/formatters';
+import { formatBpm, formatCount, formatLength } from '@/src/utils/formatters';
 
 import type { Zoom } from './useZoom';
 import { WorkspaceToolbar } from '../WorkspaceToolbar';
@@ -78,7 +78,7 @@ export function TimelineToolbar({
 
 function describeTiming({ bars, bpm, lengthMs }: Sequence): string {
   const length = bars === undefined ? formatLength(lengthMs) : formatCount(bars, 'bar');
-  return bpm === undefined ? length : `${length} · ${bpm} BPM`;
+  return bpm === undefined ? length : `${length} · ${formatBpm(bpm)}`;
 }
 
 const styles = StyleSheet.create({
