@@ -91,6 +91,6 @@ test('cancelling asks before the arrangement is discarded', async ({ app }) => {
   await app.pressButton('Cancel');
   await app.answerSheet('Discard');
 
-  await expect(app.getButton('More for Kicks')).toBeVisible();
+  await expect(app.getButton('Options for Kicks')).toBeVisible();
   expect(await app.readStoredRecords('sequences')).toHaveLength(1);
 });

@@ -24,7 +24,7 @@ test('full-track: the default demo becomes 32 bars with a loud drop and no clipp
   const [storedLoop] = await app.readStoredRecords('sequences');
 
   await app.openTab('Sequences');
-  await app.pressButton(`More for ${loopName}`);
+  await app.pressButton(`Options for ${loopName}`);
   await app.answerSheet('Build my drop');
   await app.pressButton('Try another');
   await expect(app.getText('Version 2 · 32 bars · 140 BPM')).toBeVisible();

@@ -18,7 +18,7 @@ async function openSequences(app) {
 }
 
 async function chooseFromRowMenu(app, itemName: string) {
-  await app.pressButton('More for Night Drive');
+  await app.pressButton('Options for Night Drive');
   await app.answerSheet(itemName);
 }
 
@@ -101,7 +101,7 @@ test('a duplicate plays in its row', async ({ app, page, speakers }) => {
 test('a deleted sequence can be restored from Recently Deleted', async ({ app, page }) => {
   await openSequences(app);
   await chooseFromRowMenu(app, 'Delete');
-  await expect(app.getButton('More for Night Drive')).toBeHidden();
+  await expect(app.getButton('Options for Night Drive')).toBeHidden();
 
   await app.pressButton('More');
   await app.answerSheet('Recently Deleted');
@@ -110,7 +110,7 @@ test('a deleted sequence can be restored from Recently Deleted', async ({ app, p
   await app.pressButton('Restore Night Drive');
   await app.pressButton('Done');
 
-  await expect(app.getButton('More for Night Drive')).toBeVisible();
+  await expect(app.getButton('Options for Night Drive')).toBeVisible();
 });
 
 test('the editor opens with the take that was being recorded', async ({ app }) => {

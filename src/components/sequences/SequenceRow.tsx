@@ -52,7 +52,7 @@ export const SequenceRow = memo(function SequenceRow({
               onPress={() => links.onOpenEditor(id)}
             />
             <IconButton
-              label={`More for ${name}`}
+              label={`Options for ${name}`}
               icon="more"
               variant="plain"
               onPress={() => void showSequenceMenu(app, sequence, links)}
