@@ -1,3 +1,5 @@
+import { Directory, Paths } from 'expo-file-system';
+
 import { createDeviceFileStore } from '@/src/services/deviceFileStore';
 import { createTemporaryDirectory } from '@/src/storage/fileOperations';
 import { createRecordRepository } from '@/src/storage/recordRepository';
@@ -66,4 +68,14 @@ test('deleting a directory removes its contents', async () => {
 
 test('the size of a missing file is an error, not 0', async () => {
   await expect(files.getByteCount('missing.wav')).rejects.toThrow('does not exist');
+});
+
+test('a relative path follows the document directory when it moves', async () => {
+  const newContainer = await createTemporaryDirectory(files);
+  await files.writeText(`${newContainer}/kick.wav`, 'audio');
+  const newDocumentDirectory = new Directory(Paths.document, newContainer);
+
+  jest.spyOn(Paths, 'document', 'get').mockReturnValueOnce(newDocumentDirectory);
+
+  expect(await files.readText('kick.wav')).toBe('audio');
 });

@@ -3,6 +3,8 @@ import { ScrollView } from 'react-native-gesture-handler';
 
 import { renderApp } from './renderApp';
 
+afterEach(() => jest.useRealTimers());
+
 test('a running task hides the controls behind it from TalkBack', async () => {
   const { tasks } = await renderApp('/settings');
   const doneButton = screen.getByRole('button', { name: 'Done' });
@@ -22,4 +24,16 @@ test('a sheet scrolls simultaneously with its pan gesture', async () => {
 
   const [panGestureRef] = screen.UNSAFE_getByType(ScrollView).props.simultaneousHandlers;
   expect(panGestureRef.current.handlerName).toBe('PanGestureHandler');
+});
+
+test('opening a sheet does not restart the timeout of a toast', async () => {
+  const { toasts } = await renderApp('/');
+  jest.useFakeTimers();
+  act(() => toasts.showToast('Saved'));
+  act(() => jest.advanceTimersByTime(1500));
+
+  await act(async () => fireEvent.press(screen.getByRole('button', { name: /^Tempo/ })));
+  act(() => jest.advanceTimersByTime(1500));
+
+  expect(toasts.getState().toast).toBeNull();
 });

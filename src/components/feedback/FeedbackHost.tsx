@@ -4,7 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 
 import { useApp } from '@/src/hooks/useApp';
-import { SPACING } from '@/src/theme/tokens';
+import { SPACING, TOUCH_TARGET_PT } from '@/src/theme/tokens';
 
 import { DialogSheet } from './DialogSheet';
 import { SaveFailureNotice } from './SaveFailureNotice';
@@ -12,7 +12,7 @@ import { TaskOverlay } from './TaskOverlay';
 import { ToastNotice } from './ToastNotice';
 
 type Props = {
-  /** The height that notices leave uncovered. Defaults to the safe area's top inset. */
+  /** The top inset of the host's safe area. Defaults to that of the window. */
   topInset?: number;
 };
 
@@ -27,6 +27,7 @@ export function FeedbackHost({ topInset }: Props): ReactElement | null {
   const isActive = useStore(app.feedbackHosts, ({ hostIds }) => hostIds.at(-1) === hostId);
   const dialog = useStore(app.dialogs, ({ queue }) => queue.at(0));
   const task = useStore(app.tasks, ({ tasks }) => tasks.at(-1));
+  const toast = useStore(app.toasts, (state) => state.toast);
 
   useEffect(() => app.feedbackHosts.registerHost(hostId), [app, hostId]);
 
@@ -37,8 +38,11 @@ export function FeedbackHost({ topInset }: Props): ReactElement | null {
     <>
       {task && <TaskOverlay task={task} />}
       <View style={[styles.notices, { top: (topInset ?? insets.top) + SPACING.sm }]}>
+        <View style={styles.titleArea}>
+          {toast && !toast.action && <ToastNotice toast={toast} />}
+        </View>
         <SaveFailureNotice />
-        <ToastNotice />
+        {toast?.action && <ToastNotice toast={toast} />}
       </View>
       {dialog && <DialogSheet key={dialog.id} dialog={dialog} />}
     </>
@@ -53,5 +57,13 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: SPACING.sm,
     pointerEvents: 'box-none',
+  },
+  // A plain toast fits between the title bar's buttons, and a notice with buttons goes below them.
+  titleArea: {
+    minHeight: TOUCH_TARGET_PT + SPACING.xs,
+    alignSelf: 'stretch',
+    alignItems: 'center',
+    marginHorizontal: TOUCH_TARGET_PT + SPACING.xs,
+    pointerEvents: 'none',
   },
 });

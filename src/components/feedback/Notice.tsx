@@ -5,7 +5,13 @@ import { AppText } from '@/src/components/primitives/AppText';
 import { Touchable } from '@/src/components/primitives/Touchable';
 import type { ToastAction } from '@/src/state/toastStore';
 import { createStylesHook } from '@/src/theme/createStylesHook';
-import { RADIUS, SPACING, TOUCH_TARGET_PT } from '@/src/theme/tokens';
+import { MAX_FONT_SCALE, RADIUS, SPACING, TOUCH_TARGET_PT } from '@/src/theme/tokens';
+
+const TEXT_PROPS = {
+  variant: 'subtitle',
+  color: 'onFill',
+  maxFontSizeMultiplier: MAX_FONT_SCALE.fixed,
+} as const;
 
 type Props = { message: string; actions: readonly ToastAction[]; isError?: boolean };
 
@@ -18,13 +24,11 @@ export function Notice({ message, actions, isError = false }: Props): ReactEleme
   return (
     <View role="status" style={[styles.notice, isError && styles.error]}>
       <View style={styles.message}>
-        <AppText variant="subtitle" color="onFill">
-          {message}
-        </AppText>
+        <AppText {...TEXT_PROPS}>{message}</AppText>
       </View>
       {actions.map(({ label, onPress }) => (
         <Touchable key={label} accessibilityLabel={label} style={styles.action} onPress={onPress}>
-          <AppText variant="subtitle" color="onFill" style={styles.actionLabel}>
+          <AppText {...TEXT_PROPS} style={styles.actionLabel}>
             {label}
           </AppText>
         </Touchable>

@@ -38,7 +38,7 @@ export function ModalScreen({
 }: Props): ReactElement {
   const colors = useColors();
   const styles = useStyles();
-  const [titleBarBottom, setTitleBarBottom] = useState<number>();
+  const [topInset, setTopInset] = useState<number>();
   const { height, onLayout } = useLayoutSize();
   // An iOS sheet starts below the top of the window, which KeyboardAvoidingView does not measure.
   const sheetTop = Math.max(0, useWindowDimensions().height - height);
@@ -51,10 +51,7 @@ export function ModalScreen({
           keyboardVerticalOffset={sheetTop}
           style={styles.fill}>
           <SafeAreaView style={styles.fill}>
-            <InertDuringTask
-              onLayout={({ nativeEvent: { layout } }) =>
-                setTitleBarBottom(layout.y + layout.height)
-              }>
+            <InertDuringTask onLayout={({ nativeEvent: { layout } }) => setTopInset(layout.y)}>
               <View style={styles.grabber} />
               <TitleBar
                 title={title}
@@ -73,7 +70,7 @@ export function ModalScreen({
             <InertDuringTask style={styles.fill}>{children}</InertDuringTask>
           </SafeAreaView>
         </KeyboardAvoidingView>
-        <FeedbackHost topInset={titleBarBottom} />
+        <FeedbackHost topInset={topInset} />
       </GestureHandlerRootView>
     </ModalSafeAreaProvider>
   );

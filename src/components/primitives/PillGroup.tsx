@@ -2,7 +2,6 @@ import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { useHaptics } from '@/src/hooks/useHaptics';
-import { SPACING } from '@/src/theme/tokens';
 
 import { Button } from './Button';
 
@@ -72,6 +71,6 @@ const styles = StyleSheet.create({
   // Seven pills fit across a 360-point screen.
   fill: { flexWrap: 'wrap', gap: 3 },
   wrap: { flexWrap: 'wrap' },
-  stretched: { flexGrow: 1, paddingHorizontal: SPACING.xs },
+  stretched: { flexGrow: 1, paddingHorizontal: 2 },
   scroller: { flexGrow: 0, flexShrink: 0 },
 });

@@ -7,6 +7,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useStore } from 'zustand';
 
 import { DARK_COLORS, LIGHT_COLORS } from '@/constants/colorTokens';
+import { ToastTimer } from '@/src/components/feedback/ToastTimer';
 import { useApp } from '@/src/hooks/useApp';
 import { useSetting } from '@/src/hooks/useSetting';
 import { ColorsContext } from '@/src/theme/useColors';
@@ -36,6 +37,7 @@ export function AppShell({ children }: Props): ReactElement {
         <ThemeProvider value={isDark ? DarkTheme : DefaultTheme}>
           <StatusBar style={isDark ? 'light' : 'dark'} />
           {isPlayable && children}
+          {isPlayable && <ToastTimer />}
         </ThemeProvider>
       </ColorsContext>
     </GestureHandlerRootView>

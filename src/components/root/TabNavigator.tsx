@@ -27,6 +27,7 @@ export function TabNavigator(): ReactElement {
             tabBarActiveTintColor: colors.accentText,
             tabBarAllowFontScaling: false,
             tabBarInactiveTintColor: colors.secondaryText,
+            tabBarLabelStyle: styles.label,
             tabBarStyle: { backgroundColor: colors.screen, borderTopColor: colors.separator },
           }}>
           {TABS.map(({ route, title, icon }) => (
@@ -49,4 +50,4 @@ export function TabNavigator(): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ fill: { flex: 1 } });
+const styles = StyleSheet.create({ fill: { flex: 1 }, label: { flexShrink: 0 } });
