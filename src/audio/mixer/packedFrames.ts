@@ -35,8 +35,9 @@ const ROUNDING_BIAS = 1.5 * 2 ** 52;
 export function packFrames(pcm: Pcm): PackedFrames {
   const frameCount = pcm.length / CHANNEL_COUNT;
   const frames = new Float64Array(frameCount);
+  const rightScale = +RIGHT_SCALE;
   for (let frame = 0; frame < frameCount; frame += 1) {
-    frames[frame] = pcm[2 * frame + 1] * RIGHT_SCALE + pcm[2 * frame];
+    frames[frame] = pcm[2 * frame + 1] * rightScale + pcm[2 * frame];
   }
   return frames;
 }
@@ -100,24 +101,27 @@ export function mixInputs(inputs: MixInput[], { pcm, sums, threshold }: MixOutpu
   let peak = 0;
 
   for (let frame = 0; frame < frameCount; frame += 1) {
-    let sum = a[frame] * gainA;
-    if (inputCount > 2) {
-      sum += b[frame] * gainB + c[frame] * gainC;
-    }
-    if (inputCount > 4) {
-      sum += d[frame] * gainD + e[frame] * gainE;
-    }
+    // A tree of tests takes fewer branches for each frame than a test for each pair would.
+    let sum: number;
     if (inputCount > 6) {
-      sum += f[frame] * gainF + g[frame] * gainG;
-    }
-    if (inputCount > 8) {
-      sum += h[frame] * gainH + i[frame] * gainI;
-      if (inputCount > 10) {
-        sum += j[frame] * gainJ + k[frame] * gainK;
+      sum = a[frame] * gainA + b[frame] * gainB + c[frame] * gainC;
+      sum += d[frame] * gainD + e[frame] * gainE + f[frame] * gainF + g[frame] * gainG;
+      if (inputCount > 8) {
+        sum += h[frame] * gainH + i[frame] * gainI;
+        if (inputCount > 10) {
+          sum += j[frame] * gainJ + k[frame] * gainK;
+          if (inputCount > 12) {
+            sum += l[frame] * gainL + m[frame] * gainM;
+          }
+        }
       }
-      if (inputCount > 12) {
-        sum += l[frame] * gainL + m[frame] * gainM;
-      }
+    } else if (inputCount > 4) {
+      sum = a[frame] * gainA + b[frame] * gainB + c[frame] * gainC;
+      sum += d[frame] * gainD + e[frame] * gainE;
+    } else if (inputCount > 2) {
+      sum = a[frame] * gainA + b[frame] * gainB + c[frame] * gainC;
+    } else {
+      sum = a[frame] * gainA;
     }
     if (leftoverCount > 0) {
       sum += last[frame] * lastGain;

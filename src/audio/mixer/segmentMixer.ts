@@ -73,7 +73,9 @@ function createInput(span: Span, segment: Segment): MixInput {
   }
   const elapsedFrames = segment.startFrame - span.startFrame;
   const chunkFrame = (span.sampleFrame % CHUNK_FRAMES) + elapsedFrames;
-  const frames = chunk.subarray(chunkFrame, chunkFrame + segment.frameCount);
+  // On Hermes the constructor is much faster than `subarray`.
+  const byteOffset = chunk.byteOffset + chunkFrame * chunk.BYTES_PER_ELEMENT;
+  const frames = new Float64Array(chunk.buffer, byteOffset, segment.frameCount);
   if (gainSlope === 0 && gain === roundGain(gain)) {
     return { frames, gain };
   }

@@ -3,7 +3,7 @@ import { readFile } from 'node:fs/promises';
 
 import type { StoredLibrary } from '@/test/fixtures/storedLibrary';
 
-import { listStoredPaths, readStoredRecords, writeLibrary } from './browserStorage';
+import { listStoredPaths, readStoredRecords, waitForSaves, writeLibrary } from './browserStorage';
 import { createFingers, locatePoint } from './fingers';
 
 const SLIDER_THUMB_PT = 28;
@@ -23,6 +23,9 @@ export async function createAppDriver(page: Page) {
 
   /** Starts or restarts the app, after adding `library` to its storage. */
   async function launchApp(library?: StoredLibrary) {
+    if (page.url() !== 'about:blank') {
+      await waitForSaves(page);
+    }
     if (library) {
       await writeLibrary(page, library);
     }

@@ -5,6 +5,9 @@ import { listLibraryFiles, type StoredLibrary } from '@/test/fixtures/storedLibr
 
 import { BLANK_PAGE_PATH } from './appServer';
 
+const IDLE_LISTING_COUNT = 3;
+const LISTING_INTERVAL_MS = 30;
+
 /** Writes `library` where the app's browser stand-ins keep it. It leaves the app closed. */
 export async function writeLibrary(page: Page, library: StoredLibrary) {
   const files = listLibraryFiles(library).map(([path, bytes]) => [
@@ -46,6 +49,16 @@ export function listStoredPaths(page: Page) {
     }
     return paths.sort();
   });
+}
+
+/** Resolves once several listings in a row show no background save in progress. */
+export async function waitForSaves(page: Page) {
+  let idleCount = 0;
+  while (idleCount < IDLE_LISTING_COUNT) {
+    await page.waitForTimeout(LISTING_INTERVAL_MS);
+    const isSaving = (await listStoredPaths(page)).some((path) => path.endsWith('.pending.json'));
+    idleCount = isSaving ? 0 : idleCount + 1;
+  }
 }
 
 /** Returns the records that are on disk. One that is being replaced is left out, so poll. */
