@@ -5,7 +5,7 @@ import { AppText } from '@/src/components/primitives/AppText';
 import { IconButton } from '@/src/components/primitives/IconButton';
 import { ListRow } from '@/src/components/primitives/ListRow';
 import { Stepper } from '@/src/components/primitives/Stepper';
-import { describeTiming } from '@/src/components/track/describeTiming';
+import { describeTiming } from '@/src/components/timing/describeTiming';
 import { MAX_REPEAT_COUNT, type ArrangementEntry } from '@/src/recording/arrange/arrangement';
 import { createStylesHook } from '@/src/theme/createStylesHook';
 import { getLayerColor } from '@/src/theme/layerColors';

@@ -8,7 +8,7 @@ import { ListRow } from '@/src/components/primitives/ListRow';
 import { LoadingState } from '@/src/components/primitives/LoadingState';
 import { SearchField } from '@/src/components/primitives/SearchField';
 import { searchSequences } from '@/src/components/sequences/searchSequences';
-import { describeTiming } from '@/src/components/track/describeTiming';
+import { describeTiming } from '@/src/components/timing/describeTiming';
 import { useActiveSequences, useIsLibraryLoading } from '@/src/hooks/useLibrary';
 import type { Sequence } from '@/src/storage/records/sequence';
 import { SPACING } from '@/src/theme/tokens';

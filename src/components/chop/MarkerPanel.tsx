@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { formatFrameAsSeconds } from '@/src/components/editor-shared/viewport';
 import { AppText } from '@/src/components/primitives/AppText';
 import { IconButton } from '@/src/components/primitives/IconButton';
-import { formatFrameAsSeconds } from '@/src/components/shape/viewport';
 import { convertMsToFrames } from '@/src/synth/musicalTime';
 import { SPACING } from '@/src/theme/tokens';
 

@@ -2,9 +2,9 @@ import { clamp } from 'es-toolkit';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { bindFrameHandle, getViewportFraction } from '@/src/components/editor-shared/viewport';
 import { AppText } from '@/src/components/primitives/AppText';
 import { DragHandle } from '@/src/components/primitives/DragHandle';
-import { bindFrameHandle, getViewportFraction } from '@/src/components/shape/viewport';
 import { useLayoutSize } from '@/src/hooks/useLayoutSize';
 import type { FrameRange } from '@/src/synth/frameRange';
 import { applyOpacity } from '@/src/theme/applyOpacity';

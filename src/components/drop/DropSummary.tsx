@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { PAD_COLORS } from '@/constants/padColors';
 import type { MixSource } from '@/src/audio/mixer/mixSource';
 import { AppText } from '@/src/components/primitives/AppText';
-import { describeTiming } from '@/src/components/track/describeTiming';
+import { describeTiming } from '@/src/components/timing/describeTiming';
 import { TrackOverview } from '@/src/components/track/TrackOverview';
 import type { TrackPreview } from '@/src/components/track/useTrackPreview';
 import type { Sequence } from '@/src/storage/records/sequence';

@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { RulerTick } from '@/src/components/editor/timeline/rulerTicks';
 import { AppText } from '@/src/components/primitives/AppText';
+
+import type { RulerTick } from './rulerTicks';
 
 const HEIGHT_PT = 22;
 const LABEL_WIDTH_PT = 44;

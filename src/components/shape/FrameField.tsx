@@ -4,11 +4,10 @@ import { StyleSheet } from 'react-native';
 
 import { SecondsInput } from '@/src/components/editor-shared/SecondsInput';
 import { parseSecondsAsMs } from '@/src/components/editor-shared/secondsText';
+import { formatFrameAsSeconds } from '@/src/components/editor-shared/viewport';
 import { Field } from '@/src/components/primitives/Field';
 import { convertFramesToMs, convertMsToFrames } from '@/src/synth/musicalTime';
 import type { FrameBounds } from '@/src/synth/shape/chop';
-
-import { formatFrameAsSeconds } from './viewport';
 
 type Props = FrameBounds & {
   label: string;

@@ -6,6 +6,7 @@ import type { ShapeSession } from '@/src/actions/openShapeSession';
 import { saveShapedSample } from '@/src/actions/saveShapedSample';
 import { renderShape } from '@/src/audio/source/renderShape';
 import { ToolPanel } from '@/src/components/editor-shared/ToolPanel';
+import { widenToInclude, zoomToRange } from '@/src/components/editor-shared/viewport';
 import { ModalScreen } from '@/src/components/frames/ModalScreen';
 import { IconButton } from '@/src/components/primitives/IconButton';
 import { Toggle } from '@/src/components/primitives/Toggle';
@@ -33,7 +34,6 @@ import { ResultLane } from './ResultLane';
 import { ShapeControls } from './ShapeControls';
 import { TrimLane } from './TrimLane';
 import { TrimPanel } from './TrimPanel';
-import { widenToInclude, zoomToRange } from './viewport';
 
 const SHAPE_TOOLS = [
   { value: 'trim', label: 'Trim', icon: 'trim' },

@@ -2,6 +2,7 @@ import { clamp } from 'es-toolkit';
 import type { ReactElement } from 'react';
 
 import type { AudioSource } from '@/src/audio/source/audioSource';
+import { bindFrameHandle, getViewportFraction } from '@/src/components/editor-shared/viewport';
 import type { HandleBinding } from '@/src/components/primitives/DragHandle';
 import { Playhead } from '@/src/components/primitives/Playhead';
 import { RangeHandles } from '@/src/components/primitives/RangeHandles';
@@ -12,7 +13,6 @@ import { countDryFrames } from '@/src/synth/shape/shapeAudio';
 import { getTrimBounds } from '@/src/synth/shape/trimBounds';
 
 import type { ShapePanelProps } from './panelProps';
-import { bindFrameHandle, getViewportFraction } from './viewport';
 
 type Props = ShapePanelProps & {
   source: AudioSource;

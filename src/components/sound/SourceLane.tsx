@@ -3,8 +3,8 @@ import { View } from 'react-native';
 
 import type { AudioSource } from '@/src/audio/source/audioSource';
 import { measureSourcePeaks } from '@/src/audio/source/sourcePeaks';
-import { listRulerTicks } from '@/src/components/editor/timeline/rulerTicks';
 import { RulerLabels } from '@/src/components/editor-shared/RulerLabels';
+import { listRulerTicks } from '@/src/components/editor-shared/rulerTicks';
 import { Waveform } from '@/src/components/primitives/Waveform';
 import { useLayoutSize } from '@/src/hooks/useLayoutSize';
 import { useTaskResult } from '@/src/hooks/useTaskResult';

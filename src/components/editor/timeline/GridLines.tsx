@@ -3,10 +3,9 @@ import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
+import type { RulerTick } from '@/src/components/editor-shared/rulerTicks';
 import { useLayoutSize } from '@/src/hooks/useLayoutSize';
 import { useColors } from '@/src/theme/useColors';
-
-import type { RulerTick } from './rulerTicks';
 
 type Props = { ticks: readonly RulerTick[] };
 

@@ -1,7 +1,8 @@
-import { memo, useCallback, useMemo, type ReactElement } from 'react';
+import { memo, useCallback, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import type { VoicePlan } from '@/src/audio/plan/voice';
+import { getSpanFrames } from '@/src/components/editor-shared/viewport';
 import { AppText } from '@/src/components/primitives/AppText';
 import { Waveform } from '@/src/components/primitives/Waveform';
 import { countWaveformBars } from '@/src/components/primitives/waveformPath';
@@ -11,8 +12,7 @@ import { SPACING } from '@/src/theme/tokens';
 import type { TaskOptions } from '@/src/utils/job';
 
 import { projectPeaks } from './projectPeaks';
-import { addOverscan, getSpanFrames } from './zoomMath';
-import { useDebouncedValue } from '../useDebouncedValue';
+import { addOverscan } from './zoomMath';
 import type { MeasurePeaks } from '../useMix';
 
 /** During a pinch or a slider drag the last peaks are redrawn instead of measured again. */
@@ -40,19 +40,15 @@ export const PlanWaveform = memo(function PlanWaveform({
   const barCount = countWaveformBars(trackWidth);
   const { startFrame, endFrame } = addOverscan(viewport, plan.lengthFrames);
   const peakCount = Math.round((barCount * (endFrame - startFrame)) / getSpanFrames(viewport));
-  const latestRequest = useMemo(
-    () => ({ plan, peakCount, range: { startFrame, endFrame } }),
-    [plan, peakCount, startFrame, endFrame],
-  );
-  const request = useDebouncedValue(latestRequest, MEASUREMENT_DELAY_MS);
   const measureRange = useCallback(
-    async ({ signal }: TaskOptions) => ({
-      range: request.range,
-      peaks: await measurePeaks(request, signal),
-    }),
-    [measurePeaks, request],
+    async ({ signal }: TaskOptions) => {
+      const range = { startFrame, endFrame };
+      return { range, peaks: await measurePeaks({ plan, peakCount, range }, signal) };
+    },
+    [measurePeaks, plan, peakCount, startFrame, endFrame],
   );
-  const { value: measured = { range: viewport, peaks: [] }, error } = useTaskResult(measureRange);
+  const { value, error } = useTaskResult(measureRange, MEASUREMENT_DELAY_MS);
+  const measured = value ?? { range: viewport, peaks: [] };
 
   if (error) {
     return (

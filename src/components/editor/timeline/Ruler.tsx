@@ -4,21 +4,15 @@ import { View } from 'react-native';
 import type { Selection } from '@/src/audio/plan/selection';
 import { resolveSelection } from '@/src/audio/plan/selection';
 import { getSequenceLengthFrames } from '@/src/audio/plan/timing';
-import { AppText } from '@/src/components/primitives/AppText';
+import { RulerLabels } from '@/src/components/editor-shared/RulerLabels';
+import type { RulerTick } from '@/src/components/editor-shared/rulerTicks';
 import type { Sequence } from '@/src/storage/records/sequence';
 import type { FrameRange } from '@/src/synth/frameRange';
 import { createStylesHook } from '@/src/theme/createStylesHook';
 import { RADIUS, TOUCH_TARGET_PT } from '@/src/theme/tokens';
 
-import type { RulerTick } from './rulerTicks';
 import { SectionMarker } from './SectionMarker';
 import { locateRange, TRACK_MARGIN_PT } from './trackLayout';
-
-const RULER_HEIGHT_PT = 22;
-const LABEL_WIDTH_PT = 44;
-
-/** A label that starts closer than this to the end of the track would be cut off. */
-const MIN_LABEL_ROOM_PT = 16;
 
 type Props = {
   sequence: Sequence;
@@ -42,23 +36,10 @@ export function Ruler({
   const { sections = [] } = sequence;
   const wholeRange = { startFrame: 0, endFrame: getSequenceLengthFrames(sequence) };
   const indicatorBox = locateRange(viewport, wholeRange, trackWidth);
-  const labelledTicks = ticks.filter(
-    ({ x, label }) => label !== null && x <= trackWidth - MIN_LABEL_ROOM_PT,
-  );
 
   return (
     <View style={[styles.ruler, sections.length > 0 && styles.withSections]}>
-      <View aria-hidden testID="ruler-labels" style={styles.labels}>
-        {labelledTicks.map(({ x, label }) => (
-          <AppText
-            key={label}
-            variant="caption"
-            color="secondaryText"
-            style={[styles.label, { left: x }]}>
-            {label}
-          </AppText>
-        ))}
-      </View>
+      <RulerLabels ticks={ticks} trackWidth={trackWidth} />
       {sections.map((section) => (
         <SectionMarker
           key={section.startMs}
@@ -76,8 +57,6 @@ export function Ruler({
 const useStyles = createStylesHook((colors) => ({
   ruler: { justifyContent: 'flex-end', marginHorizontal: TRACK_MARGIN_PT },
   withSections: { height: TOUCH_TARGET_PT },
-  labels: { height: RULER_HEIGHT_PT },
-  label: { position: 'absolute', bottom: 3, width: LABEL_WIDTH_PT, paddingLeft: 4 },
   scrollIndicator: {
     position: 'absolute',
     top: 0,

@@ -3,8 +3,9 @@ import { useMemo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
+import { listRulerTicks } from '@/src/components/editor-shared/rulerTicks';
+import { getViewportFraction } from '@/src/components/editor-shared/viewport';
 import { Playhead } from '@/src/components/primitives/Playhead';
-import { getViewportFraction } from '@/src/components/shape/viewport';
 import { useLayoutSize } from '@/src/hooks/useLayoutSize';
 import type { Sequence } from '@/src/storage/records/sequence';
 import { convertMsToFrames, FALLBACK_BPM } from '@/src/synth/musicalTime';
@@ -14,7 +15,6 @@ import { GridLines } from './GridLines';
 import { LaneList } from './LaneList';
 import { MixLane } from './MixLane';
 import { Ruler } from './Ruler';
-import { listRulerTicks } from './rulerTicks';
 import { TRACK_MARGIN_PT } from './trackLayout';
 import type { Zoom } from './useZoom';
 import type { EditorPlayback } from '../useEditorPlayback';

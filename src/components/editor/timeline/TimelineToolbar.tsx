@@ -3,14 +3,14 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { resolveSelection, type Selection } from '@/src/audio/plan/selection';
+import { getViewportFraction } from '@/src/components/editor-shared/viewport';
 import { AppText } from '@/src/components/primitives/AppText';
 import { Icon } from '@/src/components/primitives/Icon';
 import { IconButton } from '@/src/components/primitives/IconButton';
 import { Touchable } from '@/src/components/primitives/Touchable';
-import { getViewportFraction } from '@/src/components/shape/viewport';
+import { describeTiming } from '@/src/components/timing/describeTiming';
 import type { Sequence } from '@/src/storage/records/sequence';
 import { SPACING } from '@/src/theme/tokens';
-import { formatBpm, formatCount, formatLength } from '@/src/utils/formatters';
 
 import type { Zoom } from './useZoom';
 import { WorkspaceToolbar } from '../WorkspaceToolbar';
@@ -74,11 +74,6 @@ export function TimelineToolbar({
       />
     </WorkspaceToolbar>
   );
-}
-
-function describeTiming({ bars, bpm, lengthMs }: Sequence): string {
-  const length = bars === undefined ? formatLength(lengthMs) : formatCount(bars, 'bar');
-  return bpm === undefined ? length : `${length} · ${formatBpm(bpm)}`;
 }
 
 const styles = StyleSheet.create({

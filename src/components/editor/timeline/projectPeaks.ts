@@ -1,6 +1,5 @@
+import { getSpanFrames } from '@/src/components/editor-shared/viewport';
 import type { FrameRange } from '@/src/synth/frameRange';
-
-import { getSpanFrames } from './zoomMath';
 
 /** The peaks of equal parts of `range`. */
 type MeasuredPeaks = { range: FrameRange; peaks: readonly number[] };

@@ -1,6 +1,6 @@
 import { clamp } from 'es-toolkit';
 
-import { getViewportFraction } from '@/src/components/shape/viewport';
+import { getViewportFraction } from '@/src/components/editor-shared/viewport';
 import type { FrameRange } from '@/src/synth/frameRange';
 
 /** The room on each side of the time axis, which holds a selection handle at either end. */

@@ -1,8 +1,9 @@
 import { useState } from 'react';
 
+import { getSpanFrames } from '@/src/components/editor-shared/viewport';
 import type { FrameRange } from '@/src/synth/frameRange';
 
-import { getSpanFrames, MIN_VIEWPORT_FRAMES, scaleViewport, shiftViewport } from './zoomMath';
+import { MIN_VIEWPORT_FRAMES, scaleViewport, shiftViewport } from './zoomMath';
 
 export type Zoom = {
   /** The part of the sequence that spans the timeline. */

@@ -1,13 +1,9 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
-import {
-  addOverscan,
-  getSpanFrames,
-  MIN_VIEWPORT_FRAMES,
-  scaleViewport,
-  shiftViewport,
-} from './zoomMath';
+import { getSpanFrames } from '@/src/components/editor-shared/viewport';
+
+import { addOverscan, MIN_VIEWPORT_FRAMES, scaleViewport, shiftViewport } from './zoomMath';
 
 const LENGTH_FRAMES = 800_000;
 const WHOLE_RANGE = { startFrame: 0, endFrame: LENGTH_FRAMES };

@@ -1,13 +1,10 @@
 import { clamp } from 'es-toolkit';
 
+import { getSpanFrames } from '@/src/components/editor-shared/viewport';
 import type { FrameRange } from '@/src/synth/frameRange';
 import { convertMsToFrames } from '@/src/synth/musicalTime';
 
 export const MIN_VIEWPORT_FRAMES = convertMsToFrames(250);
-
-export function getSpanFrames({ startFrame, endFrame }: FrameRange): number {
-  return endFrame - startFrame;
-}
 
 /** Magnifies by `scale`, and keeps the frame at `anchorFraction` of the width where it is. */
 export function scaleViewport(

@@ -7,6 +7,10 @@ import { convertFramesToMs } from '@/src/synth/musicalTime';
 const ZOOM_MARGIN_FRACTION = 0.25;
 const SCREEN_READER_STEP_FRACTION = 0.01;
 
+export function getSpanFrames({ startFrame, endFrame }: FrameRange): number {
+  return endFrame - startFrame;
+}
+
 /** Returns the position of `frame` across `viewport`: from 0 to 1 if it is visible. */
 export function getViewportFraction({ startFrame, endFrame }: FrameRange, frame: number): number {
   return (frame - startFrame) / (endFrame - startFrame);
@@ -32,7 +36,7 @@ export function bindFrameHandle(
   viewport: FrameRange,
   { label, frame, onMove }: { label: string; frame: number; onMove(frame: number): void },
 ): HandleBinding {
-  const frameCount = viewport.endFrame - viewport.startFrame;
+  const frameCount = getSpanFrames(viewport);
   const stepFrames = Math.ceil(frameCount * SCREEN_READER_STEP_FRACTION);
   return {
     label,

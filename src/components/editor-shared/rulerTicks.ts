@@ -1,10 +1,9 @@
 import { range } from 'es-toolkit';
 
-import { getViewportFraction } from '@/src/components/shape/viewport';
 import type { FrameRange } from '@/src/synth/frameRange';
 import { BEATS_PER_BAR, convertBeatsToFrames, convertMsToFrames } from '@/src/synth/musicalTime';
 
-import { getSpanFrames } from './zoomMath';
+import { getSpanFrames, getViewportFraction } from './viewport';
 
 const MIN_LABEL_SPACING_PT = 38;
 const MIN_LINE_SPACING_PT = 16;
