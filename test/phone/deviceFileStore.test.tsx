@@ -2,6 +2,7 @@ import { Directory, Paths } from 'expo-file-system';
 
 import { createDeviceFileStore } from '@/src/services/deviceFileStore';
 import { createTemporaryDirectory } from '@/src/storage/fileOperations';
+import { requireFreeSpace } from '@/src/storage/freeSpace';
 import { createRecordRepository } from '@/src/storage/recordRepository';
 import { sequenceSchema } from '@/src/storage/records/sequence';
 import { buildSequence } from '@/test/fixtures/records';
@@ -78,4 +79,10 @@ test('a relative path follows the document directory when it moves', async () =>
   jest.spyOn(Paths, 'document', 'get').mockReturnValueOnce(newDocumentDirectory);
 
   expect(await files.readText('kick.wav')).toBe('audio');
+});
+
+test('unreported free space does not refuse a write', async () => {
+  jest.spyOn(Paths, 'availableDiskSpace', 'get').mockReturnValueOnce(null);
+
+  await expect(requireFreeSpace(files, 1000)).resolves.toBeUndefined();
 });
