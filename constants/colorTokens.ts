@@ -29,7 +29,7 @@ export const LIGHT_COLORS = {
   onBright: '#000000',
   track: '#D1D1D6',
   /** Covers the audio outside a selection. */
-  veil: 'rgba(255, 255, 255, 0.62)',
+  selectionScrim: 'rgba(255, 255, 255, 0.62)',
   scrim: 'rgba(0, 0, 0, 0.4)',
   toast: '#1C1C1E',
 };
@@ -60,7 +60,7 @@ export const DARK_COLORS: ColorTokens = {
   onFill: '#FFFFFF',
   onBright: '#000000',
   track: '#48484A',
-  veil: 'rgba(0, 0, 0, 0.55)',
+  selectionScrim: 'rgba(0, 0, 0, 0.55)',
   scrim: 'rgba(0, 0, 0, 0.6)',
   toast: '#3A3A3C',
 };

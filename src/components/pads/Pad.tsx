@@ -14,6 +14,7 @@ import { PAD_MARGIN_PT } from './padGeometry';
 
 /** A screen reader's activation has no release, so it holds the pad for a fixed time. */
 const SCREEN_READER_HOLD_MS = 800;
+const WOBBLE_ZOOM = 4;
 const ACCESSIBILITY_ACTIONS = [{ name: 'activate' }, { name: 'edit', label: 'Edit pad' }];
 
 type Props = {
@@ -63,7 +64,7 @@ export const Pad = memo(function Pad({
   const face = (
     <PadFace
       pad={pad}
-      peaks={sample?.peaks}
+      peaks={sample && selectPadPeaks(sample)}
       label={label}
       modeText={modeText}
       badge={badge}
@@ -95,6 +96,11 @@ export const Pad = memo(function Pad({
     </View>
   );
 });
+
+/** A whole wobble has more cycles than a pad has bars, and would draw as a solid block. */
+function selectPadPeaks({ peaks, family }: Sample): number[] {
+  return family === 'wobbles' ? peaks.slice(0, peaks.length / WOBBLE_ZOOM) : peaks;
+}
 
 function getBadge(sample: Sample, bpm: number): string | undefined {
   if (!sample.recordable) {

@@ -12,7 +12,7 @@ import { createStylesHook } from '@/src/theme/createStylesHook';
 import { RADIUS } from '@/src/theme/tokens';
 import { useColors } from '@/src/theme/useColors';
 
-import { LABEL_STRIP_PT } from './padGeometry';
+import { FILL_RADIUS_PT, LABEL_STRIP_PT } from './padGeometry';
 import { PadLight } from './PadLight';
 
 const BORDER_PT = 2;
@@ -86,11 +86,12 @@ const useStyles = createStylesHook((colors) => ({
     flex: 1,
     borderWidth: BORDER_PT,
     borderRadius: RADIUS.tool,
-    overflow: 'hidden',
     pointerEvents: 'none',
   },
   labelStrip: {
     height: LABEL_STRIP_PT - BORDER_PT,
+    borderTopLeftRadius: FILL_RADIUS_PT,
+    borderTopRightRadius: FILL_RADIUS_PT,
     justifyContent: 'center',
     paddingHorizontal: 2,
   },

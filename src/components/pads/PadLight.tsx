@@ -10,6 +10,8 @@ import Animated, {
 import { useApp } from '@/src/hooks/useApp';
 import { MOTION } from '@/src/theme/tokens';
 
+import { FILL_RADIUS_PT } from './padGeometry';
+
 /** With reduced motion the fade would be skipped, and a hit would show nothing. */
 const FADE = { ...MOTION.standard, reduceMotion: ReduceMotion.Never };
 
@@ -38,7 +40,11 @@ export function PadLight({ padIndex, color }: Props): ReactElement {
   return (
     <Animated.View
       testID={`pad-light-${padIndex + 1}`}
-      style={[StyleSheet.absoluteFill, { backgroundColor: color }, brightness]}
+      style={[
+        StyleSheet.absoluteFill,
+        { backgroundColor: color, borderRadius: FILL_RADIUS_PT },
+        brightness,
+      ]}
     />
   );
 }

@@ -3,6 +3,8 @@ import { PADS_PER_ROW } from '@/src/storage/records/fields';
 /** The gap between pads belongs to the pads, so the grid has no dead zones. */
 export const PAD_MARGIN_PT = 3;
 export const LABEL_STRIP_PT = 22;
+/** Fills are rounded to end under the pad's border, which is cheaper than clipping them. */
+export const FILL_RADIUS_PT = 8;
 
 export type GridSize = { width: number; height: number };
 export type GridPoint = { x: number; y: number };

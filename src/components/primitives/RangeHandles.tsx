@@ -62,7 +62,7 @@ const useStyles = createStylesHook((colors) => ({
   scrim: {
     position: 'absolute',
     height: '100%',
-    backgroundColor: colors.veil,
+    backgroundColor: colors.selectionScrim,
     pointerEvents: 'none',
   },
   rails: {

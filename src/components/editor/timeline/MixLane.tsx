@@ -103,7 +103,7 @@ export function MixLane({
 }
 
 const useStyles = createStylesHook((colors) => ({
-  // The veil outside the selection has the colour of `screen`, so on it the waveform only fades.
+  // The scrim outside the selection has the colour of `screen`, so on it the waveform only fades.
   band: { flex: 1, minHeight: TOUCH_TARGET_PT, backgroundColor: colors.screen },
   track: { flex: 1, marginHorizontal: TRACK_MARGIN_PT },
   waveform: { flex: 1, paddingVertical: SPACING.sm },
