@@ -2,6 +2,7 @@ import { uniq } from 'es-toolkit';
 
 import type { SampleMap } from '@/src/storage/records/sample';
 import type { Layer, Sequence } from '@/src/storage/records/sequence';
+import type { Job } from '@/src/utils/job';
 
 import { applyChokes } from './choking';
 import { applyDucking } from './ducking';
@@ -12,12 +13,29 @@ import type { Voice, VoicePlan } from './voice';
 
 export type PlanSettings = Pick<Sequence, 'lengthMs' | 'bpm' | 'bars' | 'volume' | 'duckAmount'>;
 
+/** One entry only, because the undo history keeps every earlier sequence alive. */
+let lastPlanned: { sequence: Sequence; samples: SampleMap; plan: VoicePlan } | null = null;
+
 /**
  * Decides everything that one pass of `sequence` sounds. Layers are cached by identity, so replace
  * a layer or `samples` instead of mutating it, and pass the same `samples` while it is unchanged.
  */
 export function planSequence(sequence: Sequence, samples: SampleMap): VoicePlan {
-  return planLayers(listAudibleLayers(sequence), sequence, samples);
+  if (lastPlanned?.sequence !== sequence || lastPlanned.samples !== samples) {
+    const plan = planLayers(listAudibleLayers(sequence), sequence, samples);
+    lastPlanned = { sequence, samples, plan };
+  }
+  return lastPlanned.plan;
+}
+
+/** Like `planSequence`, a layer at a time. It fills the same cache. */
+export function* planSequenceInSteps(sequence: Sequence, samples: SampleMap): Job<VoicePlan> {
+  const layers = listAudibleLayers(sequence);
+  for (const [index, layer] of layers.entries()) {
+    getLayerVoices(layer, sequence, samples);
+    yield (index + 1) / layers.length;
+  }
+  return planSequence(sequence, samples);
 }
 
 /** Plans `layers` as if they were the only ones in their sequence, whatever their mute and solo. */

@@ -1,10 +1,12 @@
 import { delay } from 'es-toolkit';
 import { useCallback, useMemo, useState } from 'react';
+import { useStore } from 'zustand';
 
 import { measureLevels, type MixLevels } from '@/src/audio/mixer/measureLevels';
 import { measureWaveform } from '@/src/audio/mixer/measureWaveform';
 import { planSequence } from '@/src/audio/plan/planSequence';
 import type { VoicePlan } from '@/src/audio/plan/voice';
+import { useApp } from '@/src/hooks/useApp';
 import { useMixSource } from '@/src/hooks/useMixSource';
 import { useTaskResult, type TaskResult } from '@/src/hooks/useTaskResult';
 import { MAX_LOOP_COUNT } from '@/src/storage/records/exportRecord';
@@ -33,6 +35,7 @@ export type Mix = {
 /** Plans `sequence`, and measures its waveforms and then its levels in the background. */
 export function useMix(sequence: Sequence): Mix {
   const source = useMixSource();
+  const isTaskRunning = useStore(useApp().tasks, ({ tasks }) => tasks.length > 0);
   const [enqueue] = useState(createSerialQueue);
   const plan = useMemo(() => planSequence(sequence, source.samples), [sequence, source]);
 
@@ -47,13 +50,16 @@ export function useMix(sequence: Sequence): Mix {
 
   const measureMixLevels = useCallback(
     async ({ signal }: TaskOptions) => {
-      await delay(LEVELS_DELAY_MS, { signal });
+      // An export gets the whole thread; its end replaces this callback and so aborts the wait.
+      do {
+        await delay(LEVELS_DELAY_MS, { signal });
+      } while (isTaskRunning);
       // It waits for the queue without holding it, because it mixes the whole sequence.
       await enqueue(async () => throwIfCancelled(signal));
       const range = { startFrame: 0, endFrame: plan.lengthFrames };
       return measureLevels({ plan, range, loopCount: MAX_LOOP_COUNT, source }, { signal });
     },
-    [enqueue, plan, source],
+    [enqueue, isTaskRunning, plan, source],
   );
 
   return { plan, levels: useTaskResult(measureMixLevels), measurePeaks };

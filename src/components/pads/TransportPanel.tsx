@@ -16,6 +16,7 @@ import { useSetting } from '@/src/hooks/useSetting';
 import { describeStatus } from './describeStatus';
 import { LoopStrip } from './LoopStrip';
 import { TransportBar } from './TransportBar';
+import { usePlanPreload } from './usePlanPreload';
 
 type Props = { isEditing: boolean; isWide: boolean };
 
@@ -25,6 +26,7 @@ export function TransportPanel({ isEditing, isWide }: Props): ReactElement {
   const sequence = useCurrentSequence();
   const status = useStore(app.transport, (state) => state.status);
   const [dismissedHints] = useSetting('dismissedHints');
+  usePlanPreload(sequence);
 
   useEffect(() => {
     if (status === 'overdubbing') {

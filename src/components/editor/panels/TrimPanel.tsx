@@ -1,4 +1,4 @@
-import { useEffect, type ReactElement } from 'react';
+import { memo, useEffect, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { SecondsInput } from '@/src/components/editor-shared/SecondsInput';
@@ -28,7 +28,7 @@ const SNAP_MIN_WIDTH_PT = 148;
 
 type Props = { form: TrimForm };
 
-export function TrimPanel({ form }: Props): ReactElement {
+export const TrimPanel = memo(function TrimPanel({ form }: Props): ReactElement {
   const { error, setIsLoopCountValid } = form;
 
   // The stepper's invalid text goes when it unmounts.
@@ -88,7 +88,7 @@ export function TrimPanel({ form }: Props): ReactElement {
       </View>
     </>
   );
-}
+});
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'flex-start', gap: SPACING.sm },

@@ -1,5 +1,5 @@
 import { clamp } from 'es-toolkit';
-import type { ReactElement } from 'react';
+import { startTransition, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { resolveSelection, type Selection } from '@/src/audio/plan/selection';
@@ -35,6 +35,9 @@ export function TimelineToolbar({
   // The buttons zoom around the start of the selection, so that its handle stays in view.
   const { startFrame } = resolveSelection(selection, sequence);
   const anchorFraction = clamp(getViewportFraction(zoom.viewport, startFrame), 0, 1);
+  // A transition redraws the lanes in slices, between which the scheduler can run.
+  const stepZoom = (factor: number): void =>
+    startTransition(() => zoom.zoomBy(factor, anchorFraction));
 
   return (
     <WorkspaceToolbar sequenceId={sequence.id}>
@@ -63,14 +66,14 @@ export function TimelineToolbar({
         icon="zoomOut"
         variant="plain"
         disabled={!zoom.canZoomOut}
-        onPress={() => zoom.zoomBy(1 / ZOOM_STEP, anchorFraction)}
+        onPress={() => stepZoom(1 / ZOOM_STEP)}
       />
       <IconButton
         label="Zoom in"
         icon="zoomIn"
         variant="plain"
         disabled={!zoom.canZoomIn}
-        onPress={() => zoom.zoomBy(ZOOM_STEP, anchorFraction)}
+        onPress={() => stepZoom(ZOOM_STEP)}
       />
     </WorkspaceToolbar>
   );
