@@ -1,7 +1,6 @@
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
-import { useStore } from 'zustand';
 
 import { listAudibleLayers } from '@/src/audio/plan/planSequence';
 import type { SequenceTiming } from '@/src/audio/plan/timing';
@@ -19,6 +18,7 @@ import { SPACING } from '@/src/theme/tokens';
 import { useColors } from '@/src/theme/useColors';
 
 import { buildHitMarksPath } from './hitMarksPath';
+import { useTransportState } from './useTransportState';
 
 const MIN_ROW_PT = 3;
 const MAX_ROW_PT = 64;
@@ -34,7 +34,7 @@ export function LoopStrip({ style }: Props): ReactElement {
   const colors = useColors();
   const styles = useStyles();
   const sequence = useCurrentSequence();
-  const runningLengthMs = useStore(transport, (state) => state.lengthMs);
+  const runningLengthMs = useTransportState().lengthMs;
   const { width, height, onLayout } = useLayoutSize();
   const layers = sequence?.layers.slice(-Math.max(1, Math.floor(height / MIN_ROW_PT))) ?? [];
   const audibleLayers = new Set(sequence && listAudibleLayers(sequence));

@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { useStore } from 'zustand';
 
 import { clearSequence } from '@/src/actions/clearSequence';
 import { ensureCurrentSequence } from '@/src/actions/createSequence';
@@ -12,13 +11,14 @@ import { createStylesHook } from '@/src/theme/createStylesHook';
 import { RADIUS } from '@/src/theme/tokens';
 
 import { TransportButton } from './TransportButton';
+import { useTransportState } from './useTransportState';
 
 export function TransportBar(): ReactElement {
   const app = useApp();
   const styles = useStyles();
   const playHaptic = useHaptics();
   const sequence = useCurrentSequence();
-  const status = useStore(app.transport, (state) => state.status);
+  const { status } = useTransportState();
   const hasLayers = sequence !== undefined && sequence.layers.length > 0;
   const isRecording = status === 'recording' || (status === 'countingIn' && !hasLayers);
   const isOverdubbing = status === 'overdubbing' || (status === 'countingIn' && hasLayers);

@@ -1,4 +1,4 @@
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { startTransition, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
@@ -35,7 +35,7 @@ export function TransportButton({
     .maxDuration(MAX_PRESS_MS)
     .onBegin(() => setIsPressed(true))
     .onStart(() => onPress())
-    .onFinalize(() => setIsPressed(false));
+    .onFinalize(() => startTransition(() => setIsPressed(false)));
   const handleActivation = disabled ? undefined : () => onPress();
 
   return (

@@ -1,6 +1,5 @@
 import { useEffect, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useStore } from 'zustand';
 
 import { dismissHint } from '@/src/actions/dismissHint';
 import { canFitToBars, fitSequenceToBars } from '@/src/actions/fitSequenceToBars';
@@ -17,6 +16,7 @@ import { describeStatus } from './describeStatus';
 import { LoopStrip } from './LoopStrip';
 import { TransportBar } from './TransportBar';
 import { usePlanPreload } from './usePlanPreload';
+import { useTransportState } from './useTransportState';
 
 type Props = { isEditing: boolean; isWide: boolean };
 
@@ -24,7 +24,7 @@ type Props = { isEditing: boolean; isWide: boolean };
 export function TransportPanel({ isEditing, isWide }: Props): ReactElement {
   const app = useApp();
   const sequence = useCurrentSequence();
-  const status = useStore(app.transport, (state) => state.status);
+  const { status } = useTransportState();
   const [dismissedHints] = useSetting('dismissedHints');
   usePlanPreload(sequence);
 
