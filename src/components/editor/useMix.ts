@@ -1,12 +1,12 @@
 import { delay } from 'es-toolkit';
 import { useCallback, useMemo, useState } from 'react';
-import { useStore } from 'zustand';
 
 import { measureLevels, type MixLevels } from '@/src/audio/mixer/measureLevels';
 import { measureWaveform } from '@/src/audio/mixer/measureWaveform';
 import { planSequence } from '@/src/audio/plan/planSequence';
 import type { VoicePlan } from '@/src/audio/plan/voice';
 import { useApp } from '@/src/hooks/useApp';
+import { useDeferredStore } from '@/src/hooks/useDeferredStore';
 import { useMixSource } from '@/src/hooks/useMixSource';
 import { useTaskResult, type TaskResult } from '@/src/hooks/useTaskResult';
 import { MAX_LOOP_COUNT } from '@/src/storage/records/exportRecord';
@@ -35,7 +35,7 @@ export type Mix = {
 /** Plans `sequence`, and measures its waveforms and then its levels in the background. */
 export function useMix(sequence: Sequence): Mix {
   const source = useMixSource();
-  const isTaskRunning = useStore(useApp().tasks, ({ tasks }) => tasks.length > 0);
+  const isTaskRunning = useDeferredStore(useApp().tasks, ({ tasks }) => tasks.length > 0);
   const [enqueue] = useState(createSerialQueue);
   const plan = useMemo(() => planSequence(sequence, source.samples), [sequence, source]);
 

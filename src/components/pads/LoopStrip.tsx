@@ -8,6 +8,7 @@ import { AppText } from '@/src/components/primitives/AppText';
 import { EmptyState } from '@/src/components/primitives/EmptyState';
 import { Playhead } from '@/src/components/primitives/Playhead';
 import { useApp } from '@/src/hooks/useApp';
+import { useDeferredStore } from '@/src/hooks/useDeferredStore';
 import { useLayoutSize } from '@/src/hooks/useLayoutSize';
 import { useCurrentSequence } from '@/src/hooks/useLibrary';
 import { getLayerName } from '@/src/recording/layerName';
@@ -18,7 +19,6 @@ import { SPACING } from '@/src/theme/tokens';
 import { useColors } from '@/src/theme/useColors';
 
 import { buildHitMarksPath } from './hitMarksPath';
-import { useTransportState } from './useTransportState';
 
 const MIN_ROW_PT = 3;
 const MAX_ROW_PT = 64;
@@ -34,7 +34,7 @@ export function LoopStrip({ style }: Props): ReactElement {
   const colors = useColors();
   const styles = useStyles();
   const sequence = useCurrentSequence();
-  const runningLengthMs = useTransportState().lengthMs;
+  const runningLengthMs = useDeferredStore(transport, (state) => state.lengthMs);
   const { width, height, onLayout } = useLayoutSize();
   const layers = sequence?.layers.slice(-Math.max(1, Math.floor(height / MIN_ROW_PT))) ?? [];
   const audibleLayers = new Set(sequence && listAudibleLayers(sequence));

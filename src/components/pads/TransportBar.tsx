@@ -5,20 +5,20 @@ import { clearSequence } from '@/src/actions/clearSequence';
 import { ensureCurrentSequence } from '@/src/actions/createSequence';
 import { Icon } from '@/src/components/primitives/Icon';
 import { useApp } from '@/src/hooks/useApp';
+import { useDeferredStore } from '@/src/hooks/useDeferredStore';
 import { useHaptics } from '@/src/hooks/useHaptics';
 import { useCurrentSequence } from '@/src/hooks/useLibrary';
 import { createStylesHook } from '@/src/theme/createStylesHook';
 import { RADIUS } from '@/src/theme/tokens';
 
 import { TransportButton } from './TransportButton';
-import { useTransportState } from './useTransportState';
 
 export function TransportBar(): ReactElement {
   const app = useApp();
   const styles = useStyles();
   const playHaptic = useHaptics();
   const sequence = useCurrentSequence();
-  const { status } = useTransportState();
+  const status = useDeferredStore(app.transport, (state) => state.status);
   const hasLayers = sequence !== undefined && sequence.layers.length > 0;
   const isRecording = status === 'recording' || (status === 'countingIn' && !hasLayers);
   const isOverdubbing = status === 'overdubbing' || (status === 'countingIn' && hasLayers);

@@ -9,6 +9,7 @@ import { Clock } from '@/src/components/primitives/Clock';
 import { UndoRedoButtons } from '@/src/components/primitives/UndoRedoButtons';
 import { MatchTempoButton } from '@/src/components/timing/MatchTempoButton';
 import { useApp } from '@/src/hooks/useApp';
+import { useDeferredStore } from '@/src/hooks/useDeferredStore';
 import { useCurrentSequence } from '@/src/hooks/useLibrary';
 import { useSetting } from '@/src/hooks/useSetting';
 
@@ -16,7 +17,6 @@ import { describeStatus } from './describeStatus';
 import { LoopStrip } from './LoopStrip';
 import { TransportBar } from './TransportBar';
 import { usePlanPreload } from './usePlanPreload';
-import { useTransportState } from './useTransportState';
 
 type Props = { isEditing: boolean; isWide: boolean };
 
@@ -24,7 +24,7 @@ type Props = { isEditing: boolean; isWide: boolean };
 export function TransportPanel({ isEditing, isWide }: Props): ReactElement {
   const app = useApp();
   const sequence = useCurrentSequence();
-  const { status } = useTransportState();
+  const status = useDeferredStore(app.transport, (state) => state.status);
   const [dismissedHints] = useSetting('dismissedHints');
   usePlanPreload(sequence);
 
