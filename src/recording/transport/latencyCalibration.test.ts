@@ -2,7 +2,6 @@ import { range } from 'es-toolkit';
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
-
 import { START_DELAY_FRAMES } from '@/src/audio/engine/scheduler';
 import { convertFramesToMs } from '@/src/synth/musicalTime';
 import { createFakeAudioEngine } from '@/test/fakes/fakeAudioEngine';

@@ -2,7 +2,6 @@ import { range } from 'es-toolkit';
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
-
 import { planSequence } from '@/src/audio/plan/planSequence';
 import { convertFramesToMs } from '@/src/synth/musicalTime';
 import { findOnsetFrames, measureMaxStep } from '@/test/fixtures/engineFixture';
