@@ -102,10 +102,12 @@ export function mixInputs(inputs: MixInput[], { pcm, sums, threshold }: MixOutpu
 
   for (let frame = 0; frame < frameCount; frame += 1) {
     // A tree of tests takes fewer branches for each frame than a test for each pair would.
+    // The order of the additions decides the last bit, so changing it changes exported bytes.
     let sum: number;
     if (inputCount > 6) {
-      sum = a[frame] * gainA + b[frame] * gainB + c[frame] * gainC;
-      sum += d[frame] * gainD + e[frame] * gainE + f[frame] * gainF + g[frame] * gainG;
+      sum = a[frame] * gainA + (b[frame] * gainB + c[frame] * gainC);
+      sum += d[frame] * gainD + e[frame] * gainE;
+      sum += f[frame] * gainF + g[frame] * gainG;
       if (inputCount > 8) {
         sum += h[frame] * gainH + i[frame] * gainI;
         if (inputCount > 10) {
@@ -116,10 +118,10 @@ export function mixInputs(inputs: MixInput[], { pcm, sums, threshold }: MixOutpu
         }
       }
     } else if (inputCount > 4) {
-      sum = a[frame] * gainA + b[frame] * gainB + c[frame] * gainC;
+      sum = a[frame] * gainA + (b[frame] * gainB + c[frame] * gainC);
       sum += d[frame] * gainD + e[frame] * gainE;
     } else if (inputCount > 2) {
-      sum = a[frame] * gainA + b[frame] * gainB + c[frame] * gainC;
+      sum = a[frame] * gainA + (b[frame] * gainB + c[frame] * gainC);
     } else {
       sum = a[frame] * gainA;
     }
