@@ -1,4 +1,5 @@
 import { noop } from 'es-toolkit';
+import { AudioContext } from 'react-native-audio-api';
 
 import { createAudioEngine } from '@/src/audio/engine/createAudioEngine';
 import { createHttpCatalogueClient } from '@/src/catalogue/httpCatalogueClient';
@@ -19,13 +20,15 @@ const LOCAL_STORE_URL = 'http://127.0.0.1:8090';
 export function createBrowserServices(): Services {
   const files = createOpfsFileStore();
   const sampleFiles = createSampleFiles(files, createBundledSounds(fetchBytes));
+  // The phone's context queues each `resume`, and one that autoplay rules block never settles.
+  const output = createDeviceAudioOutput(AudioContext);
   const storeUrl = process.env.EXPO_PUBLIC_STORE_URL ?? LOCAL_STORE_URL;
 
   return {
     ...createPortableServices(),
     files,
     sampleFiles,
-    engine: createAudioEngine({ output: createDeviceAudioOutput(), files, sampleFiles }),
+    engine: createAudioEngine({ output, files, sampleFiles }),
     catalogue: createHttpCatalogueClient({ storeUrl, files, isAllowedUrl: isHttpsOrLoopbackUrl }),
     unzipper: createFflateUnzipper(files),
     pickFile: createSystemFilePicker(async ({ uri }, path) => {

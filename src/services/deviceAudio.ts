@@ -1,15 +1,17 @@
-import { AudioManager, decodeAudioData } from 'react-native-audio-api';
+import { AudioManager, decodeAudioData, type AudioContext } from 'react-native-audio-api';
 
 import type { AudioOutput } from '@/src/audio/engine/audioOutput';
 
 import { DeviceAudioContext } from './deviceAudioContext';
 
-export function createDeviceAudioOutput(): AudioOutput {
+export function createDeviceAudioOutput(
+  Context: typeof AudioContext = DeviceAudioContext,
+): AudioOutput {
   // The playback category sounds with the silent switch on, and never opens the microphone.
   AudioManager.setAudioSessionOptions({ iosCategory: 'playback', iosMode: 'default' });
 
   return {
-    context: new DeviceAudioContext(),
+    context: new Context(),
     decodeAudioData,
     async setSessionActive(isActive) {
       // On Android this call requests or abandons the audio focus.
