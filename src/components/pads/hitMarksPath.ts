@@ -21,6 +21,10 @@ export function buildHitMarksPath(
     const x = Math.floor(getEventStartFrame(event, layer, timing) * pointsPerFrame);
     const heldWidth = Math.floor(((event.releaseMs ?? event.tMs) - event.tMs) * pointsPerMs);
     markWidthsByX.set(x, Math.max(heldWidth - 1, markWidthsByX.get(x) ?? MIN_MARK_WIDTH_PT));
+    const wrappedWidth = x + heldWidth - width;
+    if (wrappedWidth > MIN_MARK_WIDTH_PT) {
+      markWidthsByX.set(0, Math.max(wrappedWidth, markWidthsByX.get(0) ?? 0));
+    }
   }
   return [...markWidthsByX].map(([x, markWidth]) => `M${x} ${centerY}h${markWidth}`).join('');
 }
