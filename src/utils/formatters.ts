@@ -1,5 +1,5 @@
 import { format } from 'date-fns/format';
-import { round } from 'es-toolkit';
+import { range, round, zip } from 'es-toolkit';
 
 const BYTE_UNITS = ['KB', 'MB', 'GB'];
 
@@ -57,11 +57,22 @@ export function formatList(items: readonly (string | number)[]): string {
   return items.length < 2 ? items.join('') : `${items.slice(0, -1).join(', ')} and ${items.at(-1)}`;
 }
 
-function padTwoDigits(value: number): string {
-  return String(value).padStart(2, '0');
+/** "pad 5", "pads 5 and 6" or "pads 1 to 8 and 12". */
+export function formatPads(padIndexes: readonly number[]): string {
+  const padNumbers = padIndexes.map((padIndex) => padIndex + 1).sort((a, b) => a - b);
+  const runStarts = padNumbers.filter((padNumber) => !padNumbers.includes(padNumber - 1));
+  const runEnds = padNumbers.filter((padNumber) => !padNumbers.includes(padNumber + 1));
+  const items = zip(runStarts, runEnds).flatMap<string | number>(([start, end]) =>
+    end - start > 1 ? `${start} to ${end}` : range(start, end + 1),
+  );
+  return `${padNumbers.length === 1 ? 'pad' : 'pads'} ${formatList(items)}`;
 }
 
 /** "140 BPM" or "92.5 BPM". */
 export function formatBpm(bpm: number): string {
   return `${round(bpm, 1)} BPM`;
+}
+
+function padTwoDigits(value: number): string {
+  return String(value).padStart(2, '0');
 }

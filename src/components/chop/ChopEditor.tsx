@@ -1,7 +1,7 @@
 import { useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { chopToPads, formatPadRange, type ChopSound } from '@/src/actions/chopToPads';
+import { chopToPads, type ChopSound } from '@/src/actions/chopToPads';
 import { createMemorySource } from '@/src/audio/source/audioSource';
 import { ToolPanel } from '@/src/components/editor-shared/ToolPanel';
 import { getViewportFraction, zoomToRange } from '@/src/components/editor-shared/viewport';
@@ -20,6 +20,7 @@ import type { FrameRange } from '@/src/synth/frameRange';
 import { cutSlice } from '@/src/synth/shape/chop';
 import type { Transient } from '@/src/synth/shape/detectTransients';
 import { MAX_FONT_SCALE } from '@/src/theme/tokens';
+import { formatPads } from '@/src/utils/formatters';
 
 import { MarkerPanel } from './MarkerPanel';
 import { SliceCountPills } from './SliceCountPills';
@@ -75,7 +76,7 @@ export function ChopEditor({
     chosenPadIndex ?? suggestFirstPadIndex(pads, markers.length),
     markers.length,
   );
-  const padRangeText = formatPadRange(firstPadIndex, markers.length);
+  const padRangeText = formatPads(markers.map((_, sliceIndex) => firstPadIndex + sliceIndex));
 
   function selectTool(tool: ChopTool): void {
     setZoomedRange(

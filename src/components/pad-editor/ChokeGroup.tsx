@@ -7,7 +7,7 @@ import { usePads } from '@/src/hooks/useLibrary';
 import { updatePad } from '@/src/state/currentPads';
 import type { PadAssignment } from '@/src/storage/records/pack';
 import type { Choke } from '@/src/storage/records/sequence';
-import { formatList } from '@/src/utils/formatters';
+import { formatPads } from '@/src/utils/formatters';
 
 const CHOKE_OPTIONS: PillOption<Choke | undefined>[] = [
   { value: undefined, label: 'Off' },
@@ -46,12 +46,11 @@ function describeChoke({ padIndex, choke }: PadAssignment, pads: readonly PadAss
     return 'Each hit cuts off the one before it.';
   }
 
-  const otherPadNumbers = pads
+  const otherPadIndexes = pads
     .filter((pad) => pad.choke === choke && pad.padIndex !== padIndex && pad.sampleId !== null)
-    .map((pad) => pad.padIndex + 1);
-  if (otherPadNumbers.length === 0) {
+    .map((pad) => pad.padIndex);
+  if (otherPadIndexes.length === 0) {
     return `Put another pad in group ${choke}, and they cut each other off.`;
   }
-  const noun = otherPadNumbers.length === 1 ? 'pad' : 'pads';
-  return `This pad and ${noun} ${formatList(otherPadNumbers)} cut each other off.`;
+  return `This pad and ${formatPads(otherPadIndexes)} cut each other off.`;
 }
