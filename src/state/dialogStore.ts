@@ -30,6 +30,8 @@ export type DialogRequest =
 
 export type OpenDialog = DialogRequest & {
   id: string;
+  /** Lets the same question be asked again, before this one's answer is submitted. */
+  removeFromQueue(): void;
   /** Takes the chosen value, the typed name, `CONFIRMED`, or null for a dismissal. */
   submitAnswer(answer: string | null): void;
 };
@@ -62,11 +64,15 @@ export function createDialogStore(): DialogStore {
 
     return new Promise((resolve) => {
       const id = createId();
-      const submitAnswer = (answer: string | null): void => {
+      const removeFromQueue = (): void => {
         store.setState(({ queue }) => ({ queue: queue.filter((dialog) => dialog.id !== id) }));
+      };
+      const submitAnswer = (answer: string | null): void => {
+        removeFromQueue();
         resolve(answer);
       };
-      store.setState(({ queue }) => ({ queue: [...queue, { ...request, id, submitAnswer }] }));
+      const newDialog = { ...request, id, removeFromQueue, submitAnswer };
+      store.setState(({ queue }) => ({ queue: [...queue, newDialog] }));
     });
   }
 

@@ -6,6 +6,7 @@ import { Button } from '@/src/components/primitives/Button';
 import { Field } from '@/src/components/primitives/Field';
 import { InputBox } from '@/src/components/primitives/InputBox';
 import { ListRow } from '@/src/components/primitives/ListRow';
+import { waitForModalDismissal } from '@/src/components/primitives/modalDismissal';
 import { Separator } from '@/src/components/primitives/Separator';
 import { CONFIRMED, type OpenDialog } from '@/src/state/dialogStore';
 import { MAX_NAME_LENGTH } from '@/src/storage/records/fields';
@@ -25,6 +26,12 @@ export function DialogSheet({ dialog }: Props): ReactElement {
     if (nameError === null) {
       setAnswer(dialog.kind === 'name' ? name : CONFIRMED);
     }
+  }
+
+  async function closeDialog(): Promise<void> {
+    dialog.removeFromQueue();
+    await waitForModalDismissal();
+    dialog.submitAnswer(answer ?? null);
   }
 
   const footer = (
@@ -53,7 +60,7 @@ export function DialogSheet({ dialog }: Props): ReactElement {
       footer={footer}
       closesOnBackdrop={name === initialName}
       isClosing={answer !== undefined}
-      onClosed={() => dialog.submitAnswer(answer ?? null)}>
+      onClosed={() => void closeDialog()}>
       {'items' in dialog &&
         dialog.items?.map((item, index) => (
           <Fragment key={index}>

@@ -7,9 +7,7 @@ import { MOTION, RADIUS, SPACING } from '@/src/theme/tokens';
 import { useColors } from '@/src/theme/useColors';
 
 import { AppText } from './AppText';
-
-/** iOS presents no picker, share sheet or other modal until the native dismissal has finished. */
-const NATIVE_DISMISSAL_MS = 60;
+import { trackModalDismissal, waitForModalDismissal } from './modalDismissal';
 
 type Props = {
   title: string;
@@ -43,20 +41,22 @@ export function BottomSheet({
   // The library does not reposition an open sheet after a rotation, so that remounts it.
   const windowWidth = useWindowDimensions().width;
   const sheetRef = useRef<ActionSheetRef>(null);
-  const hasOpenedRef = useRef(false);
 
   useEffect(() => {
-    const sheet = sheetRef.current;
+    void waitForModalDismissal().then(() => sheetRef.current?.show());
+    return trackModalDismissal;
+  }, [windowWidth]);
+
+  useEffect(() => {
     if (isClosing) {
-      return sheet?.hide();
+      sheetRef.current?.hide();
     }
-    if (!hasOpenedRef.current) {
-      hasOpenedRef.current = true;
-      return sheet?.show();
-    }
-    const timeout = setTimeout(() => sheet?.show(), NATIVE_DISMISSAL_MS);
-    return () => clearTimeout(timeout);
   }, [isClosing, windowWidth]);
+
+  function handleClose(): void {
+    trackModalDismissal();
+    onClosed();
+  }
 
   return (
     <ActionSheet
@@ -73,7 +73,7 @@ export function BottomSheet({
       overdrawEnabled={false}
       overlayColor={colors.scrim}
       testIDs={{ sheet: 'sheet' }}
-      onClose={() => setTimeout(onClosed, NATIVE_DISMISSAL_MS)}>
+      onClose={handleClose}>
       {/* The sheet's pan gesture would cancel the scrolling of React Native's ScrollView. */}
       <ScrollView keyboardShouldPersistTaps="handled">
         <View style={styles.header}>

@@ -1,6 +1,7 @@
 import type { Locator, Page } from '@playwright/test';
 import { readFile } from 'node:fs/promises';
 
+import { MODAL_DISMISSAL_MS } from '@/src/components/primitives/modalDismissal';
 import type { StoredLibrary } from '@/test/fixtures/storedLibrary';
 
 import { listStoredPaths, readStoredRecords, waitForSaves, writeLibrary } from './browserStorage';
@@ -43,12 +44,17 @@ export async function createAppDriver(page: Page) {
     await fingers.tapPoints([await locatePoint(getPad(padNumber))]);
   }
 
-  /** Presses a button of the topmost sheet, and waits for that sheet to close. */
+  /** Presses a button of the topmost sheet, and waits until its answer has been submitted. */
   async function answerSheet(buttonName: string | RegExp) {
     const button = sheet.getByRole('button', { name: buttonName, exact: true });
     const element = await button.elementHandle();
     await button.click();
     await element!.waitForElementState('hidden');
+    // Timers of equal length fire in order, so this one follows the app's at any CPU load.
+    await page.evaluate(
+      (delayMs) => new Promise((resolve) => setTimeout(resolve, delayMs)),
+      MODAL_DISMISSAL_MS,
+    );
   }
 
   async function setSlider(name: string, fraction: number) {
