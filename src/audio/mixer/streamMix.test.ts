@@ -84,6 +84,16 @@ test('a tail rings into the second repeat of the whole sequence', async () => {
   assert.deepEqual(getLeftValues(pcm, [0, 176_399, 176_400]), [0, 4409, 4410]);
 });
 
+test('a tail that outlasts two repeats builds up over three', async () => {
+  const sequence = { ...buildTake([{ sampleId: 'constant', velocity: 0.5 }]), lengthMs: 400 };
+  const pcm = await mixToMemory(buildMixRequest(sequence, KIT, { loopCount: 6 }));
+  const passStartFrames = range(6).map((passIndex) => passIndex * 17_640);
+  assert.deepEqual(
+    getLeftValues(pcm, passStartFrames),
+    [6600, 13_200, 19_800, 19_800, 19_800, 19_800],
+  );
+});
+
 test('a partial selection carries no tail into its next repeat', async () => {
   const pcm = await mixEvents([{ sampleId: 'ramp', tMs: 900 }], { endMs: 1000, loopCount: 2 });
   assert.equal(getMaxDifference(pcm.subarray(88_200), pcm.subarray(0, 88_200)), 0);
@@ -108,7 +118,7 @@ test('any selection of any sequence is within 1 LSB of the plain mixer', async (
   const matchesOracle = asyncProperty(
     createSequenceArbitrary([...KIT.samples.keys()]),
     constantFrom(0, 123),
-    integer({ min: 1, max: 3 }),
+    integer({ min: 1, max: 6 }),
     async (sequence, startMs, loopCount) => {
       const request = buildMixRequest(sequence, KIT, { startMs, loopCount });
       return getMaxDifference(await mixToMemory(request), renderPlainMix(request)) <= 1;

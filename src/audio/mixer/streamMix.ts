@@ -1,49 +1,54 @@
+import { SAMPLE_RATE_HZ } from '@/src/synth/stereoAudio';
 import { createCheckpoint, type TaskOptions } from '@/src/utils/job';
 
 import { CHANNEL_COUNT, type Pcm } from '../pcm';
 import { getMixFrameCount, requireAllSamples, type MixRequest } from './mixRequest';
-import { createSegmentCache } from './segmentCache';
-import { createSegmentMixer } from './segmentMixer';
-import { iterateSegments } from './segments';
+import { createPassMixer, type BlockWriter } from './passMixer';
 import { cutPlan } from '../plan/cutPlan';
+import { isSteadyPass } from '../plan/passes';
 
-const MAX_BLOCK_FRAMES = 32768;
+/** 10.6 MB. A longer pass is mixed each time, so that memory stays bounded. */
+const MAX_REUSED_PASS_FRAMES = 60 * SAMPLE_RATE_HZ;
 
-/** Passes the clipped mix to `writeBlock` in order. A block is valid until its write resolves. */
+/** Passes the clipped mix to `writeBlock` in order. */
 export async function streamMix(
   request: MixRequest,
-  writeBlock: (block: Pcm) => Promise<void> | void,
+  writeBlock: BlockWriter,
   options?: TaskOptions,
 ): Promise<void> {
-  const { source, loopCount } = request;
+  const { source, loopCount: passCount } = request;
   requireAllSamples(request.plan);
   const plan = cutPlan(request.plan, request.range, source.samples);
-  const range = { startFrame: 0, endFrame: getMixFrameCount(request) };
+  const totalValueCount = getMixFrameCount(request) * CHANNEL_COUNT;
+  let writtenValueCount = 0;
 
   const passCheckpoint = createCheckpoint(options);
-  const mixer = createSegmentMixer(source, (frame) => passCheckpoint(frame / range.endFrame));
-  const cache = createSegmentCache(range.endFrame);
-  const block = new Int16Array(MAX_BLOCK_FRAMES * CHANNEL_COUNT);
-  let valueCount = 0;
+  const reportProgress = (): Promise<void> => passCheckpoint(writtenValueCount / totalValueCount);
+  const mixPass = createPassMixer({ plan, passCount, source }, reportProgress);
+  const steadyBlocks: Pcm[] = [];
 
-  for (const segment of iterateSegments({ plan, range, passCount: loopCount }, source.samples)) {
-    let pcm = cache.getPcm(segment);
-    if (!pcm) {
-      if (!mixer.isSegmentReady(segment)) {
-        await mixer.prepareSegment(segment);
-      }
-      pcm = cache.allocatePcm(segment);
-      mixer.mixSegment(segment, pcm);
-    }
-    if (valueCount + pcm.length > block.length) {
-      await passCheckpoint(segment.startFrame / range.endFrame);
-      await writeBlock(block.subarray(0, valueCount));
-      valueCount = 0;
-    }
-    block.set(pcm, valueCount);
-    valueCount += pcm.length;
+  async function emitBlock(block: Pcm): Promise<void> {
+    await reportProgress();
+    await writeBlock(block);
+    writtenValueCount += block.length;
   }
-  await writeBlock(block.subarray(0, valueCount));
+
+  async function emitSteadyPass(passIndex: number): Promise<void> {
+    if (steadyBlocks.length === 0) {
+      await mixPass(passIndex, (block) => void steadyBlocks.push(block.slice()));
+    }
+    for (const block of steadyBlocks) {
+      await emitBlock(block);
+    }
+  }
+
+  for (let passIndex = 0; passIndex < passCount; passIndex += 1) {
+    if (plan.lengthFrames <= MAX_REUSED_PASS_FRAMES && isSteadyPass(plan, passIndex, passCount)) {
+      await emitSteadyPass(passIndex);
+    } else {
+      await mixPass(passIndex, emitBlock);
+    }
+  }
 }
 
 /** Holds the whole mix, at 10.6 MB a minute, so limit the range first. */

@@ -2,8 +2,8 @@ import sortedIndex from 'es-toolkit/compat/sortedIndex';
 
 import type { FrameRange } from '@/src/synth/frameRange';
 
-import { cutVoiceEnd } from './cutPlan';
-import type { Voice, VoicePlan } from './voice';
+import { CUT_FADE_FRAMES, cutVoiceEnd } from './cutPlan';
+import { getLastEndFrame, type Voice, type VoicePlan } from './voice';
 
 /** For each voice of a plan, the greatest `endFrame` up to it. It ascends, so it can be searched. */
 const runningEndFramesCache = new WeakMap<VoicePlan, Float64Array>();
@@ -37,6 +37,16 @@ export function listVoicesInRange(plan: VoicePlan, range: FrameRange, passCount:
     }
   }
   return foundVoices;
+}
+
+/**
+ * Steady passes all sound the same: they have every tail that earlier passes can leave, and they end
+ * before the final fade.
+ */
+export function isSteadyPass(plan: VoicePlan, passIndex: number, passCount: number): boolean {
+  const passEndFrame = (passIndex + 1) * plan.lengthFrames;
+  const finalFadeFrame = passCount * plan.lengthFrames - CUT_FADE_FRAMES;
+  return passEndFrame <= finalFadeFrame && passEndFrame >= getLastEndFrame(plan.voices);
 }
 
 export function getPassVoiceId(voiceId: string, passIndex: number): string {
