@@ -68,8 +68,8 @@ export function PillGroup<Value>({
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: 6 },
-  // Seven pills fit across a 360-point screen.
-  fill: { flexWrap: 'wrap', gap: 3 },
+  // Seven pills fit across a 360-point screen, at the largest text size too.
+  fill: { flexWrap: 'wrap', gap: 2 },
   wrap: { flexWrap: 'wrap' },
   stretched: { flexGrow: 1, paddingHorizontal: 2 },
   scroller: { flexGrow: 0, flexShrink: 0 },
