@@ -5,30 +5,26 @@ import { AppText } from '@/src/components/primitives/AppText';
 import { Touchable } from '@/src/components/primitives/Touchable';
 import type { ToastAction } from '@/src/state/toastStore';
 import { createStylesHook } from '@/src/theme/createStylesHook';
-import { MAX_FONT_SCALE, RADIUS, SPACING, TOUCH_TARGET_PT } from '@/src/theme/tokens';
+import { RADIUS, SPACING, TOUCH_TARGET_PT } from '@/src/theme/tokens';
 
-const TEXT_PROPS = {
-  variant: 'subtitle',
-  color: 'onFill',
-  maxFontSizeMultiplier: MAX_FONT_SCALE.fixed,
-} as const;
+type Props = { variant: 'toast' | 'errorBanner'; message: string; actions: readonly ToastAction[] };
 
-type Props = { message: string; actions: readonly ToastAction[]; isError?: boolean };
-
-/** A floating message. Touches pass through everything but its buttons. */
-export function Notice({ message, actions, isError = false }: Props): ReactElement {
+/** A message that a screen reader announces. Touches pass through everything but its buttons. */
+export function Notice({ variant, message, actions }: Props): ReactElement {
   const styles = useStyles();
 
   useEffect(() => AccessibilityInfo.announceForAccessibility(message), [message]);
 
   return (
-    <View role="status" style={[styles.notice, isError && styles.error]}>
+    <View role="status" style={[styles.notice, styles[variant]]}>
       <View style={styles.message}>
-        <AppText {...TEXT_PROPS}>{message}</AppText>
+        <AppText variant="pill" color="onFill" style={styles.messageText}>
+          {message}
+        </AppText>
       </View>
       {actions.map(({ label, onPress }) => (
         <Touchable key={label} accessibilityLabel={label} style={styles.action} onPress={onPress}>
-          <AppText {...TEXT_PROPS} style={styles.actionLabel}>
+          <AppText variant="pill" color="onFill" style={styles.actionLabel}>
             {label}
           </AppText>
         </Touchable>
@@ -43,15 +39,18 @@ const useStyles = createStylesHook((colors) => ({
     minHeight: TOUCH_TARGET_PT,
     flexDirection: 'row',
     alignItems: 'center',
+    justifyContent: 'center',
     gap: SPACING.md,
-    paddingHorizontal: SPACING.lg,
-    borderRadius: RADIUS.card,
-    backgroundColor: colors.toast,
-    boxShadow: '0 4px 16px rgba(0, 0, 0, 0.25)',
     pointerEvents: 'box-none',
   },
-  error: { backgroundColor: colors.dangerFill },
-  message: { flexShrink: 1, paddingVertical: SPACING.sm, pointerEvents: 'none' },
+  toast: {
+    paddingHorizontal: SPACING.md,
+    borderRadius: RADIUS.tool,
+    backgroundColor: colors.toast,
+  },
+  errorBanner: { paddingHorizontal: SPACING.lg, backgroundColor: colors.dangerFill },
+  message: { flexShrink: 1, paddingVertical: SPACING.xs, pointerEvents: 'none' },
+  messageText: { fontWeight: '400' },
   action: { alignItems: 'center', justifyContent: 'center' },
   actionLabel: { fontWeight: '700' },
 }));

@@ -1,3 +1,4 @@
+import { useIsFocused } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useStore } from 'zustand';
 
@@ -9,18 +10,19 @@ import { Notice } from './Notice';
 /** Shows while work exists only in memory. Once hidden, it returns with the next failed save. */
 export function SaveFailureNotice(): ReactElement | null {
   const app = useApp();
+  const isFocused = useIsFocused();
   const sequenceFailure = useStore(app.sequences, (state) => state.saveFailure);
   const padFailure = useStore(app.padLayouts, (state) => state.saveFailure);
   const [hiddenFailure, setHiddenFailure] = useState<object | null>(null);
   const failure = sequenceFailure ?? padFailure;
 
-  if (!failure || failure === hiddenFailure) {
+  if (!isFocused || !failure || failure === hiddenFailure) {
     return null;
   }
   return (
     <Notice
-      isError
-      message="Your changes aren’t saved. Keep Wubsmith open and free up some storage."
+      variant="errorBanner"
+      message="Changes not saved. Keep the app open and free up storage."
       actions={[
         { label: 'Retry', onPress: () => void retrySaves(app) },
         { label: 'Hide', onPress: () => setHiddenFailure(failure) },

@@ -1,10 +1,11 @@
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { type ReactElement, type ReactNode } from 'react';
 import { KeyboardAvoidingView, useWindowDimensions, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
 import { FeedbackHost } from '@/src/components/feedback/FeedbackHost';
 import { InertDuringTask } from '@/src/components/feedback/InertDuringTask';
+import { SaveFailureNotice } from '@/src/components/feedback/SaveFailureNotice';
 import { IconButton } from '@/src/components/primitives/IconButton';
 import { useLayoutSize } from '@/src/hooks/useLayoutSize';
 import { createStylesHook } from '@/src/theme/createStylesHook';
@@ -38,7 +39,6 @@ export function ModalScreen({
 }: Props): ReactElement {
   const colors = useColors();
   const styles = useStyles();
-  const [topInset, setTopInset] = useState<number>();
   const { height, onLayout } = useLayoutSize();
   // An iOS sheet starts below the top of the window, which KeyboardAvoidingView does not measure.
   const sheetTop = Math.max(0, useWindowDimensions().height - height);
@@ -46,31 +46,35 @@ export function ModalScreen({
   return (
     <ModalSafeAreaProvider style={{ backgroundColor: colors[background] }}>
       <GestureHandlerRootView style={styles.fill} onLayout={onLayout}>
-        <KeyboardAvoidingView
-          behavior="padding"
-          keyboardVerticalOffset={sheetTop}
-          style={styles.fill}>
-          <SafeAreaView style={styles.fill}>
-            <InertDuringTask onLayout={({ nativeEvent: { layout } }) => setTopInset(layout.y)}>
-              <View style={styles.grabber} />
-              <TitleBar
-                title={title}
-                leadingButton={leadingButton}
-                trailingButton={
-                  <IconButton
-                    label={doneLabel}
-                    icon="check"
-                    variant="primary"
-                    disabled={isDoneDisabled}
-                    onPress={() => onDone()}
-                  />
-                }
-              />
-            </InertDuringTask>
-            <InertDuringTask style={styles.fill}>{children}</InertDuringTask>
-          </SafeAreaView>
-        </KeyboardAvoidingView>
-        <FeedbackHost topInset={topInset} />
+        <FeedbackHost>
+          <KeyboardAvoidingView
+            behavior="padding"
+            keyboardVerticalOffset={sheetTop}
+            style={styles.fill}>
+            <SafeAreaView style={styles.fill}>
+              <InertDuringTask>
+                <View style={styles.grabber} />
+                <TitleBar
+                  title={title}
+                  leadingButton={leadingButton}
+                  trailingButton={
+                    <IconButton
+                      label={doneLabel}
+                      icon="check"
+                      variant="primary"
+                      disabled={isDoneDisabled}
+                      onPress={() => onDone()}
+                    />
+                  }
+                />
+              </InertDuringTask>
+              <InertDuringTask style={styles.fill}>
+                <SaveFailureNotice />
+                {children}
+              </InertDuringTask>
+            </SafeAreaView>
+          </KeyboardAvoidingView>
+        </FeedbackHost>{' '}
       </GestureHandlerRootView>
     </ModalSafeAreaProvider>
   );

@@ -1,8 +1,10 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { FeedbackHost } from '@/src/components/feedback/FeedbackHost';
 import { InertDuringTask } from '@/src/components/feedback/InertDuringTask';
+import { ToastArea } from '@/src/components/feedback/ToastArea';
 import { BottomSheet } from '@/src/components/primitives/BottomSheet';
 import { Button } from '@/src/components/primitives/Button';
 import { SPACING } from '@/src/theme/tokens';
@@ -25,13 +27,20 @@ export function PanelSheet({
   children,
   ...sheetProps
 }: Props): ReactElement {
+  const insets = useSafeAreaInsets();
   const [isClosePressed, setIsClosePressed] = useState(false);
 
   return (
     <BottomSheet
       {...sheetProps}
       isClosing={isClosing || isClosePressed}
-      overlay={<FeedbackHost />}
+      overlay={
+        <FeedbackHost>
+          <View style={[styles.toastRow, { top: insets.top + SPACING.sm }]}>
+            <ToastArea isCentered />
+          </View>
+        </FeedbackHost>
+      }
       footer={
         <InertDuringTask style={styles.footer}>
           <Button label={closeLabel} onPress={() => setIsClosePressed(true)} />
@@ -45,4 +54,11 @@ export function PanelSheet({
 const styles = StyleSheet.create({
   content: { gap: SPACING.lg, paddingHorizontal: SPACING.lg, paddingBottom: SPACING.xs },
   footer: { flexGrow: 1 },
+  toastRow: {
+    position: 'absolute',
+    left: SPACING.lg,
+    right: SPACING.lg,
+    flexDirection: 'row',
+    pointerEvents: 'box-none',
+  },
 });

@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
+import { ToastArea } from '@/src/components/feedback/ToastArea';
 import { AppText } from '@/src/components/primitives/AppText';
 import { CONTENT_COLUMN, SPACING } from '@/src/theme/tokens';
 import { useColors } from '@/src/theme/useColors';
@@ -29,14 +30,15 @@ export function TabScreen({
       edges={['top', 'left', 'right']}
       style={[styles.screen, { backgroundColor: colors[background] }]}>
       <View style={styles.header}>
-        <AppText
-          adjustsFontSizeToFit
-          accessibilityRole="header"
-          variant="largeTitle"
-          numberOfLines={1}
-          style={styles.title}>
-          {title}
-        </AppText>
+        <ToastArea>
+          <AppText
+            adjustsFontSizeToFit
+            accessibilityRole="header"
+            variant="largeTitle"
+            numberOfLines={1}>
+            {title}
+          </AppText>
+        </ToastArea>
         {headerButtons}
       </View>
       {children}
@@ -54,5 +56,4 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.lg,
     paddingVertical: SPACING.md,
   },
-  title: { flex: 1 },
 });

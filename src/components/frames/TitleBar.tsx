@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { ToastArea } from '@/src/components/feedback/ToastArea';
 import { AppText } from '@/src/components/primitives/AppText';
 import { MAX_FONT_SCALE, SPACING, TOUCH_TARGET_PT } from '@/src/theme/tokens';
 
@@ -11,14 +12,16 @@ export function TitleBar({ title, leadingButton, trailingButton }: Props): React
   return (
     <View style={styles.bar}>
       <View style={styles.side}>{leadingButton}</View>
-      <AppText
-        accessibilityRole="header"
-        variant="headline"
-        maxFontSizeMultiplier={MAX_FONT_SCALE.fixed}
-        numberOfLines={2}
-        style={styles.title}>
-        {title}
-      </AppText>
+      <ToastArea isCentered>
+        <AppText
+          accessibilityRole="header"
+          variant="headline"
+          maxFontSizeMultiplier={MAX_FONT_SCALE.fixed}
+          numberOfLines={2}
+          style={styles.title}>
+          {title}
+        </AppText>
+      </ToastArea>
       <View style={styles.side}>{trailingButton}</View>
     </View>
   );
@@ -33,5 +36,5 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.sm,
   },
   side: { minWidth: TOUCH_TARGET_PT, minHeight: TOUCH_TARGET_PT },
-  title: { flex: 1, textAlign: 'center' },
+  title: { textAlign: 'center' },
 });

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { ToastArea } from '@/src/components/feedback/ToastArea';
 import { AppText } from '@/src/components/primitives/AppText';
 import { IconButton } from '@/src/components/primitives/IconButton';
 import { useCurrentPack, useCurrentSequence, usePads } from '@/src/hooks/useLibrary';
@@ -18,7 +19,7 @@ export function PadsHeader({ onOpenEditor, onOpenSettings }: Props): ReactElemen
 
   return (
     <View style={styles.header}>
-      <View style={styles.names}>
+      <ToastArea>
         <AppText accessibilityRole="header" variant="headline" {...SINGLE_LINE}>
           {sequence?.name ?? 'No sequence'}
         </AppText>
@@ -36,7 +37,7 @@ export function PadsHeader({ onOpenEditor, onOpenSettings }: Props): ReactElemen
             </AppText>
           )}
         </View>
-      </View>
+      </ToastArea>
       <IconButton label="Settings" icon="settings" onPress={onOpenSettings} />
       <IconButton
         label="Edit and export"
@@ -50,7 +51,6 @@ export function PadsHeader({ onOpenEditor, onOpenSettings }: Props): ReactElemen
 
 const styles = StyleSheet.create({
   header: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
-  names: { flex: 1 },
   packLine: { flexDirection: 'row', gap: 6 },
   packName: { flexShrink: 1 },
   mark: { flexShrink: 0, fontWeight: '600' },

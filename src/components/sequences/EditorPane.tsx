@@ -4,6 +4,7 @@ import { KeyboardAvoidingView, StyleSheet } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
 import { SequenceEditor } from '@/src/components/editor/SequenceEditor';
+import { ShowsToastsContext } from '@/src/components/feedback/ToastArea';
 
 type Props = Omit<ComponentProps<typeof SequenceEditor>, 'onClose'>;
 
@@ -15,7 +16,10 @@ export function EditorPane(props: Props): ReactElement | null {
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.fill}>
       <SafeAreaView edges={['top', 'right']} style={styles.fill}>
-        <SequenceEditor key={props.sequence.id} {...props} />
+        {/* The header of the list beside it shows the toasts. */}
+        <ShowsToastsContext value={false}>
+          <SequenceEditor key={props.sequence.id} {...props} />
+        </ShowsToastsContext>
       </SafeAreaView>
     </KeyboardAvoidingView>
   );
