@@ -4,7 +4,6 @@ import { saveArrangement } from '@/src/actions/saveArrangement';
 import { ModalScreen } from '@/src/components/frames/ModalScreen';
 import { Button } from '@/src/components/primitives/Button';
 import { EmptyState } from '@/src/components/primitives/EmptyState';
-import { IconButton } from '@/src/components/primitives/IconButton';
 import { TrackFooter } from '@/src/components/track/TrackFooter';
 import { useTrackPreview } from '@/src/components/track/useTrackPreview';
 import { useApp } from '@/src/hooks/useApp';
@@ -70,7 +69,7 @@ export function ArrangeScreen({ onClose, onSaved }: Props): ReactElement {
     <ModalScreen
       title="Arrange"
       background="canvas"
-      leadingButton={<IconButton label="Cancel" icon="close" onPress={onClose} />}
+      onCancel={onClose}
       doneLabel="Save track"
       isDoneDisabled={entryCount === 0 || error !== null || isSaving}
       onDone={() => void keepTrack()}>

@@ -111,7 +111,7 @@ export function ChopEditor({
   return (
     <ModalScreen
       title={title}
-      leadingButton={<IconButton label="Cancel" icon="close" onPress={onClose} />}
+      onCancel={onClose}
       doneLabel={`Save to ${padRangeText}`}
       onDone={saveToPads}>
       <SoundHeading name={sound.name} summary={`Goes on ${padRangeText}`}>

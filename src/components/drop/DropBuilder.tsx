@@ -7,7 +7,6 @@ import { ModalScreen } from '@/src/components/frames/ModalScreen';
 import { ScrollColumn } from '@/src/components/frames/ScrollColumn';
 import { Button } from '@/src/components/primitives/Button';
 import { EmptyState } from '@/src/components/primitives/EmptyState';
-import { IconButton } from '@/src/components/primitives/IconButton';
 import { ProgressBar } from '@/src/components/primitives/ProgressBar';
 import { TrackFooter } from '@/src/components/track/TrackFooter';
 import { useTrackPreview } from '@/src/components/track/useTrackPreview';
@@ -49,7 +48,7 @@ export function DropBuilder({ loop, onClose, onSaved }: Props): ReactElement {
     <ModalScreen
       title="Build my drop"
       background="canvas"
-      leadingButton={<IconButton label="Cancel" icon="close" onPress={onClose} />}
+      onCancel={onClose}
       doneLabel="Save track"
       isDoneDisabled={!track || isPending}
       onDone={keepTrack}>

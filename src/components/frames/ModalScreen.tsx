@@ -16,7 +16,9 @@ import { TitleBar } from './TitleBar';
 
 type Props = {
   title: string;
-  /** A round button at the start of the title bar, such as a menu or Cancel. */
+  /** Adds Cancel at the start of the title bar. */
+  onCancel?(): void;
+  /** A round button in the position of Cancel, such as a menu. */
   leadingButton?: ReactNode;
   /** The accessible name of the round tick. */
   doneLabel?: string;
@@ -30,6 +32,7 @@ type Props = {
 /** The frame of a modal route: safe area, grabber, title bar, keyboard avoidance and dialogs. */
 export function ModalScreen({
   title,
+  onCancel,
   leadingButton,
   doneLabel = 'Done',
   isDoneDisabled = false,
@@ -56,7 +59,13 @@ export function ModalScreen({
                 <View style={styles.grabber} />
                 <TitleBar
                   title={title}
-                  leadingButton={leadingButton}
+                  leadingButton={
+                    onCancel ? (
+                      <IconButton label="Cancel" icon="close" onPress={onCancel} />
+                    ) : (
+                      leadingButton
+                    )
+                  }
                   trailingButton={
                     <IconButton
                       label={doneLabel}

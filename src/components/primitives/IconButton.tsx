@@ -3,45 +3,22 @@ import { StyleSheet } from 'react-native';
 
 import type { IconName } from '@/constants/icons';
 import { RADIUS, TOUCH_TARGET_PT } from '@/src/theme/tokens';
-import { useColors } from '@/src/theme/useColors';
 
-import { BUTTON_VARIANTS, type ButtonVariant } from './buttonVariants';
+import { ButtonFrame, type ButtonProps } from './ButtonFrame';
 import { Icon } from './Icon';
-import { Touchable, type TouchableProps } from './Touchable';
 
-type Props = TouchableProps & {
-  /** The accessible name. */
-  label: string;
-  icon: IconName;
-  variant?: ButtonVariant;
-};
+type Props = ButtonProps & { icon: IconName };
 
-export function IconButton({
-  label,
-  icon,
-  variant = 'neutral',
-  style,
-  ...touchableProps
-}: Props): ReactElement {
-  const colors = useColors();
-  const { background, foreground } = BUTTON_VARIANTS[variant];
-
+export function IconButton({ icon, style, ...buttonProps }: Props): ReactElement {
   return (
-    <Touchable
-      accessibilityLabel={label}
-      style={[styles.button, background && { backgroundColor: colors[background] }, style]}
-      {...touchableProps}>
-      <Icon name={icon} color={foreground} />
-    </Touchable>
+    <ButtonFrame
+      {...buttonProps}
+      renderContent={(color) => <Icon name={icon} color={color} />}
+      style={[styles.round, style]}
+    />
   );
 }
 
 const styles = StyleSheet.create({
-  button: {
-    width: TOUCH_TARGET_PT,
-    height: TOUCH_TARGET_PT,
-    borderRadius: RADIUS.round,
-    alignItems: 'center',
-    justifyContent: 'center',
-  },
+  round: { width: TOUCH_TARGET_PT, height: TOUCH_TARGET_PT, borderRadius: RADIUS.round },
 });

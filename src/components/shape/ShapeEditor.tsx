@@ -8,7 +8,6 @@ import { renderShape } from '@/src/audio/source/renderShape';
 import { ToolPanel } from '@/src/components/editor-shared/ToolPanel';
 import { widenToInclude, zoomToRange } from '@/src/components/editor-shared/viewport';
 import { ModalScreen } from '@/src/components/frames/ModalScreen';
-import { IconButton } from '@/src/components/primitives/IconButton';
 import { Toggle } from '@/src/components/primitives/Toggle';
 import { ToolTabs } from '@/src/components/primitives/ToolTabs';
 import { SoundHeading } from '@/src/components/sound/SoundHeading';
@@ -96,7 +95,7 @@ export function ShapeEditor({ session, onClose }: Props): ReactElement {
   return (
     <ModalScreen
       title="Shape"
-      leadingButton={<IconButton label="Cancel" icon="close" onPress={onClose} />}
+      onCancel={onClose}
       doneLabel={`Save to pad ${pad.padIndex + 1}`}
       isDoneDisabled={error !== null}
       onDone={saveToPad}>

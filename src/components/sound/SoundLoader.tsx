@@ -4,7 +4,6 @@ import { StyleSheet, View } from 'react-native';
 import { ModalScreen } from '@/src/components/frames/ModalScreen';
 import { AppText } from '@/src/components/primitives/AppText';
 import { EmptyState } from '@/src/components/primitives/EmptyState';
-import { IconButton } from '@/src/components/primitives/IconButton';
 import { ProgressBar } from '@/src/components/primitives/ProgressBar';
 import { useTaskResult, type Task } from '@/src/hooks/useTaskResult';
 import { CONTENT_COLUMN, SPACING } from '@/src/theme/tokens';
@@ -32,11 +31,7 @@ export function SoundLoader<Value>({
   }
 
   return (
-    <ModalScreen
-      isDoneDisabled
-      title={title}
-      leadingButton={<IconButton label="Cancel" icon="close" onPress={onClose} />}
-      onDone={onClose}>
+    <ModalScreen isDoneDisabled title={title} onCancel={onClose} onDone={onClose}>
       {error ? (
         <EmptyState
           icon="waveform"

@@ -91,7 +91,7 @@ export function LabEditor({ session, onClose }: Props): ReactElement {
   return (
     <ModalScreen
       title="Wobble Lab"
-      leadingButton={<IconButton label="Cancel" icon="close" onPress={onClose} />}
+      onCancel={onClose}
       doneLabel={`Save to pad ${padIndex + 1}`}
       onDone={saveToPad}>
       <SoundHeading
