@@ -1,7 +1,3 @@
-import { attemptAsync, omit } from 'es-toolkit';
-
-import { recoverInterruptedInstalls } from '@/src/catalogue/install/installTransaction';
-import { recoverTakes } from '@/src/recording/take/takeJournal';
 import { warmUpOutput, type AppRuntime } from '@/src/state/appRuntime';
 import { getPads, PAD_LAYOUT_ID, setCurrentPack } from '@/src/state/currentPads';
 import { getCurrentSequence } from '@/src/state/currentSequence';
@@ -14,11 +10,17 @@ import { collectLayerSampleIds, collectPadSampleIds } from '@/src/storage/sample
 import { checkLibrary } from './checkLibrary';
 import { pruneStoreSamples } from './pruneStoreSamples';
 import { purgeExpiredSequences } from './recentlyDeleted';
+import {
+  loadCurrentSequence,
+  recoverInterruptedSave,
+  recoverInterruptedTakes,
+} from './recoverInterruptedWork';
 import { finishSampleDeletions } from './removeSample';
 
 /** Makes the pads playable first, at a cost that does not depend on the size of the library. */
 export async function launchApp(app: AppRuntime): Promise<void> {
   await runStep(app, deleteTemporaryFiles);
+  await runStep(app, recoverInterruptedSave);
   await runStep(app, loadCurrentRecords);
   await runStep(app, recoverInterruptedTakes);
   await runStep(app, loadCurrentSamples);
@@ -53,39 +55,17 @@ async function runStep(
 
 async function loadCurrentRecords(app: AppRuntime): Promise<void> {
   await Promise.all([app.settings.loadSettings(), app.padLayouts.loadRecords([PAD_LAYOUT_ID])]);
-  const { currentPackId, currentSequenceId } = app.settings.getState();
+  const { currentPackId } = app.settings.getState();
   const layout = app.padLayouts.getRecord(PAD_LAYOUT_ID);
   const packId = layout?.packId ?? currentPackId;
   await Promise.all([
     app.packs.loadRecords(packId === null ? [] : [packId]),
-    app.sequences.loadRecords(currentSequenceId === null ? [] : [currentSequenceId]),
+    loadCurrentSequence(app),
   ]);
 
   const pack = app.packs.getRecord(packId);
   if (!layout && pack) {
     setCurrentPack(app, pack);
-  }
-}
-
-async function recoverInterruptedTakes(app: AppRuntime): Promise<void> {
-  const { records, damaged } = await recoverTakes({
-    files: app.services.files,
-    async getSequence(sequenceId) {
-      await app.sequences.loadRecords([sequenceId]);
-      return app.sequences.getRecord(sequenceId);
-    },
-    async saveSequence(sequence) {
-      // The sequence was in use, even if its file still has it in Recently Deleted.
-      app.sequences.updateRecord(omit(sequence, ['deletedAt']));
-      const [error] = await attemptAsync(app.sequences.flushUpdates);
-      return error === null;
-    },
-  });
-  if (damaged.length > 0) {
-    app.toasts.showToast('Part of an interrupted take is damaged and couldn’t be recovered');
-  }
-  for (const { name } of records) {
-    app.toasts.showToast(`Recovered your last take in “${name}”`);
   }
 }
 
@@ -99,7 +79,8 @@ async function loadCurrentSamples(app: AppRuntime): Promise<void> {
 }
 
 async function loadLibrary(app: AppRuntime): Promise<void> {
-  await recoverInterruptedInstalls(app);
+  // Retries a failed recovery, without which the audio of new samples would count as orphaned.
+  await recoverInterruptedSave(app);
   // Samples come first, so that no pack or sequence is listed before its samples.
   for (const collection of [app.samples, app.packs, app.sequences, app.exports]) {
     await collection.loadRecords();
