@@ -83,7 +83,7 @@ export function ModalScreen({
               </InertDuringTask>
             </SafeAreaView>
           </KeyboardAvoidingView>
-        </FeedbackHost>{' '}
+        </FeedbackHost>
       </GestureHandlerRootView>
     </ModalSafeAreaProvider>
   );

@@ -14,10 +14,12 @@ const VARIANTS = {
   plain: { background: null, foreground: 'accentText' },
 } satisfies Record<string, { background: ColorRole | null; foreground: ColorRole }>;
 
+export type ButtonVariant = keyof typeof VARIANTS;
+
 export type ButtonProps = Omit<TouchableProps, 'children'> & {
   /** The default accessible name. */
   label: string;
-  variant?: keyof typeof VARIANTS;
+  variant?: ButtonVariant;
 };
 
 type Props = ButtonProps & { renderContent(color: ColorRole): ReactNode };

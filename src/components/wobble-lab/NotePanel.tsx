@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/src/components/primitives/AppText';
 import { Button } from '@/src/components/primitives/Button';
-import type { ButtonVariant } from '@/src/components/primitives/buttonVariants';
+import type { ButtonVariant } from '@/src/components/primitives/ButtonFrame';
 import { Field } from '@/src/components/primitives/Field';
 import { PillGroup } from '@/src/components/primitives/PillGroup';
 import { useHaptics } from '@/src/hooks/useHaptics';
