@@ -1,3 +1,5 @@
+import { asyncNoop } from 'es-toolkit';
+
 import { warmUpOutput, type AppRuntime } from '@/src/state/appRuntime';
 import { getPads, PAD_LAYOUT_ID, setCurrentPack } from '@/src/state/currentPads';
 import { getCurrentSequence } from '@/src/state/currentSequence';
@@ -18,7 +20,10 @@ import {
 import { finishSampleDeletions } from './removeSample';
 
 /** Makes the pads playable first, at a cost that does not depend on the size of the library. */
-export async function launchApp(app: AppRuntime): Promise<void> {
+export async function launchApp(
+  app: AppRuntime,
+  waitForFirstRender: () => Promise<void> = asyncNoop,
+): Promise<void> {
   await runStep(app, deleteTemporaryFiles);
   await runStep(app, recoverInterruptedSave);
   await runStep(app, loadCurrentRecords);
@@ -26,6 +31,7 @@ export async function launchApp(app: AppRuntime): Promise<void> {
   await runStep(app, loadCurrentSamples);
   warmUpOutput(app);
   app.launch.setState({ phase: 'playable' });
+  await waitForFirstRender();
 
   if (!(await runStep(app, loadLibrary))) {
     app.launch.setState({ phase: 'failed' });

@@ -8,6 +8,8 @@ import { AppContext } from '@/src/hooks/useApp';
 import type { Services } from '@/src/services/services';
 import { createAppRuntime, type AppRuntime } from '@/src/state/appRuntime';
 
+const IDLE_TIMEOUT_MS = 2000;
+
 /** Starts the app on the given services. Both entry points call it. */
 export function startApp(services: Services): AppRuntime {
   void preventAutoHideAsync();
@@ -21,6 +23,12 @@ export function startApp(services: Services): AppRuntime {
       </AppContext>
     );
   });
-  void launchApp(app);
+  void launchApp(app, waitUntilIdle);
   return app;
+}
+
+function waitUntilIdle(): Promise<void> {
+  return new Promise((resolve) => {
+    requestIdleCallback(() => resolve(), { timeout: IDLE_TIMEOUT_MS });
+  });
 }
