@@ -3,21 +3,15 @@ import { useState, type ReactElement } from 'react';
 import type { SampleTags } from '@/src/audio/describeSample';
 import { PanelSheet } from '@/src/components/frames/PanelSheet';
 import { Field } from '@/src/components/primitives/Field';
-import { PillGroup, type PillOption } from '@/src/components/primitives/PillGroup';
+import { PillGroup } from '@/src/components/primitives/PillGroup';
 import { Stepper } from '@/src/components/primitives/Stepper';
 import { Toggle } from '@/src/components/primitives/Toggle';
 import { listFamilyOptions } from '@/src/components/sample-library/familyOptions';
+import { NotePills } from '@/src/components/sound/NotePills';
 import { useCurrentBpm, useCurrentPack } from '@/src/hooks/useLibrary';
 import { MAX_BPM, MIN_BPM } from '@/src/storage/records/fields';
-import { NOTE_NAMES, type NoteName } from '@/src/storage/records/musicalKey';
 
 const FAMILY_OPTIONS = listFamilyOptions('None');
-
-const KEY_OPTIONS: PillOption<NoteName>[] = NOTE_NAMES.map((noteName) => ({
-  value: noteName,
-  label: noteName,
-  accessibilityLabel: noteName.replace('#', ' sharp'),
-}));
 
 type Props = { initialTags: SampleTags; onClosed(tags: SampleTags): void };
 
@@ -33,7 +27,7 @@ export function TagsSheet({ initialTags, onClosed }: Props): ReactElement {
       <Field label="Family">
         <PillGroup
           label="Family"
-          layout="wrap"
+          columnCount={4}
           options={FAMILY_OPTIONS}
           value={family}
           onChange={setFamily}
@@ -44,9 +38,7 @@ export function TagsSheet({ initialTags, onClosed }: Props): ReactElement {
         isOn={key !== undefined}
         onChange={(hasKey) => setKey(hasKey ? currentKey : undefined)}
       />
-      {key !== undefined && (
-        <PillGroup label="Key" layout="wrap" options={KEY_OPTIONS} value={key} onChange={setKey} />
-      )}
+      {key !== undefined && <NotePills label="Key" value={key} onChange={setKey} />}
       <Toggle
         label="Has a tempo"
         isOn={bpm !== undefined}

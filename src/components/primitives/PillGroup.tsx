@@ -4,8 +4,18 @@ import { ScrollView, StyleSheet, View, type StyleProp, type ViewStyle } from 're
 import { useHaptics } from '@/src/hooks/useHaptics';
 
 import { Button } from './Button';
+import type { ButtonVariant } from './ButtonFrame';
 
-export type PillOption<Value> = { value: Value; label: string; accessibilityLabel?: string };
+/** The rest of a grid's width is left for the gaps. */
+const GRID_PILLS_PERCENT = 88;
+
+export type PillOption<Value> = {
+  value: Value;
+  label: string;
+  accessibilityLabel?: string;
+  /** Tints the pill while it is not the chosen one. */
+  isSuggested?: boolean;
+};
 
 type Props<Value> = {
   /** The accessible name of the group. */
@@ -13,8 +23,10 @@ type Props<Value> = {
   options: readonly PillOption<Value>[];
   value: Value;
   onChange(value: Value): void;
-  /** `fill` stretches the pills across the row; it and `wrap` continue on further rows. */
-  layout?: 'fill' | 'wrap' | 'scroll';
+  /** The pills in a row. By default it is as many as fit. */
+  columnCount?: number;
+  /** Keeps the pills at their own width, in one row that scrolls. */
+  isScrollable?: boolean;
   style?: StyleProp<ViewStyle>;
 };
 
@@ -23,26 +35,37 @@ export function PillGroup<Value>({
   options,
   value,
   onChange,
-  layout = 'fill',
+  columnCount,
+  isScrollable = false,
   style,
 }: Props<Value>): ReactElement {
   const playHaptic = useHaptics();
+
+  function getVariant(option: PillOption<Value>): ButtonVariant {
+    if (option.value === value) {
+      return 'primary';
+    }
+    return option.isSuggested ? 'tinted' : 'neutral';
+  }
 
   const group = (
     <View
       accessibilityRole="radiogroup"
       accessibilityLabel={label}
-      style={[styles.row, layout !== 'scroll' && styles[layout], style]}>
+      style={[styles.row, !isScrollable && (columnCount ? styles.grid : styles.fill), style]}>
       {options.map((option) => (
         <Button
           key={option.label}
           isCompact
           label={option.label}
-          variant={option.value === value ? 'primary' : 'neutral'}
+          variant={getVariant(option)}
           accessibilityRole="radio"
           accessibilityLabel={option.accessibilityLabel ?? option.label}
           aria-checked={option.value === value}
-          style={layout === 'fill' && styles.stretched}
+          style={[
+            !isScrollable && styles.stretched,
+            columnCount !== undefined && { minWidth: `${GRID_PILLS_PERCENT / columnCount}%` },
+          ]}
           onPress={() => {
             playHaptic('tick');
             onChange(option.value);
@@ -52,7 +75,7 @@ export function PillGroup<Value>({
     </View>
   );
 
-  if (layout !== 'scroll') {
+  if (!isScrollable) {
     return group;
   }
   return (
@@ -70,7 +93,7 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: 6 },
   // Seven pills fit across a 360-point screen, at the largest text size too.
   fill: { flexWrap: 'wrap', gap: 2 },
-  wrap: { flexWrap: 'wrap' },
+  grid: { flexWrap: 'wrap' },
   stretched: { flexGrow: 1, paddingHorizontal: 2 },
   scroller: { flexGrow: 0, flexShrink: 0 },
 });

@@ -83,7 +83,7 @@ export function SampleLibraryScreen({ padIndex, onClose }: Props): ReactElement 
         </View>
         <PillGroup
           label="Family"
-          layout="scroll"
+          isScrollable
           options={FAMILY_OPTIONS}
           value={filter.family}
           style={styles.gutter}

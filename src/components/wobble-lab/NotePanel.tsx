@@ -1,14 +1,11 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/src/components/primitives/AppText';
-import { Button } from '@/src/components/primitives/Button';
-import type { ButtonVariant } from '@/src/components/primitives/ButtonFrame';
 import { Field } from '@/src/components/primitives/Field';
 import { PillGroup } from '@/src/components/primitives/PillGroup';
-import { useHaptics } from '@/src/hooks/useHaptics';
+import { NotePills } from '@/src/components/sound/NotePills';
 import type { BassRecipe } from '@/src/storage/records/bassRecipe';
-import { NOTE_NAMES, type MusicalKey, type NoteName } from '@/src/storage/records/musicalKey';
+import type { MusicalKey } from '@/src/storage/records/musicalKey';
 import { getMidiNote, getNoteName, getOctave, listScaleNoteNames } from '@/src/synth/notes';
 
 const OCTAVE_OPTIONS = [
@@ -24,17 +21,9 @@ type Props = {
 };
 
 export function NotePanel({ recipe, packKey, onChange }: Props): ReactElement {
-  const playHaptic = useHaptics();
   const selectedName = getNoteName(recipe.midiNote);
   const octave = getOctave(recipe.midiNote);
   const scaleNames = packKey ? listScaleNoteNames(packKey) : [];
-
-  function getVariant(noteName: NoteName): ButtonVariant {
-    if (noteName === selectedName) {
-      return 'primary';
-    }
-    return scaleNames.includes(noteName) ? 'tinted' : 'neutral';
-  }
 
   return (
     <>
@@ -43,22 +32,12 @@ export function NotePanel({ recipe, packKey, onChange }: Props): ReactElement {
           In tune with this pack: {scaleNames.join(', ')}
         </AppText>
       )}
-      <View accessibilityRole="radiogroup" accessibilityLabel="Note" style={styles.notes}>
-        {NOTE_NAMES.map((noteName) => (
-          <Button
-            key={noteName}
-            label={noteName}
-            variant={getVariant(noteName)}
-            accessibilityRole="radio"
-            aria-checked={noteName === selectedName}
-            style={styles.note}
-            onPress={() => {
-              playHaptic('tick');
-              onChange({ ...recipe, midiNote: getMidiNote(noteName, octave) });
-            }}
-          />
-        ))}
-      </View>
+      <NotePills
+        label="Note"
+        value={selectedName}
+        suggestedNames={scaleNames}
+        onChange={(noteName) => onChange({ ...recipe, midiNote: getMidiNote(noteName, octave) })}
+      />
       <Field label="Octave">
         <PillGroup
           label="Octave"
@@ -70,8 +49,3 @@ export function NotePanel({ recipe, packKey, onChange }: Props): ReactElement {
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  notes: { flexDirection: 'row', flexWrap: 'wrap', gap: 6, marginBottom: 6 },
-  note: { flexGrow: 1, flexBasis: '14%', paddingHorizontal: 0 },
-});
