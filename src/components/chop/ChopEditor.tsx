@@ -153,7 +153,7 @@ export function ChopEditor({
           maxFontSizeMultiplier={MAX_FONT_SCALE.fixed}
           style={styles.hint}>
           {markers.length < pads.length
-            ? 'Tap to listen, or tap a grey pad to move there.'
+            ? 'Tap to listen. Tap a grey pad to move there.'
             : 'Tap a slice to listen.'}
         </AppText>
         {zoomedRange ? (

@@ -14,6 +14,7 @@ export function TitleBar({ title, leadingButton, trailingButton }: Props): React
       <View style={styles.side}>{leadingButton}</View>
       <ToastArea isCentered>
         <AppText
+          adjustsFontSizeToFit
           accessibilityRole="header"
           variant="headline"
           maxFontSizeMultiplier={MAX_FONT_SCALE.fixed}

@@ -12,6 +12,7 @@ import { useApp } from '@/src/hooks/useApp';
 import { useDeferredStore } from '@/src/hooks/useDeferredStore';
 import { useCurrentSequence } from '@/src/hooks/useLibrary';
 import { useSetting } from '@/src/hooks/useSetting';
+import { SPACING } from '@/src/theme/tokens';
 
 import { describeStatus } from './describeStatus';
 import { LoopStrip } from './LoopStrip';
@@ -47,6 +48,7 @@ export function TransportPanel({ isEditing, isWide }: Props): ReactElement {
             isCompact
             label="Fit to bars"
             variant="plain"
+            style={styles.textButton}
             onPress={() => void fitSequenceToBars(app, sequence)}
           />
         ) : (
@@ -74,5 +76,6 @@ const styles = StyleSheet.create({
   grow: { flexGrow: 1 },
   clockRow: { flexDirection: 'row', alignItems: 'center' },
   status: { marginTop: -6, fontWeight: '400' },
+  textButton: { paddingHorizontal: SPACING.xs },
   thinStrip: { height: 18 },
 });

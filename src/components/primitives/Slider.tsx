@@ -87,9 +87,11 @@ export function Slider({
   });
 
   return (
-    <View aria-disabled={disabled} style={disabled && styles.disabled}>
+    <View>
       <View aria-hidden style={styles.labels}>
-        <AppText variant="subtitle">{label}</AppText>
+        <AppText variant="subtitle" color={disabled ? 'secondaryText' : 'text'}>
+          {label}
+        </AppText>
         <AppText variant="subtitle" color="secondaryText" style={styles.value}>
           {formatValue(shownValue)}
         </AppText>
@@ -98,7 +100,7 @@ export function Slider({
         <View
           {...adjustableProps}
           aria-disabled={disabled}
-          style={styles.target}
+          style={[styles.target, disabled && styles.disabled]}
           onLayout={onLayout}>
           <View style={styles.track}>
             <View style={[styles.fill, { width: fraction * travelPt + THUMB_PT / 2 }]} />

@@ -18,7 +18,7 @@ export function CrashScreen({ retry }: ErrorBoundaryProps): ReactElement {
       <EmptyState
         icon="warning"
         title="Something went wrong"
-        message="This screen couldn’t be shown.">
+        message="If trying again doesn’t help, close Wubsmith and reopen it.">
         <Button label="Try again" variant="primary" onPress={() => void retry()} />
       </EmptyState>
     </AppShell>
