@@ -21,7 +21,8 @@ type SampleDraft = SampleDetails & {
 
 /**
  * Returns a sample for each draft: one in the library with the same recipe or content, or else a
- * new one. A failure or a cancellation adds none of them and leaves no file.
+ * new one. A failure or a cancellation adds none of them and leaves no file. Their records are saved
+ * with the pads or the sequence that the action changes next.
  */
 export async function addMadeSamples(
   app: AppStores,
@@ -65,7 +66,7 @@ export async function addMadeSamples(
       samples.push(await resolveDraft(draft, draftOptions));
       await passCheckpoint(endFraction);
     }
-    await app.samples.saveRecords(newSamples);
+    app.samples.stageRecords(newSamples);
     return samples;
   } finally {
     for (const id of writtenIds.filter((writtenId) => !app.samples.getRecord(writtenId))) {

@@ -34,7 +34,14 @@ export function createSequence(app: AppRuntime, content: Partial<Sequence> = {})
 /** Like `createSequence`, and makes the new sequence the current one. */
 export function createCurrentSequence(app: AppRuntime, content?: Partial<Sequence>): Sequence {
   const sequence = createSequence(app, content);
-  app.settings.updateSettings({ currentSequenceId: sequence.id });
+  const { currentSequenceId, fallbackSequenceId } = app.settings.getState();
+  app.settings.updateSettings({
+    currentSequenceId: sequence.id,
+    fallbackSequenceId: fallbackSequenceId ?? currentSequenceId,
+  });
+  void app.writer
+    .waitUntilSaved()
+    .then(() => app.settings.updateSettings({ fallbackSequenceId: null }));
   return sequence;
 }
 

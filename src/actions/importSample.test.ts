@@ -3,7 +3,6 @@ import { test } from 'node:test';
 
 import { encodeWav } from '@/src/audio/wav';
 import { getPads } from '@/src/state/currentPads';
-import { flushUnsavedWork } from '@/src/state/sampleUsage';
 import { DEFAULT_PACK } from '@/src/storage/builtInLibrary';
 import {
   buildId3Tag,
@@ -60,7 +59,7 @@ test('shows the result before it assigns the sample', async () => {
 test('keeps the file and the assignment across a relaunch', async () => {
   const app = await launchTestApp();
   await importBytes(app, TONE_WAV);
-  await flushUnsavedWork(app);
+  await app.writer.flushUpdates();
 
   const relaunched = await relaunchTestApp(app);
 

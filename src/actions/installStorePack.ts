@@ -2,7 +2,6 @@ import { throwIfOverLimit } from '@/src/catalogue/archive/archiveFormat';
 import { findZipSizeViolation, STORE_PACK_LIMITS } from '@/src/catalogue/archive/archiveLimits';
 import { extractArchive } from '@/src/catalogue/archive/extractArchive';
 import type { CatalogueEntry } from '@/src/catalogue/catalogueEntry';
-import { commitInstall } from '@/src/catalogue/install/installTransaction';
 import { stageStorePack } from '@/src/catalogue/install/stageStorePack';
 import { getStorePackId } from '@/src/catalogue/install/storePackFiles';
 import { STORE_PACK_FORMAT } from '@/src/catalogue/packManifest';
@@ -13,6 +12,7 @@ import { requireFreeSpace } from '@/src/storage/freeSpace';
 import type { Pack } from '@/src/storage/records/pack';
 import { CancelledError, UserFacingError } from '@/src/utils/errors';
 
+import { commitInstall } from './commitInstall';
 import { pruneStoreSamples } from './pruneStoreSamples';
 import type { ActionResult } from './runAction';
 

@@ -44,7 +44,7 @@ test('the pads are playable before any other sequence than the current one is re
 test('unsaved pad edits survive a relaunch without the key-value storage', async () => {
   const app = await launchTestApp();
   updatePad(app, 4, { label: 'Mine' });
-  await app.padLayouts.flushUpdates();
+  await app.writer.flushUpdates();
   app.services.device.keyValues.clear();
 
   assert.equal(getPads(await relaunchTestApp(app))[4].label, 'Mine');

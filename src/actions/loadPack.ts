@@ -5,6 +5,7 @@ import {
   hasUnsavedPadEdits,
   setCurrentPack,
 } from '@/src/state/currentPads';
+import type { Pack } from '@/src/storage/records/pack';
 import { UserFacingError } from '@/src/utils/errors';
 
 import { CANCELLED, runAction, type ActionResult } from './runAction';
@@ -13,16 +14,22 @@ import { savePadEdits } from './savePack';
 /** Replaces all 16 pads, after offering to save any edits to the current ones. */
 export function loadPack(app: AppRuntime, packId: string): Promise<ActionResult> {
   return runAction(app, async () => {
-    if (!(await resolveUnsavedEdits(app))) {
-      return CANCELLED;
-    }
-    // Read only now, because saving the edits may have changed this pack.
-    const pack = app.packs.getRecord(packId);
-    if (!pack) {
-      throw new UserFacingError('That pack has been deleted');
-    }
-    return setCurrentPack(app, pack);
+    const pack = await confirmPackLoad(app, packId);
+    return pack ? setCurrentPack(app, pack) : CANCELLED;
   });
+}
+
+/** Offers to save any pad edits. Resolves with the pack to load, or null if the user cancels. */
+export async function confirmPackLoad(app: AppRuntime, packId: string): Promise<Pack | null> {
+  if (!(await resolveUnsavedEdits(app))) {
+    return null;
+  }
+  // Read only now, because saving the edits may have changed this pack.
+  const pack = app.packs.getRecord(packId);
+  if (!pack) {
+    throw new UserFacingError('That pack has been deleted');
+  }
+  return pack;
 }
 
 /** Resolves with whether the pads may be replaced. */

@@ -1,5 +1,4 @@
 import { extractArchive } from '@/src/catalogue/archive/extractArchive';
-import { commitInstall } from '@/src/catalogue/install/installTransaction';
 import type { LibraryRecords } from '@/src/catalogue/install/libraryRecords';
 import { PROJECT_FILE_FORMAT } from '@/src/catalogue/project/projectFormat';
 import { readProject } from '@/src/catalogue/project/readProject';
@@ -11,6 +10,7 @@ import { formatCount, formatList } from '@/src/utils/formatters';
 import { createSubtaskOptions, runJob, type TaskOptions } from '@/src/utils/job';
 
 import { checkLibrary } from './checkLibrary';
+import { commitInstall } from './commitInstall';
 import { CANCELLED, runAction, type ActionResult } from './runAction';
 
 /** Mail and chat apps often give an attachment the generic type. */

@@ -1,17 +1,15 @@
-import { attemptAsync } from 'es-toolkit';
-
 import { deleteOrphanStoreAudio } from '@/src/catalogue/install/storePackFiles';
 import type { AppRuntime } from '@/src/state/appRuntime';
 import { isTakeRunning } from '@/src/state/runningTake';
-import { collectUsedSampleIds, flushUnsavedWork, purgeSamples } from '@/src/state/sampleUsage';
+import { collectUsedSampleIds, purgeSamples } from '@/src/state/sampleUsage';
 
 /**
  * Deletes the store samples that no pack, sequence or pad uses any more. It runs after an install
  * or a removal, and at launch, which finishes what was interrupted or postponed.
  */
 export async function pruneStoreSamples(app: AppRuntime): Promise<void> {
-  // Until it is replaced, an outdated file keeps its samples. `saveFailure` reports a failure.
-  await attemptAsync(() => flushUnsavedWork(app));
+  // Until it is replaced, an outdated file keeps its samples.
+  await app.writer.saveUpdates();
   const storeSamples = app.samples.listRecords().filter(({ source }) => source === 'store');
   if (storeSamples.length > 0 && areAllReferencesKnown(app)) {
     const usedIds = collectUsedSampleIds(app);

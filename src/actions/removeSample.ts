@@ -3,7 +3,7 @@ import { attemptAsync } from 'es-toolkit';
 import { createSampleEventRemover } from '@/src/recording/edits/removeSampleEvents';
 import type { AppRuntime } from '@/src/state/appRuntime';
 import { getPads, updatePads } from '@/src/state/currentPads';
-import { collectUsedSampleIds, flushUnsavedWork, purgeSamples } from '@/src/state/sampleUsage';
+import { collectUsedSampleIds, purgeSamples } from '@/src/state/sampleUsage';
 import { deleteIfExists, listIfExists } from '@/src/storage/fileOperations';
 import type { PadAssignment } from '@/src/storage/records/pack';
 import type { Sequence } from '@/src/storage/records/sequence';
@@ -63,7 +63,7 @@ async function finishDeletion(app: AppRuntime, sampleId: string): Promise<void> 
   }));
 
   // `saveFailure` reports a failure, and the marker then stays for the next launch.
-  const [saveError] = await attemptAsync(() => flushUnsavedWork(app));
+  const [saveError] = await attemptAsync(app.writer.flushUpdates);
   if (!saveError) {
     await deleteIfExists(app.services.files, getMarkerPath(sampleId));
   }

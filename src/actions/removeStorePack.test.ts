@@ -125,7 +125,7 @@ test('keeps a sample that Undo can bring back', async () => {
 test('while a save is failing, keeps only the samples that the outdated file uses', async () => {
   const app = await launchWithStorePack();
   await assignToPad(app, 'Tone 220');
-  await app.padLayouts.flushUpdates();
+  await app.writer.flushUpdates();
   app.services.files.injectFault('diskFull');
   clearPad(app, 0);
 

@@ -9,8 +9,8 @@ export type ActionResult<Value = void> =
 export const CANCELLED = Symbol('cancelled');
 
 /**
- * Runs the body of a user flow once the library is loaded. It never rejects: a failure is shown to
- * the user and becomes the result, as does a cancellation.
+ * Runs the body of a user flow once the library is loaded, and saves what it changed. It never
+ * rejects: a failure is shown to the user and becomes the result, as does a cancellation.
  */
 export async function runAction<Value = void>(
   app: AppRuntime,
@@ -23,5 +23,7 @@ export async function runAction<Value = void>(
   } catch (error) {
     reportError(app, error);
     return error instanceof CancelledError ? { status: 'cancelled' } : { status: 'failed', error };
+  } finally {
+    await app.writer.saveUpdates();
   }
 }

@@ -45,7 +45,7 @@ function listOffTempoIds(app: TestApp) {
 test('the track is the current sequence after a relaunch', async () => {
   const app = await launchTestApp({ sequences: [KICKS] });
   await saveArrangement(app, buildArrangement([KICKS, 4]));
-  await app.sequences.flushUpdates();
+  await app.writer.flushUpdates();
 
   const track = getCurrentSequence(await relaunchTestApp(app));
   assert.deepEqual([track?.name, track?.bars], ['anvil-kick Track', 4]);

@@ -15,7 +15,7 @@ export type MadeSound = SampleDetails & {
   renderAudio(options: TaskOptions): Promise<StereoAudio> | StereoAudio;
 };
 
-/** Renders and saves all of `sounds` or none, and returns their samples in the same order. */
+/** Renders `sounds` and adds them as `addMadeSamples` does. Returns their samples in order. */
 export function saveMadeSamples(
   app: AppStores,
   sounds: readonly MadeSound[],

@@ -1,7 +1,7 @@
 import { isUndefined, omitBy } from 'es-toolkit';
 
 import type { AppRuntime } from '@/src/state/appRuntime';
-import { getCurrentPack, getPads, setCurrentPack } from '@/src/state/currentPads';
+import { getCurrentPack, getPads, saveAsCurrentPack } from '@/src/state/currentPads';
 import { MAX_NAME_LENGTH } from '@/src/storage/records/fields';
 import type { Pack } from '@/src/storage/records/pack';
 import { createId } from '@/src/utils/createId';
@@ -78,7 +78,6 @@ export function createPackFromPads(app: AppRuntime, { id, name }: PackIdentity):
 
 async function writeUserPack(app: AppRuntime, identity: PackIdentity): Promise<void> {
   const pack = createPackFromPads(app, identity);
-  await app.packs.saveRecords([pack]);
-  setCurrentPack(app, pack);
+  await saveAsCurrentPack(app, pack);
   app.toasts.showToast(`Saved “${pack.name}”`);
 }

@@ -37,7 +37,7 @@ test('the shaped sound goes on the pad', async () => {
 test('after a relaunch, shaping again edits the recipe instead of stacking on its result', async () => {
   const firstApp = await launchWithTone();
   await shapeFirstPad(firstApp, { semitones: 12 });
-  await firstApp.padLayouts.flushUpdates();
+  await firstApp.writer.flushUpdates();
   const app = await relaunchTestApp(firstApp);
 
   await shapeFirstPad(app, { semitones: -12 });

@@ -14,6 +14,8 @@ export const settingsSchema = z.object({
   /** The ids may be stale, because iOS backups leave AsyncStorage out. */
   currentPackId: z.string().nullable().catch(null),
   currentSequenceId: z.string().nullable().catch(null),
+  /** The previous sequence, while the current one is new and has no file yet. */
+  fallbackSequenceId: z.string().nullable().catch(null),
   theme: z.enum(THEMES).catch('system'),
   isHapticsEnabled: z.boolean().catch(true),
   isMetronomeEnabled: z.boolean().catch(false),

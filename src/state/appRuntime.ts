@@ -6,7 +6,6 @@ import type { Services } from '@/src/services/services';
 import { createAppStores, type AppStores } from './appStores';
 import { createAppTransport } from './appTransport';
 import { reportError } from './reportError';
-import { flushUnsavedWork } from './sampleUsage';
 
 /** Everything that actions and screens work with. One is created for each launch. */
 export type AppRuntime = AppStores & { transport: Transport; previews: PreviewPlayer };
@@ -60,6 +59,6 @@ function connectAppState(app: AppRuntime): void {
       warmUpOutput(app);
     }
     // Retries failed saves, which `saveFailure` goes on reporting.
-    void Promise.allSettled([flushUnsavedWork(app)]);
+    void app.writer.saveUpdates();
   });
 }

@@ -23,6 +23,7 @@ import { createDialogStore, type DialogStore } from './dialogStore';
 import { createFeedbackHostStore, type FeedbackHostStore } from './feedbackHostStore';
 import { createHistoryStore, type HistoryStore } from './historyStore';
 import { createLaunchStore, type LaunchStore } from './launchStore';
+import { createLibraryWriter, type LibraryWriter } from './libraryWriter';
 import { createSettingsStore, type SettingsStore } from './settingsStore';
 import { createTaskStore, type TaskStore } from './taskStore';
 import { createToastStore, type ToastStore } from './toastStore';
@@ -31,6 +32,7 @@ export type AppStores = {
   services: Services;
   launch: LaunchStore;
   settings: SettingsStore;
+  writer: LibraryWriter;
   samples: CollectionStore<Sample>;
   packs: CollectionStore<Pack>;
   /** Holds one record; use the functions of `currentPads.ts`. */
@@ -48,6 +50,7 @@ export type AppStores = {
 
 export function createAppStores(services: Services): AppStores {
   const toasts = createToastStore();
+  const writer = createLibraryWriter(services.files);
 
   function createCollection<Item extends StoredRecord>(
     directory: string,
@@ -55,7 +58,7 @@ export function createAppStores(services: Services): AppStores {
     builtInRecords?: Item[],
   ): CollectionStore<Item> {
     const repository = createRecordRepository(services.files, directory, schema);
-    return createCollectionStore(repository, builtInRecords);
+    return createCollectionStore(writer, repository, builtInRecords);
   }
 
   return {
@@ -64,6 +67,7 @@ export function createAppStores(services: Services): AppStores {
     settings: createSettingsStore(services.keyValueStorage, () =>
       toasts.showToast('Your settings couldn’t be saved. Free up some storage.'),
     ),
+    writer,
     samples: createCollection(SAMPLES_DIRECTORY, sampleSchema, BUILT_IN_SAMPLES),
     packs: createCollection(PACKS_DIRECTORY, packSchema, BUILT_IN_PACKS),
     padLayouts: createCollection(PADS_DIRECTORY, padLayoutSchema),

@@ -30,7 +30,7 @@ test('going to the background saves the running take', async () => {
   const app = await launchIntoTake();
 
   app.services.setAppState('background');
-  await app.sequences.flushUpdates();
+  await app.writer.flushUpdates();
 
   assert.equal(getCurrentSequence(await relaunchTestApp(app)).layers.length, 1);
 });
@@ -50,7 +50,7 @@ test('a take that a full disk refuses stays in memory', async () => {
 
   app.transport.stop();
 
-  await assert.rejects(app.sequences.flushUpdates(), { message: 'Not enough storage' });
+  await assert.rejects(app.writer.flushUpdates(), { message: 'Not enough storage' });
   assert.equal(getCurrentSequence(app).layers.length, 1);
 });
 

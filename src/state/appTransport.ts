@@ -69,6 +69,6 @@ function getTransportSettings(app: AppStores): TransportSettings {
 /** Resolves once the take is on disk, even after a retry, so that its journal never outlives it. */
 async function saveTake(app: AppStores, sequenceWithTake: Sequence): Promise<boolean> {
   editSequence(app, sequenceWithTake.id, { label: 'Take', apply: () => sequenceWithTake });
-  await app.sequences.waitUntilSaved();
+  await app.writer.waitUntilSaved();
   return true;
 }

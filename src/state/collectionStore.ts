@@ -3,7 +3,8 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { DamagedRecord, StoredRecord } from '@/src/storage/recordFormat';
 import type { RecordRepository } from '@/src/storage/recordRepository';
-import { createSerialQueue } from '@/src/utils/serialQueue';
+
+import type { LibraryWriter, RecordSave } from './libraryWriter';
 
 export type CollectionState<Item> = {
   records: ReadonlyMap<string, Item>;
@@ -20,19 +21,20 @@ export type CollectionStore<Item> = StoreApi<CollectionState<Item>> & {
   listAllVersions(): Item[];
   /** Reads the given records, or all of them, unless they were read before. */
   loadRecords(ids?: Iterable<string>): Promise<void>;
-  /** Writes to disk and then to memory. On failure it restores both and rejects. */
+  /** Writes to disk and then to memory. On failure it changes neither and rejects. */
   saveRecords(records: readonly Item[]): Promise<void>;
+  /** Describes a `saveRecords` call, for `LibraryWriter.saveTogether` to make along with others. */
+  prepareSave(records: readonly Item[]): RecordSave;
   /** Writes to memory at once and to disk in the background; a failure sets `saveFailure`. */
   updateRecord(record: Item): void;
-  /** Resolves when every `updateRecord` call so far is on disk, and rejects otherwise. */
-  flushUpdates(): Promise<void>;
-  /** Like `flushUpdates`, but after a failure it waits for a later save to succeed. */
-  waitUntilSaved(): Promise<void>;
+  /** Like `updateRecord`, but starts no save, so `records` are saved with the edit that follows. */
+  stageRecords(records: readonly Item[]): void;
   /** Deletes from disk and then from memory. */
   deleteRecords(ids: readonly string[]): Promise<void>;
 };
 
 export function createCollectionStore<Item extends StoredRecord>(
+  writer: LibraryWriter,
   repository: RecordRepository<Item>,
   builtInRecords: readonly Item[] = [],
 ): CollectionStore<Item> {
@@ -41,10 +43,8 @@ export function createCollectionStore<Item extends StoredRecord>(
     damaged: [],
     saveFailure: null,
   }));
-  const enqueue = createSerialQueue();
-  const unsavedRecords = new Map<string, Item>();
   const recordsOnDisk = new Map<string, Item>();
-  const saveListeners: (() => void)[] = [];
+  writer.subscribe(({ saveFailure }) => store.setState({ saveFailure }));
 
   function getRecord(id: string | null): Item | undefined {
     return id === null ? undefined : store.getState().records.get(id);
@@ -56,6 +56,9 @@ export function createCollectionStore<Item extends StoredRecord>(
   }
 
   function changeRecords(added: readonly Item[], deletedIds: readonly string[] = []): void {
+    if (added.length + deletedIds.length === 0) {
+      return;
+    }
     const records = new Map(store.getState().records);
     added.forEach((record) => records.set(record.id, record));
     deletedIds.forEach((id) => records.delete(id));
@@ -75,58 +78,38 @@ export function createCollectionStore<Item extends StoredRecord>(
     store.setState((state) => ({ damaged: [...state.damaged, ...damaged] }));
   }
 
-  async function saveRecords(records: readonly Item[]): Promise<void> {
-    const savedIds: string[] = [];
-    try {
+  function prepareSave(records: readonly Item[]): RecordSave {
+    function onSaved(): void {
       for (const record of records) {
-        await repository.saveRecord(record);
-        savedIds.push(record.id);
+        writer.discardUpdate(repository.getRecordPath(record.id));
+        recordsOnDisk.set(record.id, record);
       }
-    } catch (error) {
-      for (const id of savedIds) {
-        const previous = getRecord(id);
-        await (previous ? repository.saveRecord(previous) : repository.deleteRecord(id));
-      }
-      throw error;
+      changeRecords(records);
     }
-    savedIds.forEach((id) => unsavedRecords.delete(id));
-    records.forEach((record) => recordsOnDisk.set(record.id, record));
-    changeRecords(records);
+    return { repository, records, onSaved };
   }
 
-  async function writeUnsavedRecords(): Promise<void> {
-    try {
-      for (const [id, record] of [...unsavedRecords]) {
-        await repository.saveRecord(record);
-        recordsOnDisk.set(id, record);
-        if (unsavedRecords.get(id) === record) {
-          unsavedRecords.delete(id);
-        }
-      }
-    } catch (error) {
-      store.setState({ saveFailure: { error } });
-      return;
+  function stageRecords(records: readonly Item[]): void {
+    for (const record of records) {
+      writer.addUpdate(repository.getRecordPath(record.id), {
+        repository,
+        records: [record],
+        onSaved: () => recordsOnDisk.set(record.id, record),
+      });
     }
-    if (store.getState().saveFailure) {
-      store.setState({ saveFailure: null });
-      saveListeners.splice(0).forEach((listener) => listener());
-    }
+    changeRecords(records);
   }
 
   async function deleteRecords(ids: readonly string[]): Promise<void> {
     const deletedIds: string[] = [];
     try {
-      for (const id of ids) {
-        await repository.deleteRecord(id);
-        unsavedRecords.delete(id);
-        recordsOnDisk.delete(id);
-        deletedIds.push(id);
-      }
+      await writer.deleteRecords(repository, ids, (id) => deletedIds.push(id));
     } finally {
+      deletedIds.forEach((id) => recordsOnDisk.delete(id));
       changeRecords([], deletedIds);
     }
     // The deletion may have freed the storage that a failed save needs, or removed its record.
-    await writeUnsavedRecords();
+    await writer.saveUpdates();
   }
 
   return {
@@ -135,25 +118,13 @@ export function createCollectionStore<Item extends StoredRecord>(
     listRecords: () => [...store.getState().records.values()],
     listAllVersions: () => uniq([...store.getState().records.values(), ...recordsOnDisk.values()]),
     loadRecords,
-    saveRecords: (records) => enqueue(() => saveRecords(records)),
-    deleteRecords: (ids) => enqueue(() => deleteRecords(ids)),
+    saveRecords: (records) => writer.saveTogether([prepareSave(records)]),
+    prepareSave,
     updateRecord(record) {
-      unsavedRecords.set(record.id, record);
-      changeRecords([record]);
-      void enqueue(writeUnsavedRecords);
+      stageRecords([record]);
+      void writer.saveUpdates();
     },
-    async flushUpdates() {
-      await enqueue(writeUnsavedRecords);
-      const { saveFailure } = store.getState();
-      if (saveFailure) {
-        throw saveFailure.error;
-      }
-    },
-    async waitUntilSaved() {
-      await enqueue(writeUnsavedRecords);
-      if (store.getState().saveFailure) {
-        await new Promise<void>((resolve) => saveListeners.push(resolve));
-      }
-    },
+    stageRecords,
+    deleteRecords,
   };
 }

@@ -10,11 +10,11 @@ import type { CollectionState } from './collectionStore';
 
 export const PAD_LAYOUT_ID = 'current';
 
-const DEFAULT_LAYOUT: PadLayout = {
-  id: PAD_LAYOUT_ID,
-  packId: DEFAULT_PACK.id,
-  pads: DEFAULT_PACK.pads,
-};
+const DEFAULT_LAYOUT = createPadLayout(DEFAULT_PACK);
+
+function createPadLayout(pack: Pack): PadLayout {
+  return { id: PAD_LAYOUT_ID, packId: pack.id, pads: pack.pads };
+}
 
 export function selectPadLayout({ records }: CollectionState<PadLayout>): PadLayout {
   return records.get(PAD_LAYOUT_ID) ?? DEFAULT_LAYOUT;
@@ -56,7 +56,16 @@ export function updatePad(app: AppStores, padIndex: number, changes: Partial<Pad
 
 /** Replaces all pads with those of `pack`, without asking. */
 export function setCurrentPack(app: AppStores, pack: Pack): void {
-  app.padLayouts.updateRecord({ id: PAD_LAYOUT_ID, packId: pack.id, pads: pack.pads });
+  app.padLayouts.updateRecord(createPadLayout(pack));
+  app.settings.updateSettings({ currentPackId: pack.id });
+}
+
+/** Like `setCurrentPack`, and saves `pack` too. On failure it changes nothing and rejects. */
+export async function saveAsCurrentPack(app: AppStores, pack: Pack): Promise<void> {
+  await app.writer.saveTogether([
+    app.packs.prepareSave([pack]),
+    app.padLayouts.prepareSave([createPadLayout(pack)]),
+  ]);
   app.settings.updateSettings({ currentPackId: pack.id });
 }
 

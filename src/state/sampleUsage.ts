@@ -22,11 +22,6 @@ export function collectUsedSampleIds(app: AppStores): Set<string> {
   ]);
 }
 
-/** Resolves when the pads and all sequences are on disk as they are in memory. */
-export async function flushUnsavedWork(app: AppStores): Promise<void> {
-  await Promise.all([app.sequences.flushUpdates(), app.padLayouts.flushUpdates()]);
-}
-
 /** Deletes the records and the audio of `samples`, and leaves any reference to them. */
 export async function purgeSamples(app: AppStores, samples: readonly Sample[]): Promise<void> {
   const sampleIds = samples.map((sample) => sample.id);

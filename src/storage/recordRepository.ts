@@ -33,6 +33,9 @@ export type RecordRepository<Item extends StoredRecord> = {
   saveRecord(record: Item): Promise<void>;
   /** Accepts an id that has no file. */
   deleteRecord(id: string): Promise<void>;
+  /** Keeps a file that was read as damaged under a new name, where no save or read finds it. */
+  renameDamagedFile(id: string): Promise<void>;
+  getRecordPath(id: string): string;
 };
 
 export function createRecordRepository<Item extends StoredRecord>(
@@ -95,6 +98,13 @@ export function createRecordRepository<Item extends StoredRecord>(
     return names.filter((name) => name.endsWith('.json'));
   }
 
+  async function renameDamagedFile(id: string): Promise<void> {
+    if (damagedIds.has(id)) {
+      await files.movePath(getRecordPath(id), `${directory}/${id}.${createId()}.damaged`);
+      damagedIds.delete(id);
+    }
+  }
+
   async function saveRecord(record: Item): Promise<void> {
     const { id } = record;
     await files.createDirectory(directory);
@@ -106,10 +116,7 @@ export function createRecordRepository<Item extends StoredRecord>(
       throw error;
     }
 
-    if (damagedIds.has(id)) {
-      await files.movePath(getRecordPath(id), `${directory}/${id}.${createId()}.damaged`);
-      damagedIds.delete(id);
-    }
+    await renameDamagedFile(id);
     await deleteIfExists(files, getRecordPath(id));
     await files.movePath(getPendingPath(id), getRecordPath(id));
   }
@@ -132,5 +139,7 @@ export function createRecordRepository<Item extends StoredRecord>(
     },
     saveRecord: (record) => enqueue(() => saveRecord(record)),
     deleteRecord: (id) => enqueue(() => deleteRecord(id)),
+    renameDamagedFile: (id) => enqueue(() => renameDamagedFile(id)),
+    getRecordPath,
   };
 }

@@ -42,7 +42,11 @@ export function createFakeServices(device = createFakeDevice()) {
     unzipper: createFflateUnzipper(files),
     keyValueStorage: {
       getItem: async (key) => device.keyValues.get(key) ?? null,
-      setItem: async (key, value) => void device.keyValues.set(key, value),
+      async setItem(key, value) {
+        if (!files.isKilled()) {
+          device.keyValues.set(key, value);
+        }
+      },
     },
     hashContent: async (bytes) => hashBytes(bytes),
     async pickFile(mimeTypes, destinationPath) {

@@ -164,6 +164,7 @@ export function createMemoryFileStore(disk = createMemoryDisk()) {
     disk,
     status,
     listFilePaths: () => [...files.keys()].sort(),
+    isKilled: () => fault?.kind === 'kill' && status.mutationCount > fault.mutationIndex,
     /** Lets `mutationsBeforeFault` more mutations succeed, then starts the fault. */
     injectFault(kind: FaultKind, mutationsBeforeFault = 0) {
       fault = { kind, mutationIndex: status.mutationCount + mutationsBeforeFault };

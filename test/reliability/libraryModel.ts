@@ -1,24 +1,24 @@
 import { isUndefined, omitBy, sortBy } from 'es-toolkit';
 
 import { listLibraryProblems } from '@/src/actions/checkLibrary';
-import { getPads } from '@/src/state/currentPads';
+import { selectPadLayout } from '@/src/state/currentPads';
+import { getCurrentSequence } from '@/src/state/currentSequence';
 import { collectUsedSampleIds } from '@/src/state/sampleUsage';
 import type { TestApp } from '@/test/fixtures/testApp';
 
-/** The user's work as a launch finds it. A sequence with no length holds none. */
+/** The user's work as a launch finds it. */
 export function readWork(app: TestApp) {
-  const sequences = app.sequences.listRecords().filter(({ lengthMs }) => lengthMs > 0);
+  const { packId, pads } = selectPadLayout(app.padLayouts.getState());
   return {
+    packId,
     // A pad that this launch emptied has undefined properties, which a stored one lacks.
-    pads: getPads(app).map((pad) => omitBy(pad, isUndefined)),
-    sequences: sortBy(sequences, ['id']),
+    pads: pads.map((pad) => omitBy(pad, isUndefined)),
+    sequenceId: getCurrentSequence(app)?.id,
+    sequences: sortBy(app.sequences.listRecords(), ['id']),
+    samples: sortBy(app.samples.listRecords(), ['id']),
     packs: sortBy(app.packs.listRecords(), ['id']),
     exports: sortBy(app.exports.listRecords(), ['id']),
   };
-}
-
-export function listSampleIds(app: TestApp) {
-  return [...app.samples.getState().records.keys()];
 }
 
 /** Returns a description of each damaged record, dangling reference and stray or missing file. */

@@ -13,8 +13,8 @@ import {
   type ManifestSample,
   type PackManifest,
 } from '../packManifest';
-import type { StagedInstall } from './installTransaction';
 import type { LibraryRecords } from './libraryRecords';
+import type { StagedInstall } from './stagedInstall';
 import { getStoreAudioPath, getStorePackId, getStoreSampleId } from './storePackFiles';
 
 /** Validates an extracted pack against its manifest and works out what it adds to `library`. */
@@ -51,11 +51,10 @@ export async function stageStorePack(
     })),
     newRecords: {
       samples: samples.filter(({ id }) => !installedSamples.has(id)),
-      packs: installedPack ? [] : [pack],
+      // The user may have renamed the pack.
+      packs: [{ ...pack, name: installedPack?.name ?? pack.name }],
       sequences: [],
     },
-    // The user may have renamed the pack.
-    updatedPack: installedPack && { ...pack, name: installedPack.name },
   };
 }
 

@@ -10,8 +10,8 @@ import { remapPack, remapSequence, type SampleIdMap } from '../archive/remapSamp
 import { storeIdSchema } from '../catalogueEntry';
 import { getAudioEntryPath } from './projectFormat';
 import { getPackKey, getSequenceKey, selectNewRecords } from './selectNewRecords';
-import type { StagedInstall } from '../install/installTransaction';
 import type { LibraryRecords } from '../install/libraryRecords';
+import type { StagedInstall } from '../install/stagedInstall';
 import { getStorePackId, getStoreSampleId } from '../install/storePackFiles';
 
 /** A sample of the project file, and the library sample that will stand for it. */

@@ -1,4 +1,4 @@
-import { range } from 'es-toolkit';
+import { noop, range } from 'es-toolkit';
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
@@ -19,11 +19,12 @@ async function recoverSequences(
   oldFiles: MemoryFileStore,
   storedSequence: Sequence = EMPTY_SEQUENCE,
 ) {
-  const { records } = await recoverTakes({
+  const { records, deleteJournals } = await recoverTakes({
     files: createMemoryFileStore(oldFiles.disk),
     getSequence: async (id) => (id === storedSequence.id ? storedSequence : undefined),
-    saveSequence: async () => true,
+    updateSequence: noop,
   });
+  await deleteJournals();
   return records;
 }
 

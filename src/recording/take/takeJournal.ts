@@ -26,9 +26,11 @@ type TakeJournal = {
 type RecoveryDependencies = {
   files: FileStore;
   getSequence(sequenceId: string): Promise<Sequence | undefined>;
-  /** Resolves true once `sequence` is on disk. */
-  saveSequence(sequence: Sequence): Promise<boolean>;
+  updateSequence(sequence: Sequence): void;
 };
+
+/** `records` are the sequences that changed. Call `deleteJournals` once they are on disk. */
+type Recovery = RecordBatch<Sequence> & { deleteJournals(): Promise<void> };
 
 export function createTakeJournal(files: FileStore, sequenceName: string): TakeJournal {
   const repository = createSegmentRepository(files);
@@ -60,12 +62,12 @@ export function createTakeJournal(files: FileStore, sequenceName: string): TakeJ
   };
 }
 
-/** Commits every take that a kill interrupted, and returns the sequences that changed. */
+/** Adds every take that a kill interrupted to its sequence. A damaged segment is reported once. */
 export async function recoverTakes({
   files,
   getSequence,
-  saveSequence,
-}: RecoveryDependencies): Promise<RecordBatch<Sequence>> {
+  updateSequence,
+}: RecoveryDependencies): Promise<Recovery> {
   const repository = createSegmentRepository(files);
   const { records, damaged } = await repository.readAllRecords();
   const journals = groupBy(sortBy(records, ['segmentIndex']), ({ take }) => take.layer.id);
@@ -82,16 +84,18 @@ export async function recoverTakes({
     if (!sequence.layers.some((layer) => layer.id === take.layer.id)) {
       const recoveredSequence = applyTake(sequence, take);
       recoveredSequences.push(recoveredSequence);
-      if (!(await saveSequence(recoveredSequence))) {
-        continue;
-      }
+      updateSequence(recoveredSequence);
     }
-    await deleteSegments(
-      repository,
-      segments.map(({ id }) => id),
-    );
   }
-  return { records: recoveredSequences, damaged };
+  for (const { id } of damaged) {
+    await repository.renameDamagedFile(id);
+  }
+  const segmentIds = records.map(({ id }) => id);
+  return {
+    records: recoveredSequences,
+    damaged,
+    deleteJournals: () => deleteSegments(repository, segmentIds),
+  };
 }
 
 function createSegmentRepository(files: FileStore): RecordRepository<TakeSegment> {
