@@ -5,7 +5,7 @@ import { MAX_LABEL_LENGTH, type PadAssignment } from '@/src/storage/records/pack
 import type { Sample } from '@/src/storage/records/sample';
 import { cutSlice, getSliceRanges, type Markers } from '@/src/synth/shape/chop';
 import type { StereoAudio } from '@/src/synth/stereoAudio';
-import { formatCount, formatList } from '@/src/utils/formatters';
+import { formatCount, formatPads } from '@/src/utils/formatters';
 import { appendSuffix } from '@/src/utils/text';
 
 import { replacePads } from './replacePads';
@@ -54,31 +54,20 @@ export function chopToPads(app: AppRuntime, request: ChopRequest): Promise<Actio
       gain,
       choke: 'self',
     }));
-    return replacePads(
-      app,
-      pads,
-      `“${sound.name}” is on ${formatPadRange(firstPadIndex, pads.length)}`,
-    );
+    return replacePads(app, pads);
   });
-}
-
-/** "pad 5" or "pads 5 to 8". */
-export function formatPadRange(firstPadIndex: number, padCount: number): string {
-  return padCount === 1
-    ? `pad ${firstPadIndex + 1}`
-    : `pads ${firstPadIndex + 1} to ${firstPadIndex + padCount}`;
 }
 
 async function confirmPadReplacement(
   app: AppRuntime,
   pads: readonly PadAssignment[],
 ): Promise<boolean> {
-  const padNumbers = pads.filter((pad) => pad.sampleId !== null).map((pad) => pad.padIndex + 1);
+  const padIndexes = pads.filter((pad) => pad.sampleId !== null).map((pad) => pad.padIndex);
   return (
-    padNumbers.length === 0 ||
+    padIndexes.length === 0 ||
     app.dialogs.askConfirmation({
-      title: `Replace ${formatCount(padNumbers.length, 'pad')}?`,
-      message: `This changes ${padNumbers.length === 1 ? 'pad' : 'pads'} ${formatList(padNumbers)}. Every sound stays in your library.`,
+      title: `Replace ${formatCount(padIndexes.length, 'pad')}?`,
+      message: `This changes ${formatPads(padIndexes)}. Every sound stays in your library.`,
       confirmLabel: 'Replace',
     })
   );

@@ -57,5 +57,5 @@ export function deleteSequenceLayer(app: AppRuntime, sequenceId: string, layer: 
     label: 'Delete layer',
     apply: (sequence) => removeLayer(sequence, layer.id),
   });
-  app.toasts.showToast(`Deleted “${getLayerName(layer)}”. Undo brings it back.`);
+  app.toasts.showToast('Layer deleted. Undo brings it back.');
 }

@@ -43,7 +43,7 @@ export function saveBassToPad(
       mode: isSingleHit ? 'oneshot' : 'hold',
       ...getBassPadSettings(app, padIndex),
     };
-    replacePads(app, [bassPad], `“${sample.name}” is on pad ${padIndex + 1}`);
+    replacePads(app, [bassPad]);
   });
 }
 

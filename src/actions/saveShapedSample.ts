@@ -28,7 +28,7 @@ export function saveShapedSample(
     if (sample.id !== pad.sampleId) {
       // The rates of a slide were rendered from the previous sound.
       const shapedPad = { ...pad, sampleId: sample.id, slideSampleIds: undefined };
-      replacePads(app, [shapedPad], `“${sample.name}” is on pad ${padIndex + 1}`);
+      replacePads(app, [shapedPad]);
     }
   });
 }

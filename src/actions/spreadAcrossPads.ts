@@ -9,10 +9,10 @@ import type { Sample, SampleFamily } from '@/src/storage/records/sample';
 import { CHOKES, type Choke } from '@/src/storage/records/sequence';
 import { SEMITONES_PER_OCTAVE } from '@/src/synth/blocks/pitch';
 import { formatMidiNote, listDegreeNotes } from '@/src/synth/notes';
+import { formatPads } from '@/src/utils/formatters';
 import { appendSuffix, countCharacters } from '@/src/utils/text';
 
 import { createDerivedName } from './addMadeSamples';
-import { formatPadRange } from './chopToPads';
 import { createTransposer } from './createTransposer';
 import { replacePads } from './replacePads';
 import { CANCELLED, runAction, type ActionResult } from './runAction';
@@ -67,8 +67,7 @@ export function spreadAcrossPads(app: AppRuntime, padIndex: number): Promise<Act
       choke,
       slideSampleIds: undefined,
     }));
-    const padRange = formatPadRange(Math.min(...padIndexes), pads.length);
-    return replacePads(app, pads, `“${baseName}” is on ${padRange}`);
+    return replacePads(app, pads);
   });
 }
 
@@ -94,7 +93,7 @@ async function askForLayout(
       {
         value: 'row',
         label: 'This row',
-        description: `Four notes on ${formatPadRange(row[0], row.length)}`,
+        description: `Four notes on ${formatPads(row)}`,
         icon: 'spread',
       },
       {
