@@ -5,7 +5,7 @@ import type { AppRuntime } from '@/src/state/appRuntime';
 import { updatePad } from '@/src/state/currentPads';
 import { requireFreeSpace } from '@/src/storage/freeSpace';
 import type { Sample } from '@/src/storage/records/sample';
-import { countSampleFrames } from '@/src/synth/shape/recipeRules';
+import { countSampleFrames } from '@/src/synth/resample/resampleSpecs';
 import type { TaskOptions } from '@/src/utils/job';
 
 import { addMadeSamples, createDerivedName } from './addMadeSamples';

@@ -4,8 +4,9 @@ import { renderShape } from '@/src/audio/source/renderShape';
 import { runWithSampleSource } from '@/src/audio/source/sampleSource';
 import type { Replacements, RhythmicSample } from '@/src/recording/tempoMatching';
 import type { AppRuntime } from '@/src/state/appRuntime';
+import { countSampleFrames } from '@/src/synth/resample/resampleSpecs';
 import { MAX_IN_MEMORY_FRAMES } from '@/src/synth/shape/lengthLimit';
-import { countSampleFrames, createFitDraft } from '@/src/synth/shape/recipeRules';
+import { createFitDraft } from '@/src/synth/shape/recipeRules';
 import { formatBpm } from '@/src/utils/formatters';
 
 import { createDerivedName } from './addMadeSamples';

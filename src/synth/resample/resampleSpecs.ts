@@ -40,3 +40,10 @@ export function createPitchSpec(semitones: number): ResampleSpec {
 export function countResampledFrames(inputFrameCount: number, spec: ResampleSpec): number {
   return Math.max(1, Math.round((inputFrameCount * spec.outputFrames) / spec.inputFrames));
 }
+
+export type SampleLength = { frameCount: number; sampleRate: number };
+
+/** Returns the length of `sample` in frames at `SAMPLE_RATE_HZ`, whatever the rate of its file. */
+export function countSampleFrames(sample: SampleLength): number {
+  return countResampledFrames(sample.frameCount, createConversionSpec(sample.sampleRate));
+}

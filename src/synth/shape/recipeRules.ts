@@ -9,7 +9,7 @@ import { convertSemitonesToRatio, SEMITONES_PER_OCTAVE } from '../blocks/pitch';
 import { convertFramesToBeats, convertMsToFrames } from '../musicalTime';
 import { MAX_IN_MEMORY_FRAMES } from './lengthLimit';
 import { countPitchedFrames } from './shapeAudio';
-import { countResampledFrames, createConversionSpec } from '../resample/resampleSpecs';
+import { countSampleFrames, type SampleLength } from '../resample/resampleSpecs';
 
 const INITIAL_TRIM_FRAMES = convertMsToFrames(30_000);
 const FIT_BEAT_COUNTS = [0.5, 1, 2, 4, 8, 12, 16, 24, 32, 48, 64, 128, 256];
@@ -20,15 +20,10 @@ const MAX_FIT_RATIO = 2.5;
 /** In beats. It absorbs frame rounding, so that a loop of whole beats stays exact. */
 const WHOLE_BEAT_TOLERANCE = 0.02;
 
-type SampleLength = Pick<Sample, 'frameCount' | 'sampleRate'>;
-
 /** A recipe with the sample that it applies to. */
 export type ShapeDraft = { source: Sample; recipe: ShapeRecipe };
 
-/** Returns the length of `sample` in frames at 44,100 Hz. */
-export function countSampleFrames(sample: SampleLength): number {
-  return countResampledFrames(sample.frameCount, createConversionSpec(sample.sampleRate));
-}
+export { countSampleFrames };
 
 /** Returns the recipe that leaves `source` as it is. */
 export function createNeutralRecipe(
