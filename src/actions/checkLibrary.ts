@@ -1,18 +1,19 @@
 import type { AppRuntime } from '@/src/state/appRuntime';
 import type { DamagedRecord } from '@/src/storage/recordFormat';
+import { hasAudioFile } from '@/src/storage/sampleFiles';
 import { formatCount } from '@/src/utils/formatters';
 import { createCheckpoint } from '@/src/utils/job';
 
 /** Looks for missing audio files, and tells the user about them and about damaged records. */
 export async function checkLibrary(app: AppRuntime): Promise<void> {
   const passCheckpoint = createCheckpoint();
-  const storedSamples = app.samples.listRecords().filter(({ source }) => source !== 'builtin');
+  const samples = app.samples.listRecords();
   const missingAudioIds: string[] = [];
-  for (const [index, sample] of storedSamples.entries()) {
-    if (!(await app.services.files.exists(sample.filePath))) {
+  for (const [index, sample] of samples.entries()) {
+    if (!(await hasAudioFile(app.services.files, sample))) {
       missingAudioIds.push(sample.id);
     }
-    await passCheckpoint(index / storedSamples.length);
+    await passCheckpoint(index / samples.length);
   }
   app.launch.setState({ missingAudioIds });
 

@@ -1,4 +1,5 @@
 import { listAudibleLayers } from '@/src/audio/plan/planSequence';
+import { getNextLayerIndex } from '@/src/recording/nextLayerIndex';
 import { convertStepsToMs, type StepSequence } from '@/src/recording/steps/stepGrid';
 import { listStepEvents, type StepAddress } from '@/src/recording/steps/stepHits';
 import type { HitTemplate } from '@/src/recording/steps/stepSounds';
@@ -57,7 +58,7 @@ function addEvent(sequence: Sequence, event: PadEvent): Sequence {
   if (layer) {
     return changeLayer(sequence, layer.id, { events: [...layer.events, event] });
   }
-  const index = Math.max(-1, ...layers.map((other) => other.index)) + 1;
+  const index = getNextLayerIndex(layers);
   return { ...sequence, layers: [...layers, { ...STEPS_LAYER, index, events: [event] }] };
 }
 

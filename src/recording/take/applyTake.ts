@@ -1,4 +1,5 @@
 import { getSequenceLengthFrames } from '@/src/audio/plan/timing';
+import { getNextLayerIndex } from '@/src/recording/nextLayerIndex';
 import type { PadEvent, Sequence } from '@/src/storage/records/sequence';
 import type { Take } from '@/src/storage/records/take';
 import { convertFramesToMs } from '@/src/synth/musicalTime';
@@ -10,7 +11,7 @@ export function applyTake(sequence: Sequence, take: Take): Sequence {
   const { bars, lengthMs } = layers.length === 0 ? scaleLength(take, bpm) : sequence;
   const layer = {
     ...take.layer,
-    index: layers.reduce((nextIndex, { index }) => Math.max(nextIndex, index + 1), 0),
+    index: getNextLayerIndex(layers),
     events: take.layer.events.map((event) => scaleEvent(event, timeScale, lengthMs)),
   };
   const updatedAt = new Date().toISOString();
