@@ -63,7 +63,7 @@ export function DropBuilder({ loop, onClose, onSaved }: Props): ReactElement {
           <EmptyState
             icon="drop"
             title="Building your drop"
-            message="An 8-bar intro, an 8-bar build and a 16-bar drop."
+            message="An intro, a build and a drop, 32 bars in all."
           />
         )}
         {error && (

@@ -8,6 +8,7 @@ import type { ButtonVariant } from './ButtonFrame';
 
 /** The rest of a grid's width is left for the gaps. */
 const GRID_PILLS_PERCENT = 88;
+const MIN_DENSE_OPTION_COUNT = 6;
 
 export type PillOption<Value> = {
   value: Value;
@@ -40,6 +41,7 @@ export function PillGroup<Value>({
   style,
 }: Props<Value>): ReactElement {
   const playHaptic = useHaptics();
+  const isDense = !isScrollable && !columnCount && options.length >= MIN_DENSE_OPTION_COUNT;
 
   function getVariant(option: PillOption<Value>): ButtonVariant {
     if (option.value === value) {
@@ -52,7 +54,7 @@ export function PillGroup<Value>({
     <View
       accessibilityRole="radiogroup"
       accessibilityLabel={label}
-      style={[styles.row, !isScrollable && (columnCount ? styles.grid : styles.fill), style]}>
+      style={[styles.row, !isScrollable && styles.wrapping, isDense && styles.dense, style]}>
       {options.map((option) => (
         <Button
           key={option.label}
@@ -92,8 +94,8 @@ export function PillGroup<Value>({
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: 6 },
   // Seven pills fit across a 360-point screen, at the largest text size too.
-  fill: { flexWrap: 'wrap', gap: 2 },
-  grid: { flexWrap: 'wrap' },
+  dense: { gap: 2 },
+  wrapping: { flexWrap: 'wrap' },
   stretched: { flexGrow: 1, paddingHorizontal: 2 },
   scroller: { flexGrow: 0, flexShrink: 0 },
 });

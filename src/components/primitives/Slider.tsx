@@ -5,7 +5,13 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
 import { useLayoutSize } from '@/src/hooks/useLayoutSize';
 import { createStylesHook } from '@/src/theme/createStylesHook';
-import { DISABLED_OPACITY, RADIUS, SPACING, TOUCH_TARGET_PT } from '@/src/theme/tokens';
+import {
+  DISABLED_OPACITY,
+  MAX_FONT_SCALE,
+  RADIUS,
+  SPACING,
+  TOUCH_TARGET_PT,
+} from '@/src/theme/tokens';
 import { formatPercent } from '@/src/utils/formatters';
 
 import { createAdjustableProps } from './adjustableProps';
@@ -14,6 +20,9 @@ import { AppText } from './AppText';
 const THUMB_PT = 28;
 const DRAG_THRESHOLD_PT = 4;
 const MAX_SCREEN_READER_STEP_COUNT = 50;
+
+/** Two sliders can share a row, so a label and its value must fit in half a screen. */
+const TEXT_PROPS = { variant: 'subtitle', maxFontSizeMultiplier: MAX_FONT_SCALE.fixed } as const;
 
 type Props = {
   label: string;
@@ -89,10 +98,10 @@ export function Slider({
   return (
     <View>
       <View aria-hidden style={styles.labels}>
-        <AppText variant="subtitle" color={disabled ? 'secondaryText' : 'text'}>
+        <AppText {...TEXT_PROPS} color={disabled ? 'secondaryText' : 'text'} style={styles.label}>
           {label}
         </AppText>
-        <AppText variant="subtitle" color="secondaryText" style={styles.value}>
+        <AppText {...TEXT_PROPS} color="secondaryText" style={styles.value}>
           {formatValue(shownValue)}
         </AppText>
       </View>
@@ -114,7 +123,8 @@ export function Slider({
 
 const useStyles = createStylesHook((colors) => ({
   disabled: { opacity: DISABLED_OPACITY },
-  labels: { flexDirection: 'row', justifyContent: 'space-between', gap: SPACING.sm },
+  labels: { flexDirection: 'row', justifyContent: 'space-between', gap: SPACING.xs },
+  label: { flexShrink: 1 },
   value: { fontVariant: ['tabular-nums'] },
   target: { height: TOUCH_TARGET_PT, justifyContent: 'center' },
   track: { height: 4, borderRadius: 2, backgroundColor: colors.track, overflow: 'hidden' },
