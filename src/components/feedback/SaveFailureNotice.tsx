@@ -11,10 +11,8 @@ import { Notice } from './Notice';
 export function SaveFailureNotice(): ReactElement | null {
   const app = useApp();
   const isFocused = useIsFocused();
-  const sequenceFailure = useStore(app.sequences, (state) => state.saveFailure);
-  const padFailure = useStore(app.padLayouts, (state) => state.saveFailure);
+  const failure = useStore(app.writer, (state) => state.saveFailure);
   const [hiddenFailure, setHiddenFailure] = useState<object | null>(null);
-  const failure = sequenceFailure ?? padFailure;
 
   if (!isFocused || !failure || failure === hiddenFailure) {
     return null;

@@ -2,7 +2,8 @@ import { capitalize, compact } from 'es-toolkit';
 
 import { formatBeatCount } from '@/src/components/sound/formatBeatCount';
 import { EFFECT_NAMES } from '@/src/storage/records/shapeRecipe';
-import { countSampleFrames, type ShapeDraft } from '@/src/synth/shape/recipeRules';
+import { countSampleFrames } from '@/src/synth/resample/resampleSpecs';
+import type { ShapeDraft } from '@/src/synth/shape/recipeRules';
 import { formatBpm } from '@/src/utils/formatters';
 
 /** Names each tool that changes the sound. */
