@@ -9,8 +9,6 @@ import type { LibraryWriter, RecordSave } from './libraryWriter';
 export type CollectionState<Item> = {
   records: ReadonlyMap<string, Item>;
   damaged: readonly DamagedRecord[];
-  /** Set while an update exists only in memory because its save failed. */
-  saveFailure: { error: unknown } | null;
 };
 
 /** The records of one kind, in memory and on disk. Records are immutable. */
@@ -25,7 +23,7 @@ export type CollectionStore<Item> = StoreApi<CollectionState<Item>> & {
   saveRecords(records: readonly Item[]): Promise<void>;
   /** Describes a `saveRecords` call, for `LibraryWriter.saveTogether` to make along with others. */
   prepareSave(records: readonly Item[]): RecordSave;
-  /** Writes to memory at once and to disk in the background; a failure sets `saveFailure`. */
+  /** Writes to memory at once, and starts `LibraryWriter.saveUpdates` in the background. */
   updateRecord(record: Item): void;
   /** Like `updateRecord`, but starts no save, so `records` are saved with the edit that follows. */
   stageRecords(records: readonly Item[]): void;
@@ -41,10 +39,8 @@ export function createCollectionStore<Item extends StoredRecord>(
   const store = createStore<CollectionState<Item>>(() => ({
     records: new Map(builtInRecords.map((record) => [record.id, record])),
     damaged: [],
-    saveFailure: null,
   }));
   const recordsOnDisk = new Map<string, Item>();
-  writer.subscribe(({ saveFailure }) => store.setState({ saveFailure }));
 
   function getRecord(id: string | null): Item | undefined {
     return id === null ? undefined : store.getState().records.get(id);
