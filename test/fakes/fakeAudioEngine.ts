@@ -3,7 +3,7 @@ import { setImmediate } from 'node:timers/promises';
 import type { AudioEngine, VoiceHandle } from '@/src/audio/engine/audioEngine';
 import { TICK_INTERVAL_MS } from '@/src/audio/engine/createAudioEngine';
 import { createEmitter } from '@/src/audio/engine/emitter';
-import { decodeChannels, decodeSampleFile } from '@/src/audio/engine/fileDecoding';
+import { decodeSampleFile } from '@/src/audio/engine/fileDecoding';
 import type { Sound } from '@/src/audio/engine/sound';
 import type { Voice } from '@/src/audio/plan/voice';
 import type { SampleFiles } from '@/src/storage/sampleFiles';
@@ -70,8 +70,6 @@ export function createFakeAudioEngine(sampleFiles?: SampleFiles) {
     subscribeToTicks: ticks.subscribe,
     subscribeToSuspension: suspensions.subscribe,
     subscribeToErrors: errors.subscribe,
-    decodeAudio: (bytes, sampleRate) =>
-      decodeChannels(decoder, new Uint8Array(bytes).buffer, sampleRate),
     decodeSample(sample) {
       if (!sampleFiles) {
         throw new Error('decodeSample needs the sampleFiles parameter of createFakeAudioEngine');

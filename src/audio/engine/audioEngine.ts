@@ -44,11 +44,6 @@ export type AudioEngine = {
   /** Receives the failures that have no caller, once per sound. Returns the unsubscribe. */
   subscribeToErrors(listener: (error: unknown) => void): () => void;
 
-  /**
-   * Decodes a WAV, MP3 or Ogg file into one array per channel, and leaves `bytes` intact. The
-   * decoder resamples to `sampleRate` with a poor filter, so pass the file's own rate to convert.
-   */
-  decodeAudio(bytes: Uint8Array, sampleRate: number): Promise<Float32Array[]>;
   /** Returns `sample` as its pad plays it, but at `sample.sampleRate`. */
   decodeSample(sample: Sample): Promise<StereoAudio>;
 };

@@ -6,6 +6,8 @@ import { buildVoice, createEngineFixture } from '@/test/fixtures/engineFixture';
 import { getMaxDifference } from '@/test/fixtures/plainMixer';
 import { buildSine } from '@/test/fixtures/testSignals';
 
+import { decodeChannels } from './fileDecoding';
+
 const LONG_SECONDS = 15.5;
 const LONG_SINE = buildSine(997.3, { frameCount: LONG_SECONDS * SAMPLE_RATE_HZ });
 const PLAY_ONLY = { recordable: false, dataOffset: null };
@@ -19,7 +21,8 @@ for (const sampleRate of [44100, 48000]) {
       engine.scheduleVoice(buildVoice(sample, 4567), sample);
       await device.advance(16000, 16);
 
-      const [expected] = await engine.decodeAudio(await files.readBytes('long'), sampleRate);
+      const { buffer } = await files.readBytes('long');
+      const [expected] = await decodeChannels(device.output, buffer, sampleRate);
       const startFrame = Math.round((4567 * sampleRate) / SAMPLE_RATE_HZ);
       const actual = device.getRecording().subarray(startFrame, startFrame + expected.length - 1);
       assert.ok(getMaxDifference(actual, expected.subarray(0, -1)) < 1e-4);
@@ -35,7 +38,8 @@ for (const sampleRate of [44100, 48000]) {
     engine.triggerVoice(buildVoice(sample, engine.getClockFrame()), sample);
     await device.advance(4500, 16);
 
-    const [expected] = await engine.decodeAudio(await files.readBytes('long'), sampleRate);
+    const { buffer } = await files.readBytes('long');
+    const [expected] = await decodeChannels(device.output, buffer, sampleRate);
     const recording = device.getRecording();
     const actual = recording.subarray(recording.findIndex((value) => value !== 0) - 1);
     assert.ok(recording.length - actual.length - startFrame < sampleRate / 30);

@@ -10,7 +10,7 @@ import type { OutputBuffer } from './audioOutput';
 import { CACHE_BUDGET_BYTES, createChunkCache } from './chunkCache';
 import { createChunkDecoder } from './chunkDecoder';
 import { createEmitter } from './emitter';
-import { decodeChannels, decodeSampleFile } from './fileDecoding';
+import { decodeSampleFile } from './fileDecoding';
 import { createOutputLifecycle } from './outputLifecycle';
 import { getChunkIndex, type Sound } from './sound';
 import { SYSTEM_TIMERS, type Timers } from './timers';
@@ -152,8 +152,6 @@ export function createAudioEngine(
     subscribeToTicks: ticks.subscribe,
     subscribeToSuspension: suspensions.subscribe,
     subscribeToErrors: errors.subscribe,
-    decodeAudio: (bytes, sampleRate) =>
-      decodeChannels(output, new Uint8Array(bytes).buffer, sampleRate),
     decodeSample: (sample) => decodeSampleFile(output, sampleFiles, sample, sample.sampleRate),
   };
 }

@@ -1,4 +1,5 @@
 import type { Sample } from '@/src/storage/records/sample';
+import { countSampleFrames } from '@/src/synth/resample/resampleSpecs';
 import { SAMPLE_RATE_HZ, type StereoAudio } from '@/src/synth/stereoAudio';
 
 /** A longer sample is played in chunks, because a source node copies its whole buffer. */
@@ -18,9 +19,7 @@ export function isRenderedSound(sound: Sound): sound is RenderedSound {
 
 /** Returns the length in frames at `SAMPLE_RATE_HZ`, whatever the rate of the file. */
 export function getSoundFrameCount(sound: Sound): number {
-  return isRenderedSound(sound)
-    ? sound.audio.left.length
-    : Math.ceil((sound.frameCount * SAMPLE_RATE_HZ) / sound.sampleRate);
+  return isRenderedSound(sound) ? sound.audio.left.length : countSampleFrames(sound);
 }
 
 export function isChunkedSound(sound: Sound): boolean {

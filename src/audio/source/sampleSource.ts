@@ -1,7 +1,7 @@
 import type { Sample } from '@/src/storage/records/sample';
 import type { SampleFiles } from '@/src/storage/sampleFiles';
+import { countSampleFrames } from '@/src/synth/resample/resampleSpecs';
 import { assertFitsInMemory } from '@/src/synth/shape/lengthLimit';
-import { countSampleFrames } from '@/src/synth/shape/recipeRules';
 import type { StereoAudio } from '@/src/synth/stereoAudio';
 import type { TaskOptions } from '@/src/utils/job';
 

@@ -94,10 +94,10 @@ export function createTransport(dependencies: TransportDependencies): Transport 
   }
 
   async function saveTake(recorder: TakeRecorder, sequence: Sequence | null): Promise<void> {
-    // After a failed save the journal stays, so that the next launch recovers the take.
-    if (!sequence || (await dependencies.onTakeCommitted(sequence))) {
-      await recorder.deleteJournal();
+    if (sequence) {
+      await dependencies.onTakeCommitted(sequence);
     }
+    await recorder.deleteJournal();
   }
 
   function commitTake(takeSession: Session): void {

@@ -44,8 +44,8 @@ export type TransportDependencies = {
   getSettings(): TransportSettings;
   /** Must return the same map for as long as the library is unchanged. */
   getSamples(): SampleMap;
-  /** Receives the sequence with its new layer. Resolve true once it is on disk, or else false. */
-  onTakeCommitted(sequence: Sequence): Promise<boolean>;
+  /** Receives the sequence with its new layer. Resolve only once it is on disk. */
+  onTakeCommitted(sequence: Sequence): Promise<unknown>;
   /** Called after a take was stopped and committed at `MAX_TAKE_MINUTES`. */
   onTakeLimitReached(): void;
   /** Called once per pad per take. */
