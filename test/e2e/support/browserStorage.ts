@@ -7,6 +7,7 @@ import { BLANK_PAGE_PATH } from './appServer';
 
 const IDLE_LISTING_COUNT = 3;
 const LISTING_INTERVAL_MS = 30;
+const UNFINISHED_SAVE_PATTERN = /^journal\/|\.pending\.json$/;
 
 /** Writes `library` where the app's browser stand-ins keep it. It leaves the app closed. */
 export async function writeLibrary(page: Page, library: StoredLibrary) {
@@ -56,13 +57,16 @@ export async function waitForSaves(page: Page) {
   let idleCount = 0;
   while (idleCount < IDLE_LISTING_COUNT) {
     await page.waitForTimeout(LISTING_INTERVAL_MS);
-    const isSaving = (await listStoredPaths(page)).some((path) => path.endsWith('.pending.json'));
+    const isSaving = (await listStoredPaths(page)).some((path) =>
+      UNFINISHED_SAVE_PATTERN.test(path),
+    );
     idleCount = isSaving ? 0 : idleCount + 1;
   }
 }
 
-/** Returns the records that are on disk. One that is being replaced is left out, so poll. */
+/** Returns the records on disk after any save in progress. Poll if the save has yet to start. */
 export async function readStoredRecords(page: Page, directoryName: string) {
+  await waitForSaves(page);
   const pattern = new RegExp(`^${directoryName}/[^./]+\\.json$`);
   const paths = (await listStoredPaths(page)).filter((path) => pattern.test(path));
   return page.evaluate(async (recordPaths) => {
