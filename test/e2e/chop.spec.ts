@@ -36,7 +36,7 @@ async function openResample(app: AppDriver) {
 async function saveSlices(app: AppDriver, padRange: string) {
   await app.pressButton(`Save to ${padRange}`);
   await app.answerSheet('Replace');
-  await expect(app.toast).toContainText(padRange);
+  await expect(app.toast).toContainText(`Saved to ${padRange}`);
 }
 
 /** Returns the length of each saved slice, to the nearest 10 ms. */

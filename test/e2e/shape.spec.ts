@@ -62,7 +62,7 @@ test('a shaped sample goes on the pad and reopens with its recipe', async ({ app
   await app.getControl('radio', '2 beats').click();
 
   await app.pressButton('Save to pad 1');
-  await expect(app.toast).toContainText('pad 1');
+  await expect(app.toast).toContainText('Saved to pad 1');
   expect(await listMadeSamples(app)).toMatchObject([{ frameCount: 37800, bpm: 140 }]);
 
   await app.launchApp();
