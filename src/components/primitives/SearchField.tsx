@@ -1,12 +1,13 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { createStylesHook } from '@/src/theme/createStylesHook';
-import { RADIUS, SPACING } from '@/src/theme/tokens';
+import { SPACING, TOUCH_TARGET_PT } from '@/src/theme/tokens';
 
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 import { InputBox } from './InputBox';
+
+const ICON_PT = 20;
 
 type Props = {
   /** The placeholder and the accessible name. */
@@ -16,34 +17,38 @@ type Props = {
 };
 
 export function SearchField({ label, query, onChange }: Props): ReactElement {
-  const styles = useStyles();
-
   return (
     <View style={styles.field}>
-      <Icon name="search" size={20} color="placeholder" />
       <InputBox
         accessibilityLabel={label}
         autoCapitalize="none"
         placeholder={label}
         returnKeyType="search"
-        style={styles.input}
+        style={[styles.input, query !== '' && styles.inputWithButton]}
         value={query}
         onChangeText={onChange}
       />
+      <View style={styles.icon}>
+        <Icon name="search" size={ICON_PT} color="placeholder" />
+      </View>
       {query !== '' && (
-        <IconButton label="Clear search" icon="close" onPress={() => onChange('')} />
+        <IconButton
+          label="Clear search"
+          icon="close"
+          variant="plain"
+          style={styles.clearButton}
+          onPress={() => onChange('')}
+        />
       )}
     </View>
   );
 }
 
-const useStyles = createStylesHook((colors) => ({
-  field: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    paddingLeft: SPACING.md,
-    borderRadius: RADIUS.group,
-    backgroundColor: colors.control,
-  },
-  input: { flex: 1, paddingHorizontal: SPACING.sm },
-}));
+const styles = StyleSheet.create({
+  field: { justifyContent: 'center' },
+  // The input spans the field, so that a tap on the icon focuses it too.
+  input: { paddingLeft: SPACING.md + ICON_PT + SPACING.sm },
+  inputWithButton: { paddingRight: TOUCH_TARGET_PT },
+  icon: { position: 'absolute', left: SPACING.md, pointerEvents: 'none' },
+  clearButton: { position: 'absolute', right: 0 },
+});

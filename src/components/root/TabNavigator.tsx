@@ -7,6 +7,7 @@ import { FeedbackHost } from '@/src/components/feedback/FeedbackHost';
 import { InertDuringTask } from '@/src/components/feedback/InertDuringTask';
 import { SaveFailureNotice } from '@/src/components/feedback/SaveFailureNotice';
 import { Icon } from '@/src/components/primitives/Icon';
+import { useIsWideWindow } from '@/src/hooks/useIsWideWindow';
 import { useColors } from '@/src/theme/useColors';
 
 const ICON_PT = 24;
@@ -20,6 +21,7 @@ const TABS: readonly { route: string; title: string; icon: IconName }[] = [
 
 export function TabNavigator(): ReactElement {
   const colors = useColors();
+  const isWide = useIsWideWindow();
 
   return (
     <FeedbackHost>
@@ -37,6 +39,7 @@ export function TabNavigator(): ReactElement {
             tabBarAllowFontScaling: false,
             tabBarIconStyle: styles.icon,
             tabBarInactiveTintColor: colors.secondaryText,
+            tabBarLabelPosition: isWide ? 'beside-icon' : 'below-icon',
             tabBarLabelStyle: styles.label,
             tabBarStyle: { backgroundColor: colors.screen, borderTopColor: colors.separator },
           }}>
