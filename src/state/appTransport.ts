@@ -67,8 +67,7 @@ function getTransportSettings(app: AppStores): TransportSettings {
 }
 
 /** Resolves once the take is on disk, even after a retry, so that its journal never outlives it. */
-async function saveTake(app: AppStores, sequenceWithTake: Sequence): Promise<boolean> {
+async function saveTake(app: AppStores, sequenceWithTake: Sequence): Promise<void> {
   editSequence(app, sequenceWithTake.id, { label: 'Take', apply: () => sequenceWithTake });
   await app.writer.waitUntilSaved();
-  return true;
 }

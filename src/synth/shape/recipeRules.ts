@@ -23,8 +23,6 @@ const WHOLE_BEAT_TOLERANCE = 0.02;
 /** A recipe with the sample that it applies to. */
 export type ShapeDraft = { source: Sample; recipe: ShapeRecipe };
 
-export { countSampleFrames };
-
 /** Returns the recipe that leaves `source` as it is. */
 export function createNeutralRecipe(
   source: SampleLength & Pick<Sample, 'id'>,
