@@ -6,6 +6,9 @@ import { createMemoryFileStore } from '@/test/fakes/memoryFileStore';
 
 import { writeZip, type ZipSource } from './zipWriter';
 
+const CENTRAL_DIRECTORY_SIGNATURE = 'PK\x01\x02';
+const CRC_FIELD_OFFSET = 16;
+
 function buildTextSource(path: string, text: string): ZipSource {
   return { path, writeContent: (entry) => entry.writeBytes(strToU8(text)) };
 }
@@ -37,6 +40,20 @@ test('lets a source reuse its buffer between writes', async () => {
   await writeZip(files, 'out.zip', [buildTextSource('a.txt', ''), { path: 'b.bin', writeContent }]);
 
   assert.deepEqual([...unzipSync(await files.readBytes('out.zip'))['b.bin']], [1, 1, 2, 2]);
+});
+
+test('the checksum of an entry covers all of its writes', async () => {
+  const files = createMemoryFileStore();
+  const writeContent: ZipSource['writeContent'] = async (entry) => {
+    await entry.writeBytes(strToU8('1234'));
+    await entry.writeBytes(strToU8('56789'));
+  };
+
+  await writeZip(files, 'out.zip', [{ path: 'a.txt', writeContent }]);
+
+  const archive = Buffer.from(await files.readBytes('out.zip'));
+  const directoryOffset = archive.indexOf(CENTRAL_DIRECTORY_SIGNATURE);
+  assert.equal(archive.readUInt32LE(directoryOffset + CRC_FIELD_OFFSET), 0xcbf43926);
 });
 
 test('writes a chunk to disk before it accepts the next', async () => {

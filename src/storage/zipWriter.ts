@@ -1,6 +1,9 @@
-import { Zip, ZipPassThrough } from 'fflate';
+import { buf as computeCrc32 } from 'crc-32';
+import { Zip, type ZipInputFile } from 'fflate';
 
 import type { ByteWriter, FileStore } from './fileStore';
+
+const STORED_COMPRESSION_METHOD = 0;
 
 export type ZipSource = {
   /** The entry's path inside the archive. */
@@ -35,19 +38,29 @@ export async function writeZip(
 
   try {
     for (const source of sources) {
-      const entry = new ZipPassThrough(source.path);
-      zip.add(entry);
+      const pushChunk = addEntry(zip, source.path);
       await source.writeContent({
         writeBytes(bytes) {
-          entry.push(bytes);
+          pushChunk(bytes, false);
           return flushChunks();
         },
       });
-      entry.push(new Uint8Array(), true);
+      pushChunk(new Uint8Array(), true);
     }
     zip.end();
     await flushChunks();
   } finally {
     await output.close();
   }
+}
+
+/** Replaces fflate's `ZipPassThrough`, whose checksum is three times slower on Hermes. */
+function addEntry(zip: Zip, filename: string): (bytes: Uint8Array, isFinal: boolean) => void {
+  const entry: ZipInputFile = { filename, compression: STORED_COMPRESSION_METHOD, size: 0, crc: 0 };
+  zip.add(entry);
+  return (bytes, isFinal) => {
+    entry.size += bytes.length;
+    entry.crc = computeCrc32(bytes, entry.crc);
+    entry.ondata?.(null, bytes as Uint8Array<ArrayBuffer>, isFinal);
+  };
 }
