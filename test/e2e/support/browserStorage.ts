@@ -40,11 +40,18 @@ export function listStoredPaths(page: Page) {
     const paths: string[] = [];
     const directories = [{ prefix: '', handle: await navigator.storage.getDirectory() }];
     for (const { prefix, handle } of directories) {
-      for await (const entry of handle.values()) {
-        if (entry.kind === 'directory') {
-          directories.push({ prefix: `${prefix}${entry.name}/`, handle: entry });
-        } else {
-          paths.push(prefix + entry.name);
+      try {
+        for await (const entry of handle.values()) {
+          if (entry.kind === 'directory') {
+            directories.push({ prefix: `${prefix}${entry.name}/`, handle: entry });
+          } else {
+            paths.push(prefix + entry.name);
+          }
+        }
+      } catch (error) {
+        // The app can delete a directory while it is being listed.
+        if ((error as DOMException).name !== 'NotFoundError') {
+          throw error;
         }
       }
     }
