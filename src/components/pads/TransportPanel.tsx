@@ -17,7 +17,7 @@ import { SPACING } from '@/src/theme/tokens';
 import { describeStatus } from './describeStatus';
 import { LoopStrip } from './LoopStrip';
 import { TransportBar } from './TransportBar';
-import { usePlanPreload } from './usePlanPreload';
+import { useSequencePreload } from './useSequencePreload';
 
 type Props = { isEditing: boolean; isWide: boolean };
 
@@ -27,7 +27,7 @@ export function TransportPanel({ isEditing, isWide }: Props): ReactElement {
   const sequence = useCurrentSequence();
   const status = useDeferredStore(app.transport, (state) => state.status);
   const [dismissedHints] = useSetting('dismissedHints');
-  usePlanPreload(sequence);
+  useSequencePreload(sequence);
 
   useEffect(() => {
     if (status === 'overdubbing') {
