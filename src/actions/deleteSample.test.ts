@@ -48,8 +48,8 @@ const USED_EVERYWHERE = {
   sequences: [SEQUENCE, DELETED_SEQUENCE],
 };
 
-function launchWithSample(library: StoredLibrary = {}) {
-  return launchTestApp({ samples: [STORED], ...library });
+function launchWithSample(overrides: StoredLibrary = {}) {
+  return launchTestApp({ samples: [STORED], ...overrides });
 }
 
 async function runDeletion(app: TestApp, answer: string | null = CONFIRMED) {

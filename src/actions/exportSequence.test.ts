@@ -23,9 +23,12 @@ import { shareExport } from './shareExport';
 const RAMP = buildStoredSample(decodePcm(createRampPcm(2000)), { name: 'Ramp' });
 const SETTINGS = { startMs: 0, endMs: 1000, loopCount: 1 };
 
-function launchWithSequence(overrides: Partial<Sequence> = {}, library: StoredLibrary = {}) {
+function launchWithSequence(
+  overrides: Partial<Sequence> = {},
+  libraryOverrides: StoredLibrary = {},
+) {
   const sequence = buildSequence({ id: 'beat', lengthMs: 4000, ...overrides });
-  return launchTestApp({ samples: [RAMP], sequences: [sequence], ...library });
+  return launchTestApp({ samples: [RAMP], sequences: [sequence], ...libraryOverrides });
 }
 
 async function launchWithExport(library?: StoredLibrary) {

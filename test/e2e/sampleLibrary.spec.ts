@@ -11,8 +11,8 @@ import { expectAccessibleScreen } from './support/screenAudit';
 const SAMPLE = buildStoredSample(buildSine(440), { name: 'Café Siren' });
 const SAMPLE_ROW = /^Café Siren,/;
 
-async function openLibrary(app: AppDriver, library: StoredLibrary = {}) {
-  await app.launchApp({ samples: [SAMPLE], ...library });
+async function openLibrary(app: AppDriver, overrides: StoredLibrary = {}) {
+  await app.launchApp({ samples: [SAMPLE], ...overrides });
   await openPadEditor(app, 1);
   await app.pressButton('Library');
 }
