@@ -23,12 +23,9 @@ import { shareExport } from './shareExport';
 const RAMP = buildStoredSample(decodePcm(createRampPcm(2000)), { name: 'Ramp' });
 const SETTINGS = { startMs: 0, endMs: 1000, loopCount: 1 };
 
-function launchWithSequence(
-  overrides: Partial<Sequence> = {},
-  libraryOverrides: StoredLibrary = {},
-) {
+function launchWithSequence(overrides: Partial<Sequence> = {}, extraContents: StoredLibrary = {}) {
   const sequence = buildSequence({ id: 'beat', lengthMs: 4000, ...overrides });
-  return launchTestApp({ samples: [RAMP], sequences: [sequence], ...libraryOverrides });
+  return launchTestApp({ samples: [RAMP], sequences: [sequence], ...extraContents });
 }
 
 async function launchWithExport(library?: StoredLibrary) {
